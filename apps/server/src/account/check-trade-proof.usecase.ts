@@ -1,0 +1,50 @@
+import type { TradeProof } from '@hecang/domain/account/trade-proof.schema';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../platform/clock.port';
+import { Database } from '../platform/database/database';
+import { Refusal } from '../platform/http/refusal';
+import { Vault } from '../platform/vault';
+import { matchDeviceSecret } from './device-secret.queries';
+import { lockTradePassword, saveAttempts } from './trade-password.queries';
+import { afterFailure, NO_FAILURES, requireUnlocked, wrongPassword } from './trade-password.rules';
+
+/** Checks the trade password or device secret of an investor who has an account. */
+@Injectable()
+export class CheckTradeProofUseCase {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly vault: Vault,
+  ) {}
+
+  async execute(userId: string, { tradePassword, deviceSecret }: TradeProof): Promise<void> {
+    if (tradePassword) return this.checkPassword(userId, tradePassword);
+    if (deviceSecret) return this.checkDeviceSecret(userId, deviceSecret);
+    throw new Refusal('TRADE_PASSWORD_REQUIRED', '请输入交易密码', 400);
+  }
+
+  private async checkPassword(userId: string, password: string): Promise<void> {
+    const now = this.clock.now();
+    // A transaction of its own: tries take turns, and a failure counts although it is refused.
+    const failure = await this.db.transaction(async (tx) => {
+      const stored = await lockTradePassword(tx, userId);
+      requireUnlocked(stored, now);
+      if (await this.vault.verifyPassword(stored.hash, password)) {
+        if (stored.failures > 0) await saveAttempts(tx, userId, NO_FAILURES);
+        return undefined;
+      }
+      const attempts = afterFailure(stored, now);
+      await saveAttempts(tx, userId, attempts);
+      return attempts;
+    });
+    if (!failure) return;
+    requireUnlocked(failure, now);
+    throw wrongPassword(failure);
+  }
+
+  private async checkDeviceSecret(userId: string, secret: string): Promise<void> {
+    const attempts = await matchDeviceSecret(this.db, userId, this.vault.keyedHash(secret));
+    if (!attempts) throw new Refusal('DEVICE_SECRET_REVOKED', '生物识别已失效，请使用交易密码');
+    requireUnlocked(attempts, this.clock.now());
+  }
+}

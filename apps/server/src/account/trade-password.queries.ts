@@ -1,0 +1,32 @@
+import type { Sql, Transaction } from '../platform/database/sql';
+
+export interface Attempts {
+  failures: number;
+  lockedUntil: string | null;
+}
+
+export async function saveTradePassword(sql: Sql, userId: string, hash: string): Promise<void> {
+  await sql.run(
+    `INSERT INTO trade_passwords (user_id, hash) VALUES ($1, $2)
+     ON CONFLICT (user_id) DO UPDATE SET hash = excluded.hash, failures = 0, locked_until = NULL`,
+    [userId, hash],
+  );
+}
+
+export function lockTradePassword(
+  tx: Transaction,
+  userId: string,
+): Promise<Attempts & { hash: string }> {
+  return tx.one(
+    'SELECT hash, failures, locked_until FROM trade_passwords WHERE user_id = $1 FOR UPDATE',
+    [userId],
+  );
+}
+
+export async function saveAttempts(sql: Sql, userId: string, attempts: Attempts): Promise<void> {
+  await sql.run('UPDATE trade_passwords SET failures = $2, locked_until = $3 WHERE user_id = $1', [
+    userId,
+    attempts.failures,
+    attempts.lockedUntil,
+  ]);
+}

@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
+import { AuthModule } from './auth/auth.module';
+import { CalendarModule } from './calendar/calendar.module';
+import { DayRunModule } from './day-run/day-run.module';
+import { NotificationModule } from './notification/notification.module';
+import { OnboardingModule } from './onboarding/onboarding.module';
+import { PaymentModule } from './payment/payment.module';
+import { PlatformModule } from './platform/platform.module';
+import { ReconciliationModule } from './reconciliation/reconciliation.module';
+
+@Module({
+  imports: [
+    PlatformModule,
+    CalendarModule,
+    AuthModule,
+    NotificationModule,
+    PaymentModule,
+    AccountModule,
+    OnboardingModule,
+    ReconciliationModule,
+    DayRunModule,
+  ],
+})
+export class AppModule {}

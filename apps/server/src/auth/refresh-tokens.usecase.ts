@@ -1,0 +1,27 @@
+import type { Tokens } from '@hecang/domain/auth/auth.schema';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../platform/database/database';
+import { deleteDevice } from './device.queries';
+import { signInAgain } from './session.guard';
+import { issueTokens, lockRefreshToken, retireTokens } from './token.queries';
+
+@Injectable()
+export class RefreshTokensUseCase {
+  constructor(private readonly db: Database) {}
+
+  async execute(refreshToken: string): Promise<Tokens & { userId: string }> {
+    const renewed = await this.db.transaction(async (tx) => {
+      const found = await lockRefreshToken(tx, refreshToken);
+      if (!found) return undefined;
+      // An old token that comes back has been copied, and either holder could be the thief.
+      if (found.replayed) {
+        await deleteDevice(tx, found.userId, found.deviceId);
+        return undefined;
+      }
+      await retireTokens(tx, found.deviceId);
+      return { userId: found.userId, ...(await issueTokens(tx, found.deviceId)) };
+    });
+    if (!renewed) throw signInAgain();
+    return renewed;
+  }
+}

@@ -1,0 +1,3 @@
+export abstract class SmsGateway {
+  abstract send(number: string, text: string): Promise<void>;
+}

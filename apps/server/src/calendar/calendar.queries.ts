@@ -1,0 +1,15 @@
+import type { Closure } from '@hecang/domain/calendar/calendar.schema';
+import { columnsOf, type Sql } from '../platform/database/sql';
+
+export function listClosures(sql: Sql): Promise<Closure[]> {
+  return sql.rows('SELECT date, name FROM closures ORDER BY date');
+}
+
+export function upsertClosures(sql: Sql, closures: readonly Closure[]): Promise<number> {
+  return sql.run(
+    `INSERT INTO closures (date, name)
+     SELECT DISTINCT ON (date) * FROM unnest($1::date[], $2::text[]) AS given (date, name)
+     ON CONFLICT (date) DO UPDATE SET name = excluded.name WHERE closures.name <> excluded.name`,
+    columnsOf(closures, ['date', 'name']),
+  );
+}

@@ -1,0 +1,25 @@
+import type { Closure } from '@hecang/domain/calendar/calendar.schema';
+import { Injectable } from '@nestjs/common';
+import { Broadcast } from '../platform/database/broadcast';
+import type { Transaction } from '../platform/database/sql';
+import { LiveEvents } from '../platform/live-events';
+import { CALENDAR_TOPIC } from './calendar';
+import { upsertClosures } from './calendar.queries';
+
+@Injectable()
+export class SaveClosuresUseCase {
+  constructor(
+    private readonly broadcast: Broadcast,
+    private readonly live: LiveEvents,
+  ) {}
+
+  /** Answers with the number of closures that were new or renamed. */
+  async execute(tx: Transaction, closures: readonly Closure[]): Promise<number> {
+    const changed = await upsertClosures(tx, closures);
+    if (changed > 0) {
+      await this.broadcast.send(tx, CALENDAR_TOPIC);
+      await this.live.toEveryone(tx, '/calendar');
+    }
+    return changed;
+  }
+}

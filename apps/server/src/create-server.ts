@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
+import type { DynamicModule } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { SmsGateway } from './auth/sms-gateway.port';
+import { PushSender } from './notification/push-sender.port';
+import { BankGateway } from './payment/bank-gateway.port';
+import { Clock } from './platform/clock.port';
+import { HandedInModule } from './platform/handed-in.module';
+import { createLog, nestLogger } from './platform/logs';
+import { SETTINGS, type Settings } from './platform/settings';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+
+export interface Gateways {
+  sms: SmsGateway;
+  bank: BankGateway;
+  push: PushSender;
+}
+
+export interface ServerParts extends Gateways {
+  settings: Settings;
+  clock: Clock;
+}
+
+export function rootModule(parts: Partial<ServerParts>): DynamicModule {
+  const handedIn = [
+    { provide: SETTINGS, useValue: parts.settings },
+    { provide: Clock, useValue: parts.clock },
+    { provide: SmsGateway, useValue: parts.sms },
+    { provide: BankGateway, useValue: parts.bank },
+    { provide: PushSender, useValue: parts.push },
+  ];
+  return HandedInModule.with(handedIn, [AppModule]);
+}
+
+/** Builds the server on a migrated database. The entry point may add routes before it listens. */
+export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
+  const { settings, clock } = parts;
+  const log = createLog(settings.LOG_LEVEL);
+  const adapter = new FastifyAdapter({
+    loggerInstance: log,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+  });
+  adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(BUSINESS_TIME_HEADER, clock.now().toISOString());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  const app = await NestFactory.create<NestFastifyApplication>(rootModule(parts), adapter, {
+    logger: nestLogger(log),
+    abortOnError: false,
+  });
+  if (settings.CORS_ORIGINS.length > 0) {
+    app.enableCors({
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [BUSINESS_TIME_HEADER, 'content-disposition'],
+      maxAge: 7200,
+    });
+  }
+  return app;
+}

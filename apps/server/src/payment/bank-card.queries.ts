@@ -1,0 +1,43 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { Decimal } from '@hecang/domain/number/decimal';
+import type { BankCard } from '@hecang/domain/payment/bank-card.schema';
+import type { Sql } from '../platform/database/sql';
+
+export interface VerifiedCard {
+  bankName: string;
+  last4: string;
+  numberSealed: Buffer;
+  numberHash: Buffer;
+  dailyLimit: Decimal;
+}
+
+/** An investor's first card is their main one. */
+export async function insertCard(sql: Sql, userId: string, card: VerifiedCard): Promise<void> {
+  await sql.run(
+    `INSERT INTO bank_cards
+       (user_id, bank_name, last4, number_sealed, number_hash, daily_limit, is_main)
+     VALUES ($1, $2, $3, $4, $5, $6,
+       NOT EXISTS (SELECT FROM bank_cards WHERE user_id = $1 AND is_main))`,
+    [userId, card.bankName, card.last4, card.numberSealed, card.numberHash, card.dailyLimit],
+  );
+}
+
+/** Main cards first. A debit whose outcome is unknown counts against the day's limit. */
+export function listCards(
+  sql: Sql,
+  userIds: readonly string[],
+  today: BusinessDate,
+): Promise<BankCard[]> {
+  return sql.rows(
+    `SELECT id, user_id, bank_name, last4, daily_limit, is_main,
+       daily_limit - (
+         SELECT coalesce(sum(amount), 0) FROM transfers
+         WHERE user_id = card.user_id AND business_date = $2 AND card_id = card.id
+           AND direction = 'debit' AND status <> 'declined'
+       ) AS remaining_today
+     FROM bank_cards card
+     WHERE user_id = ANY($1) AND removed_at IS NULL
+     ORDER BY is_main DESC, id`,
+    [userIds, today],
+  );
+}

@@ -1,0 +1,20 @@
+import pg from 'pg';
+
+export function violatesUnique(error: unknown, index: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === index;
+}
+
+/** A NUL character or a year 0, which JSON and ISO 8601 allow and PostgreSQL does not. */
+export function isUnstorableInput(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /^(22021|22P05|22008)$/.test(error.code ?? '');
+}
+
+export function isDatabaseDown(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  // pg gives its own connection errors a message and no code.
+  return (
+    /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/.test(code) ||
+    /Connection terminated|not queryable|trying to connect/.test(error.message)
+  );
+}

@@ -1,0 +1,80 @@
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { SETTINGS, type DatabaseSettings } from '../settings';
+import { columnTypes } from './column-types';
+import { Sql, type Transaction } from './sql';
+
+const CONNECT_TIMEOUT_MS = 8_000;
+
+@Injectable()
+export class Database extends Sql<pg.Pool> implements OnApplicationShutdown {
+  constructor(@Inject(SETTINGS) settings: DatabaseSettings) {
+    super(
+      new pg.Pool({
+        connectionString: settings.DATABASE_URL,
+        max: settings.DATABASE_POOL_SIZE,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        types: columnTypes,
+        // Compiling a plan costs more than any of our statements takes to run.
+        options: '-c jit=off',
+      }),
+    );
+    // Without these listeners a dropped connection would end the process.
+    const warn = (error: Error): void => Logger.warn(error.message, Database.name);
+    this.connection.on('error', warn).on('connect', (client) => client.on('error', warn));
+  }
+
+  /** Never call a gateway, or the pool itself, from inside `work`. */
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.within('BEGIN', work);
+  }
+
+  /** For reads that must agree with each other while money keeps moving. */
+  snapshot<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work);
+  }
+
+  /** Runs `work` on one server at a time. The lock ends with its connection if the holder dies. */
+  exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+    return this.withClient(async (client) => {
+      await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
+      try {
+        return await work();
+      } finally {
+        await client.query('SELECT pg_advisory_unlock(hashtext($1))', [name]);
+      }
+    });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.connection.end();
+  }
+
+  private within<Result>(
+    begin: string,
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.withClient(async (client) => {
+      await client.query(begin);
+      try {
+        const result = await work(new Sql(client));
+        await client.query('COMMIT');
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK');
+        throw error;
+      }
+    });
+  }
+
+  private async withClient<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.connection.connect();
+    try {
+      return await work(client);
+    } finally {
+      client.release();
+    }
+  }
+}

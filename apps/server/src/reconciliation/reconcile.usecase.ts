@@ -1,0 +1,21 @@
+import { Injectable } from '@nestjs/common';
+import { findBalanceDifferences } from '../ledger/ledger.queries';
+import type { Difference } from '../ledger/ledger.rules';
+import { findTransferDifferences } from '../payment/transfer.queries';
+import { Database } from '../platform/database/database';
+
+const CHECKS = [findBalanceDifferences, findTransferDifferences];
+
+/** Recomputes everything that is stored as a total from the append-only records behind it. */
+@Injectable()
+export class ReconcileUseCase {
+  constructor(private readonly db: Database) {}
+
+  execute(): Promise<Difference[]> {
+    return this.db.snapshot(async (tx) => {
+      const found: Difference[][] = [];
+      for (const check of CHECKS) found.push(await check(tx));
+      return found.flat();
+    });
+  }
+}
