@@ -1,0 +1,13 @@
+import { problemSchema, type Problem } from '@hecang/domain/api/problem.schema';
+import { isAxiosError } from 'axios';
+
+/** The server's problem document, when the error carries one. */
+export function problemOf(error: unknown): Problem | undefined {
+  return isAxiosError(error) ? problemSchema.safeParse(error.response?.data).data : undefined;
+}
+
+/** The server heard the request and said no. After any other failure its outcome is unknown. */
+export const isRefusal = (error: unknown): boolean => (problemOf(error)?.status ?? 500) < 500;
+
+export const isTimeout = (error: unknown): boolean =>
+  isAxiosError(error) && (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT');
