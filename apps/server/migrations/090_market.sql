@@ -3,6 +3,23 @@ CREATE TABLE companies (
   name text NOT NULL UNIQUE
 );
 
+-- Index codes overlap fund codes, and overseas ones have letters.
+CREATE TABLE indices (
+  code text COLLATE "C" PRIMARY KEY,
+  name text NOT NULL,
+  region text NOT NULL DEFAULT 'domestic' CHECK (region IN ('domestic', 'overseas')),
+  -- The latest intraday level.
+  quote numeric(12, 2),
+  quote_at timestamptz
+);
+
+CREATE TABLE index_closes (
+  index_code text COLLATE "C" NOT NULL REFERENCES indices,
+  date date NOT NULL,
+  close numeric(12, 2) NOT NULL CHECK (close > 0),
+  PRIMARY KEY (index_code, date)
+);
+
 CREATE TABLE funds (
   code text COLLATE "C" PRIMARY KEY,
   name text NOT NULL,
@@ -21,7 +38,26 @@ CREATE TABLE funds (
   daily_cap numeric(18, 2),
   holding_days integer,
   -- Null takes the default ladder of the fund's type.
-  redemption_ladder jsonb
+  redemption_ladder jsonb,
+  -- Yearly rates, already taken out of the NAV.
+  management_fee_rate numeric,
+  custody_fee_rate numeric,
+  sales_service_fee_rate numeric,
+  -- Net assets in yuan.
+  size numeric(18, 2),
+  inception_date date,
+  -- Not a foreign key, so that funds can be imported before their indices.
+  tracked_index_code text COLLATE "C"
+);
+
+-- The ten largest positions in a fund's latest report. `weight` is a fraction of net assets.
+CREATE TABLE top_holdings (
+  fund_code text COLLATE "C" NOT NULL REFERENCES funds,
+  security_code text NOT NULL,
+  security_name text NOT NULL,
+  weight numeric NOT NULL CHECK (weight >= 0),
+  report_date date,
+  PRIMARY KEY (fund_code, security_code)
 );
 
 CREATE TABLE navs (
@@ -49,6 +85,36 @@ CREATE TABLE money_yields (
   seven_day_yield numeric,
   PRIMARY KEY (fund_code, date)
 );
+
+-- Each fund's latest intraday estimate of its NAV. Rows are rewritten all day, hence the spare room.
+CREATE TABLE estimates (
+  fund_code text COLLATE "C" PRIMARY KEY,
+  estimate numeric(12, 4) NOT NULL CHECK (estimate > 0),
+  estimate_at timestamptz NOT NULL,
+  -- Lets a server read only what changed since it last looked.
+  batch bigint NOT NULL
+) WITH (fillfactor = 50);
+CREATE SEQUENCE estimate_batches;
+
+-- Worked out from the tables above. Arrays have one element for each return period, in order.
+CREATE TABLE fund_figures (
+  fund_code text COLLATE "C" PRIMARY KEY,
+  returns numeric[] NOT NULL,
+  ranks integer[] NOT NULL,
+  rating smallint NOT NULL,
+  max_drawdown numeric,
+  volatility numeric
+);
+
+CREATE TABLE type_figures (
+  type text PRIMARY KEY,
+  average_returns numeric[] NOT NULL,
+  ranked_counts integer[] NOT NULL
+);
+
+-- One row: what the stored figures were worked out from.
+CREATE TABLE figures_basis (market_version integer, date date);
+INSERT INTO figures_basis VALUES (NULL, NULL);
 
 -- One row. It counts the changes to market data, so that the day runs notice late arrivals.
 CREATE TABLE market_version (version integer NOT NULL);
