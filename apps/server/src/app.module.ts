@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CalendarModule } from './calendar/calendar.module';
+import { CashModule } from './cash/cash.module';
 import { DayRunModule } from './day-run/day-run.module';
 import { NotificationModule } from './notification/notification.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
@@ -17,6 +18,7 @@ import { ReconciliationModule } from './reconciliation/reconciliation.module';
     NotificationModule,
     PaymentModule,
     AccountModule,
+    CashModule,
     OnboardingModule,
     ReconciliationModule,
     DayRunModule,

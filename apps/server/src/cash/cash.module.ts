@@ -1,0 +1,19 @@
+import { Module } from '@nestjs/common';
+import { AccountModule } from '../account/account.module';
+import { CalendarModule } from '../calendar/calendar.module';
+import { NotificationModule } from '../notification/notification.module';
+import { PaymentModule } from '../payment/payment.module';
+import { CashMoveController } from './cash-move.controller';
+import { CashController } from './cash.controller';
+import { FinishCashMovesUseCase } from './finish-cash-moves.usecase';
+import { ReadCashAccountUseCase } from './read-cash-account.usecase';
+import { TopUpUseCase } from './top-up.usecase';
+import { WithdrawUseCase } from './withdraw.usecase';
+
+@Module({
+  imports: [CalendarModule, NotificationModule, PaymentModule, AccountModule],
+  controllers: [CashController, CashMoveController],
+  providers: [ReadCashAccountUseCase, TopUpUseCase, WithdrawUseCase, FinishCashMovesUseCase],
+  exports: [ReadCashAccountUseCase],
+})
+export class CashModule {}
