@@ -90,11 +90,8 @@ CREATE TABLE money_yields (
 CREATE TABLE estimates (
   fund_code text COLLATE "C" PRIMARY KEY,
   estimate numeric(12, 4) NOT NULL CHECK (estimate > 0),
-  estimate_at timestamptz NOT NULL,
-  -- Lets a server read only what changed since it last looked.
-  batch bigint NOT NULL
+  estimate_at timestamptz NOT NULL
 ) WITH (fillfactor = 50);
-CREATE SEQUENCE estimate_batches;
 
 -- Worked out from the tables above. Arrays have one element for each return period, in order.
 CREATE TABLE fund_figures (

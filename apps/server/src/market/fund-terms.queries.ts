@@ -17,7 +17,8 @@ export async function findFundTerms(
        latest.nav, latest.date AS nav_date
      FROM funds LEFT JOIN LATERAL (
        (SELECT nav, date FROM navs
-        WHERE type <> 'money' AND fund_code = code AND date <= $2 ORDER BY date DESC LIMIT 1)
+        WHERE type <> 'money' AND fund_code = code AND date <= $2 AND NOT flagged
+        ORDER BY date DESC LIMIT 1)
        UNION ALL
        (SELECT $3, date FROM money_yields
         WHERE type = 'money' AND fund_code = code AND date <= $2 ORDER BY date DESC LIMIT 1)
