@@ -1,0 +1,26 @@
+/** Funds that every demo has, for journeys and the test investors. `market/` gives their terms. */
+export const FEATURED_FUNDS = {
+  /** Behind 活钱仓. Its yield moves between 3% and 6%. */
+  cash: { code: '901001', name: '禾盈天天利货币A' },
+  money: { code: '901002', name: '松泉现金添益货币A' },
+  /** R4, 1.5%, five years of history. */
+  hybrid: { code: '901204', name: '青岚成长精选混合A' },
+  hybridC: { code: '901205', name: '青岚成长精选混合C' },
+  /** R4, 1.5%, excluded from the discount. */
+  undiscounted: { code: '901310', name: '观澜价值优选混合A' },
+  equity: { code: '901420', name: '星野科技创新股票A' },
+  suspended: { code: '901530', name: '砺石医疗健康股票A' },
+  closed: { code: '901540', name: '云岫先进制造混合A' },
+  /** Launched two months before the demo starts. */
+  new: { code: '901550', name: '望舒人工智能混合A' },
+  /** R2, 0.8%. */
+  bond: { code: '901610', name: '松泉稳健纯债债券A' },
+  /** R3, 1.2%. */
+  index: { code: '901720', name: '澄江沪深300指数A' },
+  qdii: { code: '901830', name: '远汀纳斯达克100指数(QDII)A' },
+  usd: { code: '901831', name: '远汀纳斯达克100指数(QDII)美元现汇' },
+  /** R3. Pays on the first trading day from the 15th of March, June, September and December. */
+  dividend: { code: '901910', name: '南屏红利回报混合A' },
+  /** Split two for one about five months before the demo starts. */
+  split: { code: '901920', name: '澄江中证500指数A' },
+} as const;

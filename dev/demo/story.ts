@@ -1,0 +1,8 @@
+import type { DemoStep } from './demo-step';
+import { accountSteps } from './steps/account.steps';
+
+/** Each feature's demo content and test investors' steps. On one day they go in this order. */
+export const STORY: DemoStep[][] = [
+  // Accounts come first, since every other step needs them.
+  accountSteps,
+];
