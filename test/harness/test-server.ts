@@ -5,6 +5,7 @@ import { Caller } from '../../dev/sandbox/caller';
 import { createDatabase, dropDatabase } from '../../dev/sandbox/databases';
 import { Investor } from '../../dev/sandbox/investor';
 import { createSandbox } from '../../dev/sandbox/sandbox';
+import { StaffMember } from '../../dev/sandbox/staff-member';
 import { travel } from '../../dev/sandbox/travel';
 import { inventIdentity } from '../../dev/stand-ins/identities';
 import { throwawayName } from './template-database';
@@ -51,6 +52,7 @@ export async function startTestServer({ now = '2026-03-02 10:00', env = {} } = {
     guest: new Caller(app),
     newUser,
     newInvestor,
+    staff: (role, colleague = undefined) => StaffMember.signIn(sandbox, role, colleague),
     travelTo: (time, options = {}) => travel(sandbox, shanghai(time), options),
     drainOutbox: () => app.get(Outbox).drain(),
   };

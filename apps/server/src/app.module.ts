@@ -9,12 +9,14 @@ import { OnboardingModule } from './onboarding/onboarding.module';
 import { PaymentModule } from './payment/payment.module';
 import { PlatformModule } from './platform/platform.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
+import { StaffModule } from './staff/staff.module';
 
 @Module({
   imports: [
     PlatformModule,
     CalendarModule,
     AuthModule,
+    StaffModule,
     NotificationModule,
     PaymentModule,
     AccountModule,

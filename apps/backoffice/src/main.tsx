@@ -1,0 +1,3 @@
+import { startOffice } from './shell/start-office';
+
+startOffice();

@@ -1,0 +1,18 @@
+import { ScrollText, UserCog } from 'lucide-react';
+import type { OfficePage } from './shell/office-page';
+
+/** Every page, in the order of the menu. `roles` only hides a page: the server holds the rule. */
+// prettier-ignore
+export const PAGES: OfficePage[] = [
+  // 工作台
+
+  // 客户
+
+  // 市场与产品
+
+  // 内容
+
+  // 系统
+  { path: 'members', title: '员工', group: '系统', icon: UserCog, roles: ['administrator'], load: () => import('./members/members-page') },
+  { path: 'audit', title: '审计日志', group: '系统', icon: ScrollText, roles: ['compliance'], load: () => import('./audit/audit-page') },
+];
