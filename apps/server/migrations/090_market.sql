@@ -69,6 +69,7 @@ CREATE TABLE navs (
   flagged boolean NOT NULL DEFAULT false,
   PRIMARY KEY (fund_code, date)
 );
+CREATE INDEX ON navs (fund_code, date) WHERE flagged;
 
 CREATE TABLE distributions (
   fund_code text COLLATE "C" NOT NULL REFERENCES funds,

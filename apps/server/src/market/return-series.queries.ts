@@ -1,11 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
-import {
-  compoundedIncomes,
-  totalReturnSeries,
-  type Distribution,
-  type Point,
-} from '@hecang/domain/fund/total-return.rules';
+import { growthSeries, type Point } from '@hecang/domain/fund/total-return.rules';
 import type { Sql } from '../platform/database/sql';
 
 export interface ReturnSeries {
@@ -56,7 +52,5 @@ function seriesOf({ fundCode, type, days, distributions }: SeriesRow): ReturnSer
     date: day.slice(0, 10),
     value: Number(day.slice(10)),
   }));
-  const series =
-    type === 'money' ? compoundedIncomes(points) : totalReturnSeries(points, distributions ?? []);
-  return { fundCode, type, series };
+  return { fundCode, type, series: growthSeries(type, points, distributions ?? []) };
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { toMoney, type Decimal } from '../number/decimal';
+import type { FundTerms } from './fund-terms.schema';
 
 const DISCOUNT = '0.1';
 
@@ -13,6 +14,10 @@ export interface SubscriptionFee {
   /** What the fee would be with no discount. */
   standardFee: Decimal;
 }
+
+/** A fund whose fee is nil or unknown has nothing to discount. */
+export const isDiscounted = (fund: Pick<FundTerms, keyof FeeTerms>): boolean =>
+  !fund.discountExcluded && Number(fund.standardFeeRate) > 0;
 
 export const chargedFeeRate = ({ standardFeeRate, discountExcluded }: FeeTerms): Decimal =>
   discountExcluded ? standardFeeRate : Big(standardFeeRate).times(DISCOUNT).toFixed();

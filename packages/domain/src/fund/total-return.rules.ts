@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { daysBetween, type BusinessDate } from '../calendar/business-date';
 import type { Decimal } from '../number/decimal';
+import type { Distribution } from './fund-history.schema';
+import type { FundType } from './fund-terms.schema';
 import { periodStart, type ReturnPeriod } from './period.rules';
 
 /** A value older than this does not stand for a date. */
@@ -10,12 +12,6 @@ export const MAX_GAP_DAYS = 15;
 export interface Point {
   date: BusinessDate;
   value: number;
-}
-
-export interface Distribution {
-  date: BusinessDate;
-  cashPerUnit: Decimal;
-  splitRatio: Decimal;
 }
 
 /** A statistic as it goes on the wire. Eight places leave the rounding to whoever shows it. */
@@ -36,11 +32,18 @@ export function totalReturnSeries(
   });
 }
 
-/** The same for a money fund, from its daily incomes per 10,000. */
-export function compoundedIncomes(incomes: readonly Point[]): Point[] {
+function compoundedIncomes(incomes: readonly Point[]): Point[] {
   let value = 1;
   return incomes.map((income) => ({ date: income.date, value: (value *= 1 + income.value / 1e4) }));
 }
+
+/** The total-return series of any fund, from its NAVs or a money fund's incomes per 10,000. */
+export const growthSeries = (
+  type: FundType,
+  published: readonly Point[],
+  distributions: readonly Distribution[],
+): Point[] =>
+  type === 'money' ? compoundedIncomes(published) : totalReturnSeries(published, distributions);
 
 /** The position of the last point on or before a date, or -1. */
 export function positionAt(series: readonly { date: BusinessDate }[], date: BusinessDate): number {

@@ -1,0 +1,92 @@
+import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
+import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
+import { isDiscounted } from '@hecang/domain/fund/subscription-fee.rules';
+import { LRUCache } from 'lru-cache';
+import { isVisibleTo, type Audience } from '../market/fund-visibility';
+import type { Listing } from './load-listings';
+import { normalised, SearchIndex } from './search-index';
+
+const MAX_REMEMBERED_ROWS = 2_000_000;
+const MAX_REMEMBERED_LISTS = 2_000;
+
+type Criteria = Omit<FundQuery, 'cursor'>;
+
+/** Private funds are subscribed to by request, never by an ordinary buy. */
+const isBuyable = (fund: Listing): boolean =>
+  fund.reasonNotBuyable === null && fund.type !== 'private';
+
+function meets(fund: Listing, criteria: Criteria): boolean {
+  const { type, risk, discounted, buyable, codes, manager, companyId, trackedIndex } = criteria;
+  return (
+    (!type || fund.type === type) &&
+    (!risk || risk.includes(fund.riskLevel)) &&
+    (discounted === undefined || isDiscounted(fund) === discounted) &&
+    (buyable === undefined || isBuyable(fund) === buyable) &&
+    (!codes || codes.includes(fund.code)) &&
+    (!manager || fund.managers.includes(manager)) &&
+    (!companyId || fund.companyId === companyId) &&
+    (!trackedIndex || fund.trackedIndexCode === trackedIndex)
+  );
+}
+
+/** Best return first. Then come stale funds, those with no such return, and those with no NAV. */
+function byReturn(funds: readonly Listing[], period: ReturnPeriod): Listing[] {
+  return funds
+    .map((fund) => ({
+      fund,
+      unknowns: [fund.ranks[period], fund.returns[period], fund.nav].filter((x) => x === null)
+        .length,
+      gain: Number(fund.returns[period]),
+    }))
+    .sort((a, b) => a.unknowns - b.unknowns || b.gain - a.gain)
+    .map(({ fund }) => fund);
+}
+
+/** Every fund at one moment. It never changes, so its orders, index and answers can be kept. */
+export class CatalogueSnapshot {
+  private readonly byCode: Map<string, Listing>;
+  private readonly orders: Partial<Record<ReturnPeriod, Listing[]>> = {};
+  private searchIndex?: SearchIndex<Listing>;
+  private readonly answers = new LRUCache<string, Listing[]>({
+    max: MAX_REMEMBERED_LISTS,
+    maxSize: MAX_REMEMBERED_ROWS,
+    sizeCalculation: (funds) => funds.length + 1,
+  });
+
+  constructor(private readonly listings: readonly Listing[]) {
+    this.byCode = new Map(listings.map((fund) => [fund.code, fund]));
+  }
+
+  /** In the order given, without those that are unknown or hidden. */
+  find(audience: Audience, codes: readonly string[]): Listing[] {
+    return codes
+      .flatMap((code) => this.byCode.get(code) ?? [])
+      .filter((fund) => isVisibleTo(audience, fund));
+  }
+
+  select(audience: Audience, criteria: Criteria): Listing[] {
+    const key = audience + JSON.stringify(criteria);
+    const funds =
+      this.answers.get(key) ??
+      this.candidates(audience, criteria).filter(
+        (fund) => isVisibleTo(audience, fund) && meets(fund, criteria),
+      );
+    this.answers.set(key, funds);
+    return funds;
+  }
+
+  private candidates(audience: Audience, { q = '', codes, period }: Criteria): Listing[] {
+    const words = normalised(q);
+    const chosen = words ? this.search(words) : codes && this.find(audience, codes);
+    if (!chosen) return this.orderedBy(period ?? 'year');
+    return period ? byReturn(chosen, period) : chosen;
+  }
+
+  private search(words: string): Listing[] {
+    return (this.searchIndex ??= new SearchIndex(this.orderedBy('year'))).find(words);
+  }
+
+  private orderedBy(period: ReturnPeriod): Listing[] {
+    return (this.orders[period] ??= byReturn(this.listings, period));
+  }
+}

@@ -1,0 +1,33 @@
+import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { IndexClose } from '@hecang/domain/fund/fund-history.schema';
+import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
+import { toFraction } from '@hecang/domain/fund/total-return.rules';
+import { toMoney, type Decimal } from '@hecang/domain/number/decimal';
+import Big from 'big.js';
+import { returnsSince } from './history.rules';
+import type { IndexRow } from './index.queries';
+
+function movement(
+  level: Decimal | null = null,
+  previous?: Decimal,
+): Pick<IndexQuote, 'level' | 'pointChange' | 'change'> {
+  if (!level || !previous) return { level, pointChange: null, change: null };
+  const change = toFraction(Number(level) / Number(previous) - 1);
+  return { level, pointChange: toMoney(Big(level).minus(previous)), change };
+}
+
+/** An intraday quote stands until its day's close arrives. */
+export function latestQuote({ quote, quoteAt, closeDate, closes, ...index }: IndexRow): IndexQuote {
+  const [close, previousClose] = closes ?? [];
+  return quoteAt && dateOf(quoteAt) > (closeDate ?? '')
+    ? { ...index, ...movement(quote, close), date: dateOf(quoteAt), quoteAt }
+    : { ...index, ...movement(close, previousClose), date: closeDate, quoteAt: null };
+}
+
+export function indexReturnsSince(
+  closes: readonly IndexClose[],
+  start: BusinessDate,
+): (date: BusinessDate) => Decimal | null {
+  const series = closes.map(({ date, close }) => ({ date, value: Number(close) }));
+  return returnsSince(series, start);
+}

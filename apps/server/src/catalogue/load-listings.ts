@@ -1,0 +1,93 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
+import {
+  DEFAULT_LADDERS,
+  oldestFreshNavDate,
+  reasonNotBuyable,
+} from '@hecang/domain/fund/fund-terms.rules';
+import type { Fund, FundDetail } from '@hecang/domain/fund/fund.schema';
+import { byPeriod, type ByPeriod } from '@hecang/domain/fund/period.rules';
+import type { EstimateFields } from '@hecang/domain/fund/quote.schema';
+import type { Decimal } from '@hecang/domain/number/decimal';
+import type { Sql } from '../platform/database/sql';
+import { listDistributions } from './history.queries';
+import { describeDays, type DescribedDay } from './history.rules';
+import {
+  listLatestDays,
+  listListings,
+  listTypeStandings,
+  type ListingRow,
+  type TypeStanding,
+} from './listing.queries';
+
+/** A fund as the catalogue keeps it: all of a row that stays the same through the day. */
+export interface Listing
+  extends
+    Omit<Fund, keyof EstimateFields | 'rank' | 'rankedCount'>,
+    Pick<FundDetail, 'ranks' | 'rankedCounts' | 'typeAverages'> {
+  trackedIndexCode: string | null;
+  /** What today's estimate is measured against. */
+  previousTradingDayNav: Decimal | null;
+}
+
+interface Context {
+  freshSince: BusinessDate;
+  previousTradingDay: BusinessDate;
+  types: TypeStanding[];
+}
+
+const NONE = byPeriod(() => null);
+
+const periodsOf = <Value>(values?: (Value | null)[] | null): ByPeriod<Value | null> =>
+  values ? byPeriod((_period, index) => values[index] ?? null) : NONE;
+
+function byFund<Row extends { fundCode: string }>(rows: Row[]): (code: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) groups.set(row.fundCode, [...(groups.get(row.fundCode) ?? []), row]);
+  return (code) => groups.get(code) ?? [];
+}
+
+export async function loadListings(
+  sql: Sql,
+  calendar: TradingCalendar,
+  today: BusinessDate,
+): Promise<Listing[]> {
+  const rows = await listListings(sql);
+  const codes = rows.map((row) => row.code);
+  const daysOf = byFund(await listLatestDays(sql, today));
+  const distributionsOf = byFund(await listDistributions(sql, codes));
+  // Browsing goes on when the calendar has run out, though trading does not.
+  const knownDay = today < calendar.lastKnownDate ? today : calendar.lastKnownDate;
+  const context = {
+    freshSince: oldestFreshNavDate(calendar, knownDay),
+    previousTradingDay: calendar.addTradingDays(knownDay, -1),
+    types: await listTypeStandings(sql),
+  };
+  return rows.map((row) =>
+    listingOf(row, describeDays(row.type, daysOf(row.code), distributionsOf(row.code)), context),
+  );
+}
+
+function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Listing {
+  const latest = days.at(-1);
+  const peers = context.types.find(({ type }) => type === row.type);
+  const terms = {
+    ...row,
+    redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type],
+    nav: latest?.nav ?? null,
+    navDate: latest?.date ?? null,
+  };
+  return {
+    ...terms,
+    reasonNotBuyable: reasonNotBuyable(terms, context.freshSince),
+    dayChange: latest?.dayChange ?? null,
+    incomePer10k: latest?.incomePer10k ?? null,
+    sevenDayYield: latest?.sevenDayYield ?? null,
+    previousTradingDayNav:
+      days.find(({ date }) => date === context.previousTradingDay)?.nav ?? null,
+    returns: periodsOf(row.returns),
+    ranks: periodsOf(row.ranks),
+    rankedCounts: byPeriod((_period, index) => peers?.rankedCounts[index] ?? 0),
+    typeAverages: periodsOf(peers?.averageReturns),
+  };
+}
