@@ -3,7 +3,9 @@ import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
+import { CatalogueModule } from './catalogue/catalogue.module';
 import { DayRunModule } from './day-run/day-run.module';
+import { MarketModule } from './market/market.module';
 import { NotificationModule } from './notification/notification.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
 import { PaymentModule } from './payment/payment.module';
@@ -20,6 +22,8 @@ import { StaffModule } from './staff/staff.module';
     NotificationModule,
     PaymentModule,
     AccountModule,
+    MarketModule,
+    CatalogueModule,
     CashModule,
     OnboardingModule,
     ReconciliationModule,

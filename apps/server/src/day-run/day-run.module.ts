@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
+import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
 import { DaySteps } from './day-steps';
 import { DayTicker } from './day-ticker';
 import { RunDueUseCase } from './run-due.usecase';
 
 @Module({
-  imports: [CalendarModule, PaymentModule],
+  imports: [CalendarModule, PaymentModule, MarketModule],
   providers: [DaySteps, RunDueUseCase, DayTicker],
   exports: [RunDueUseCase],
 })

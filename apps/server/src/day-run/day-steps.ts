@@ -1,5 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
+import { Calendar } from '../calendar/calendar';
+import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
 
 /** Named steps, in order. Each can be repeated, or killed and begun again, with the same result. */
@@ -14,7 +16,11 @@ export interface RunDay {
 
 @Injectable()
 export class DaySteps {
-  constructor(private readonly chaseTransfers: ChaseTransfersUseCase) {}
+  constructor(
+    private readonly calendar: Calendar,
+    private readonly chaseTransfers: ChaseTransfersUseCase,
+    private readonly refreshFigures: RefreshFiguresUseCase,
+  ) {}
 
   morning(_day: RunDay): Steps {
     return {
@@ -22,8 +28,10 @@ export class DaySteps {
     };
   }
 
-  close(_day: RunDay): Steps {
-    return {};
+  close(day: RunDay): Steps {
+    return {
+      ...(day.isLatest && { figures: () => this.refreshFigures.execute(this.calendar.today()) }),
+    };
   }
 
   /** Stored deadlines, which can fall at any minute. */

@@ -4,7 +4,7 @@ import { idSchema } from '../api/id.schema';
 import { optionalParam } from '../api/page.schema';
 import { dateSchema } from '../calendar/calendar.schema';
 import { FUND_TYPES, fundCodeSchema } from './fund-terms.schema';
-import { CHART_PERIODS, RETURN_PERIODS } from './period.rules';
+import { BEFORE_ANY_FUND, CHART_PERIODS, RETURN_PERIODS } from './period.rules';
 import { indexCodeSchema } from './quote.schema';
 
 export const MAX_SEARCH_LENGTH = 60;
@@ -46,7 +46,9 @@ export type FundQuery = z.infer<typeof fundQuerySchema>;
 export const estimateQuerySchema = z.object({ codes: commaList(fundCodeSchema, MAX_CODES) });
 export type EstimateQuery = z.infer<typeof estimateQuerySchema>;
 
-export const historyQuerySchema = z.object({ cursor: optionalParam(dateSchema) });
+export const historyQuerySchema = z.object({
+  cursor: optionalParam(dateSchema.refine((date) => date >= BEFORE_ANY_FUND, '翻页参数不正确')),
+});
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
 export const periodQuerySchema = z.object({ period: z.enum(CHART_PERIODS).default('year') });

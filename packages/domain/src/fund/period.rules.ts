@@ -17,7 +17,7 @@ export const CHART_PERIODS = [...RETURN_PERIODS, 'all'] as const;
 export type ChartPeriod = (typeof CHART_PERIODS)[number];
 
 const MONTHS = { month: 1, quarter: 3, halfYear: 6, year: 12, twoYear: 24, threeYear: 36 };
-const BEFORE_ANY_FUND = '1990-01-01';
+export const BEFORE_ANY_FUND = '1990-01-01';
 
 /** A period is measured from the last value on or before this date. */
 export function periodStart(period: ChartPeriod, end: BusinessDate): BusinessDate {
