@@ -6,6 +6,7 @@ import { createValidationPipe } from '@hecang/server/platform/http/validation.pi
 import { z } from 'zod';
 import { Investor } from '../sandbox/investor';
 import type { Sandbox } from '../sandbox/sandbox';
+import { addStaffSignInRoutes } from '../sandbox/staff-member';
 import { BANK_MODES } from '../stand-ins/stand-in-bank';
 import type { Timekeeper } from './timekeeper';
 
@@ -26,6 +27,8 @@ export function addDevRoutes(sandbox: Sandbox, timekeeper: Timekeeper, officeUrl
   const read = <Input>(schema: z.ZodType<Input>, input: unknown): Promise<Input> =>
     validation.transform(input as Input, { type: 'body', schema });
   const state = (): object => ({ now: clock.now(), officeUrl: officeUrl ?? null });
+
+  addStaffSignInRoutes(sandbox);
 
   routes.get('/dev/state', async () => state());
 
