@@ -24,3 +24,13 @@ export const FEATURED_FUNDS = {
   /** Split two for one about five months before the demo starts. */
   split: { code: '901920', name: '澄江中证500指数A' },
 } as const;
+
+/** R5, from ¥1,000,000, held for 180 days. */
+export const PRIVATE_FUNDS = [
+  { code: '901951', company: '沉璧资产', title: '价值1号', theme: 'value' },
+  { code: '901952', company: '沉璧资产', title: '红利3号', theme: 'dividend' },
+  { code: '901953', company: '九皋投资', title: '成长2号', theme: 'growth' },
+  { code: '901954', company: '九皋投资', title: '科创5号', theme: 'tech' },
+  { code: '901955', company: '濯缨资本', title: '医药精选1号', theme: 'health' },
+  { code: '901956', company: '见山资产', title: '周期6号', theme: 'resources' },
+] as const;
