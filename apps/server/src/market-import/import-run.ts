@@ -1,0 +1,68 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { Transaction } from '../platform/database/sql';
+import { fundCodeCell } from './cell/text-cell.rules';
+import { listKnownCodes } from './kind/fund.queries';
+import type { CellParser } from './sheet/column';
+import { FileFault } from './sheet/file-fault';
+import type { Batch } from './sheet/open-table';
+import type { Row } from './sheet/row';
+import { Tally } from './tally';
+
+interface Source {
+  batches: AsyncIterable<Batch>;
+  /** What a file with no code column is about. */
+  impliedCode?: string;
+  onProgress?: (rowsRead: number) => void;
+}
+
+/** One file on its way in: what the importer of every kind works with. */
+export class ImportRun {
+  readonly tally = new Tally();
+
+  constructor(
+    readonly tx: Transaction,
+    readonly today: BusinessDate,
+    private readonly source: Source,
+  ) {}
+
+  async *batches(): AsyncGenerator<Row[]> {
+    for await (const { rows } of this.source.batches) {
+      this.tally.counts.read += rows.length;
+      const data = rows.filter((row) => this.holdsData(row));
+      if (data.length > 0) yield data;
+      this.source.onProgress?.(this.tally.counts.read);
+    }
+  }
+
+  /** The rows about funds that we list. The others are skipped. */
+  async *fundBatches(): AsyncGenerator<{ code: string; row: Row }[]> {
+    const known = new Set<string>();
+    for await (const rows of this.batches()) {
+      const coded = rows.map((row) => ({ code: this.codeOf(row, fundCodeCell), row }));
+      const unmet = new Set(coded.map(({ code }) => code).filter((code) => !known.has(code)));
+      if (unmet.size > 0) {
+        for (const code of await listKnownCodes(this.tx, [...unmet])) known.add(code);
+      }
+      for (const { code, row } of coded) if (!known.has(code)) this.skipUnlisted(code, row);
+      yield coded.filter(({ code }) => known.has(code));
+    }
+  }
+
+  codeOf(row: Row, parse: CellParser<string>): string {
+    if (row.has('code')) return row.require('code', parse);
+    if (this.source.impliedCode) return this.source.impliedCode;
+    throw new FileFault('没有代码列，文件名里也没有唯一的 6 位代码，请指定基金代码');
+  }
+
+  private holdsData(row: Row): boolean {
+    const remark = row.remark();
+    if (remark === undefined) row.checkWidth();
+    else this.tally.skip(row.line, remark, '说明或合计，不是数据');
+    return remark === undefined;
+  }
+
+  private skipUnlisted(code: string, row: Row): void {
+    if (!row.has('code')) throw new FileFault(`基金库里没有 ${code}，请先导入它的基金资料`);
+    this.tally.skip(row.line, code, '基金库里没有这只基金');
+  }
+}

@@ -1,0 +1,18 @@
+import { pastDateCell } from '../cell/date-cell.rules';
+import { incomeCell, yieldCell } from '../cell/number-cell.rules';
+import type { ImportRun } from '../import-run';
+import { SeriesWriter, type RowPoint } from '../series/series-writer';
+
+export async function importMoneyYields(run: ImportRun): Promise<void> {
+  const writer = new SeriesWriter(run.tx, 'money_yields', run.tally);
+  const dateCell = pastDateCell(run.today);
+  for await (const rows of run.fundBatches()) {
+    const points: RowPoint[] = [];
+    for (const { code, row } of rows) {
+      const figures = [row.read('incomePer10k', incomeCell), row.read('sevenDayYield', yieldCell)];
+      if (figures[0]) points.push({ code, date: row.require('date', dateCell), figures, row });
+      else run.tally.skip(row.line, code, '没有万份收益');
+    }
+    await writer.write(points);
+  }
+}

@@ -1,0 +1,117 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import { percentOf } from '@hecang/domain/market-import/fund-settings.rules';
+import Big from 'big.js';
+import type { Transaction } from '../../platform/database/sql';
+import type { Row } from '../sheet/row';
+import type { Tally } from '../tally';
+import { DaySet } from './day-set';
+import {
+  copyPoints,
+  findPoints,
+  listLatestDates,
+  updatePoints,
+  type Figures,
+  type Point,
+  type Series,
+} from './series.queries';
+
+export interface RowPoint extends Point {
+  row: Row;
+  /** What was stored, on a point that changed it. */
+  before?: Figures;
+}
+
+const PHRASES: Record<Series, (figures: Figures) => Figures> = {
+  navs: ([nav, total]) => [`单位净值 ${nav}`, total && `累计净值 ${total}`],
+  money_yields: ([income, rate]) => [`万份收益 ${income}`, rate && `七日年化 ${percentOf(rate)}%`],
+  distributions: ([cash, ratio]) => [
+    cash && `每份分红 ${cash} 元`,
+    ratio && `每份折算 ${ratio} 份`,
+  ],
+  index_closes: ([close]) => [`收盘 ${close}`],
+};
+
+const keyOf = ({ code, date }: Point): string => `${code} ${date}`;
+
+/** Whether some figure is given on both sides, with different values. */
+const contradicts = (stated: Figures, stored: Figures): boolean =>
+  stated.some(
+    (figure, at) => figure && figure !== stored[at] && !Big(figure).eq(stored[at] ?? figure),
+  );
+
+/** Merges a file's points into a table, batch by batch. */
+export class SeriesWriter {
+  private readonly seen = new DaySet();
+  private readonly latestStored = new Map<string, BusinessDate>();
+
+  constructor(
+    private readonly tx: Transaction,
+    private readonly series: Series,
+    private readonly tally: Tally,
+  ) {}
+
+  /** Answers with the points that added or changed something. */
+  async write(points: RowPoint[]): Promise<RowPoint[]> {
+    await this.learnLatestDates(points);
+    // Most points are later than anything stored, and go in with no look-up.
+    const [later, others]: [RowPoint[], RowPoint[]] = [[], []];
+    const repeats = new Set<RowPoint>();
+    for (const point of points) {
+      const isFirst = this.seen.add(point.code, point.date);
+      if (!isFirst) repeats.add(point);
+      const isLater = isFirst && point.date > (this.latestStored.get(point.code) ?? '');
+      (isLater ? later : others).push(point);
+    }
+    await copyPoints(this.tx, this.series, later);
+    const written = others.length > 0 ? later.concat(await this.merge(others, repeats)) : later;
+    for (const point of written) this.count(point);
+    return written;
+  }
+
+  private async learnLatestDates(points: Point[]): Promise<void> {
+    const codes = new Set(points.map(({ code }) => code));
+    const unmet = [...codes].filter((code) => !this.latestStored.has(code));
+    if (unmet.length === 0) return;
+    for (const { code, date } of await listLatestDates(this.tx, this.series, unmet)) {
+      this.latestStored.set(code, date ?? '');
+    }
+  }
+
+  private async merge(points: RowPoint[], repeats: Set<RowPoint>): Promise<RowPoint[]> {
+    const found = await findPoints(this.tx, this.series, points);
+    const stored = new Map(found.map((point) => [keyOf(point), point.figures]));
+    const [added, changed]: [RowPoint[], RowPoint[]] = [[], []];
+    for (const point of points) {
+      const key = keyOf(point);
+      const before = stored.get(key);
+      if (!before) {
+        added.push(point);
+        stored.set(key, point.figures);
+        continue;
+      }
+      const differs = contradicts(point.figures, before);
+      if (differs && repeats.has(point))
+        throw point.row.fault(`${key} 在前面出现过，且数值不同`, 'date');
+      if (!differs && point.figures.every((figure, at) => !figure || before[at])) continue;
+      const figures = before.map((figure, at) => point.figures[at] ?? figure);
+      changed.push({ ...point, figures, before });
+      stored.set(key, figures);
+    }
+    await copyPoints(this.tx, this.series, added);
+    await updatePoints(this.tx, this.series, changed);
+    return added.concat(changed);
+  }
+
+  private count(point: RowPoint): void {
+    this.tally.count(point.before ? 'changed' : 'added', () => ({
+      line: point.row.line,
+      subject: keyOf(point),
+      before: point.before ? this.describe(point.before) : null,
+      after: this.describe(point.figures),
+    }));
+  }
+
+  private describe(figures: Figures): string {
+    return PHRASES[this.series](figures).filter(Boolean).join('，');
+  }
+}

@@ -1,0 +1,14 @@
+/** What is wrong with a file, in the operator's words, and where. */
+export class FileFault extends Error {
+  constructor(
+    reason: string,
+    readonly place = '',
+  ) {
+    super(reason);
+  }
+}
+
+const QUOTED_LENGTH = 40;
+
+export const quoted = (text: string): string =>
+  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
