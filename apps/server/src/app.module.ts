@@ -5,6 +5,7 @@ import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { DayRunModule } from './day-run/day-run.module';
+import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { NotificationModule } from './notification/notification.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
@@ -23,6 +24,7 @@ import { StaffModule } from './staff/staff.module';
     PaymentModule,
     AccountModule,
     MarketModule,
+    MarketImportModule,
     CatalogueModule,
     CashModule,
     OnboardingModule,

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { MARKET_TOPIC } from '../market/market-topics';
 import { raiseMarketVersion } from '../market/market-version.queries';
 import { Broadcast } from '../platform/database/broadcast';
 import type { Transaction } from '../platform/database/sql';
@@ -10,6 +11,6 @@ export class AnnounceMarketChangeUseCase {
 
   async execute(tx: Transaction): Promise<void> {
     await raiseMarketVersion(tx);
-    await this.broadcast.send(tx, 'market');
+    await this.broadcast.send(tx, MARKET_TOPIC);
   }
 }

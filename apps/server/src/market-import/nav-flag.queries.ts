@@ -1,18 +1,20 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import { MAX_GAP_DAYS } from '@hecang/domain/fund/total-return.rules';
 import type { NavMove } from '@hecang/domain/market-import/import-report.schema';
 import { columnsOf, type Sql, type Transaction } from '../platform/database/sql';
 import type { Span } from './series/day-set';
 
 const MAX_DAILY_MOVE = '0.25';
-/** Longer than any exchange holiday. Across a wider gap a move is not a day's move. */
-const MAX_GAP_DAYS = 15;
 
 export interface NavKey {
   fundCode: string;
   date: BusinessDate;
 }
 
-/** The NAVs in these spans that moved too far, with no distribution to explain it. */
+/**
+ * The NAVs in these spans that moved too far, with no distribution to explain it. A move across a
+ * gap in the history is not a day's move.
+ */
 export function listJumps(sql: Sql, spans: Span[]): Promise<NavMove[]> {
   return sql.rows(
     `SELECT span.code AS fund_code, move.date, nav, previous_nav
