@@ -4,14 +4,16 @@ import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
 import type { Entry } from '../ledger/ledger.rules';
 import type { NewNotice } from '../notification/notice.queries';
 
+/** Orders' payouts are returned under the same kind of entry, so a bare id could clash. */
+export const withdrawalReference = (moveId: string): string => `withdrawal:${moveId}`;
+
 /** A paid top-up and a returned withdrawal are in transit, and go on into the cash account. */
 export function entriesOnFinish(move: CashMove): Entry[] {
   const entry = { userId: move.userId, amount: move.amount, memo: cardLabel(move) };
   if (move.kind === 'topUp') {
     return move.status === 'succeeded' ? [{ ...entry, kind: 'topUp', reference: move.id }] : [];
   }
-  // Orders' payouts are returned under the same kind, so a bare id could clash with theirs.
-  const reference = `withdrawal:${move.id}`;
+  const reference = withdrawalReference(move.id);
   return move.status === 'failed' ? [{ ...entry, kind: 'payoutReturned', reference }] : [];
 }
 

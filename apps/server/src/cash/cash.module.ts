@@ -5,7 +5,9 @@ import { NotificationModule } from '../notification/notification.module';
 import { PaymentModule } from '../payment/payment.module';
 import { CashMoveController } from './cash-move.controller';
 import { CashController } from './cash.controller';
+import { CreditCashIncomeUseCase } from './credit-cash-income.usecase';
 import { FinishCashMovesUseCase } from './finish-cash-moves.usecase';
+import { PayDueWithdrawalsUseCase } from './pay-due-withdrawals.usecase';
 import { ReadCashAccountUseCase } from './read-cash-account.usecase';
 import { TopUpUseCase } from './top-up.usecase';
 import { WithdrawUseCase } from './withdraw.usecase';
@@ -13,7 +15,14 @@ import { WithdrawUseCase } from './withdraw.usecase';
 @Module({
   imports: [CalendarModule, NotificationModule, PaymentModule, AccountModule],
   controllers: [CashController, CashMoveController],
-  providers: [ReadCashAccountUseCase, TopUpUseCase, WithdrawUseCase, FinishCashMovesUseCase],
-  exports: [ReadCashAccountUseCase],
+  providers: [
+    ReadCashAccountUseCase,
+    TopUpUseCase,
+    WithdrawUseCase,
+    FinishCashMovesUseCase,
+    CreditCashIncomeUseCase,
+    PayDueWithdrawalsUseCase,
+  ],
+  exports: [ReadCashAccountUseCase, CreditCashIncomeUseCase, PayDueWithdrawalsUseCase],
 })
 export class CashModule {}

@@ -63,8 +63,9 @@ export class WithdrawUseCase {
     const card = await chooseCard(tx, userId, today, cardId);
     const payment = { userId, cardId: card.id, amount };
     const id = await insertMove(tx, now, { ...payment, ...timing });
+    const { kind, arrivalDate: valueDate } = timing;
     await postEntries(tx, now, [
-      { userId, kind: timing.kind, reference: id, amount, memo: cardLabel(card) },
+      { userId, kind, reference: id, amount, memo: cardLabel(card), valueDate },
     ]);
     await this.live.toInvestors(tx, [userId], '/cash');
     return { id, ...payment };
