@@ -5,6 +5,7 @@ import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { DayRunModule } from './day-run/day-run.module';
+import { DepositModule } from './deposit/deposit.module';
 import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { NotificationModule } from './notification/notification.module';
@@ -27,6 +28,7 @@ import { StaffModule } from './staff/staff.module';
     MarketImportModule,
     CatalogueModule,
     CashModule,
+    DepositModule,
     OnboardingModule,
     ReconciliationModule,
     DayRunModule,

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
+import { CashModule } from '../cash/cash.module';
+import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
 import { DaySteps } from './day-steps';
@@ -7,7 +9,7 @@ import { DayTicker } from './day-ticker';
 import { RunDueUseCase } from './run-due.usecase';
 
 @Module({
-  imports: [CalendarModule, PaymentModule, MarketModule],
+  imports: [CalendarModule, PaymentModule, MarketModule, CashModule, DepositModule],
   providers: [DaySteps, RunDueUseCase, DayTicker],
   exports: [RunDueUseCase],
 })

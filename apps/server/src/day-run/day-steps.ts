@@ -1,6 +1,9 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
+import { CreditCashIncomeUseCase } from '../cash/credit-cash-income.usecase';
+import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
+import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
 
@@ -20,10 +23,16 @@ export class DaySteps {
     private readonly calendar: Calendar,
     private readonly chaseTransfers: ChaseTransfersUseCase,
     private readonly refreshFigures: RefreshFiguresUseCase,
+    private readonly creditCashIncome: CreditCashIncomeUseCase,
+    private readonly payDueWithdrawals: PayDueWithdrawalsUseCase,
+    private readonly matureDeposits: MatureDepositsUseCase,
   ) {}
 
-  morning(_day: RunDay): Steps {
+  morning(day: RunDay): Steps {
     return {
+      cashIncome: () => this.creditCashIncome.execute(day.date),
+      deposits: () => this.matureDeposits.execute(day.date),
+      withdrawals: () => this.payDueWithdrawals.execute(day.date),
       transfers: () => this.chaseTransfers.execute('all'),
     };
   }

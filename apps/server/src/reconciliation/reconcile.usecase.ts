@@ -1,10 +1,20 @@
 import { Injectable } from '@nestjs/common';
+import { findAccrualDifferences, findCashMoveDifferences } from '../cash/cash-difference.queries';
+import { findDepositDifferences } from '../deposit/deposit.queries';
+import { findQuotaDifferences } from '../deposit/fixed-income.queries';
 import { findBalanceDifferences } from '../ledger/ledger.queries';
 import type { Difference } from '../ledger/ledger.rules';
 import { findTransferDifferences } from '../payment/transfer.queries';
 import { Database } from '../platform/database/database';
 
-const CHECKS = [findBalanceDifferences, findTransferDifferences];
+const CHECKS = [
+  findBalanceDifferences,
+  findTransferDifferences,
+  findCashMoveDifferences,
+  findAccrualDifferences,
+  findDepositDifferences,
+  findQuotaDifferences,
+];
 
 /** Recomputes everything that is stored as a total from the append-only records behind it. */
 @Injectable()

@@ -1,0 +1,44 @@
+import Big from 'big.js';
+import { addDays, type BusinessDate } from '../calendar/business-date';
+import { toMoney, yuan, type Decimal } from '../number/decimal';
+
+export const TERM_PRODUCT = { name: '短期理财', riskLevel: 'R1', minDays: 7, maxDays: 60 } as const;
+
+const DAYS_IN_ANY_YEAR = 365;
+
+export interface DepositTerms {
+  principal: Decimal;
+  rate: Decimal;
+  termDays: number;
+  startDate: BusinessDate;
+}
+
+export const interestOf = (terms: Omit<DepositTerms, 'startDate'>): Decimal =>
+  toMoney(Big(terms.principal).times(terms.rate).times(terms.termDays).div(DAYS_IN_ANY_YEAR));
+
+/** Holiday or not. */
+export const maturityOf = (terms: Pick<DepositTerms, 'startDate' | 'termDays'>): BusinessDate =>
+  addDays(terms.startDate, terms.termDays);
+
+/** `bands` run from the shortest term to the longest. */
+export const termRateFor = (
+  bands: readonly { fromDays: number; rate: Decimal }[],
+  termDays: number,
+): Decimal | undefined => bands.findLast((band) => band.fromDays <= termDays)?.rate;
+
+/** Why this much of a fixed-income product cannot be bought, or `null` when it can. */
+export function purchaseFault(
+  product: { onSale: boolean; minAmount: Decimal; remaining: Decimal },
+  amount: Decimal = product.minAmount,
+): { code: string; reason: string } | null {
+  if (!product.onSale) return { code: 'NOT_ON_SALE', reason: '该产品已停售' };
+  if (Big(product.remaining).lt(product.minAmount)) {
+    return { code: 'SOLD_OUT', reason: '该产品已售罄' };
+  }
+  if (Big(amount).lt(product.minAmount)) {
+    return { code: 'BELOW_MINIMUM', reason: `该产品 ${yuan(product.minAmount)} 起购` };
+  }
+  return Big(amount).gt(product.remaining)
+    ? { code: 'QUOTA_EXCEEDED', reason: `剩余额度不足，最多还可买入 ${yuan(product.remaining)}` }
+    : null;
+}
