@@ -8,6 +8,7 @@ import { DayRunModule } from './day-run/day-run.module';
 import { DepositModule } from './deposit/deposit.module';
 import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
+import { LiveModule } from './live/live.module';
 import { NotificationModule } from './notification/notification.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
 import { PaymentModule } from './payment/payment.module';
@@ -21,6 +22,7 @@ import { StaffModule } from './staff/staff.module';
     CalendarModule,
     AuthModule,
     StaffModule,
+    LiveModule,
     NotificationModule,
     PaymentModule,
     AccountModule,

@@ -18,6 +18,4 @@ export const GuestOrSignedIn = (): MethodDecorator & ClassDecorator =>
 
 export const UserId = createParamDecorator((_data: unknown, context) => sessionOf(context)?.userId);
 
-export const CurrentSession = createParamDecorator((_data: unknown, context) =>
-  requireSession(context),
-);
+export const CurrentSession = createParamDecorator((_data: unknown, context) => sessionOf(context));
