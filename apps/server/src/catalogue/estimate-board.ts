@@ -1,6 +1,5 @@
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { showsEstimates } from '@hecang/domain/fund/estimate.rules';
-import type { Fund } from '@hecang/domain/fund/fund.schema';
 import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
 import type { EstimateFields, NewEstimate } from '@hecang/domain/fund/quote.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
@@ -12,8 +11,6 @@ import { Clock } from '../platform/clock.port';
 import { Broadcast } from '../platform/database/broadcast';
 import { Database } from '../platform/database/database';
 import type { Listing } from './load-listings';
-
-const NO_ESTIMATE: EstimateFields = { estimate: null, estimateAt: null, estimateChange: null };
 
 /** Null records that a fund has none. */
 type Estimates = Map<string, NewEstimate | null>;
@@ -34,7 +31,7 @@ export class EstimateBoard {
   }
 
   /** Completes listings as replies carry them: with today's estimate, and a period's rank. */
-  async quote(listings: Listing[], period: ReturnPeriod = 'year'): Promise<(Listing & Fund)[]> {
+  async quote(listings: Listing[], period: ReturnPeriod = 'year'): Promise<Listing[]> {
     const now = this.clock.now();
     const today = dateOf(now);
     const estimates = await this.read(showsEstimates(this.calendar.trading, now) ? listings : []);
@@ -42,9 +39,7 @@ export class EstimateBoard {
       const latest = estimates[index];
       return {
         ...listing,
-        ...(latest && dateOf(latest.estimateAt) === today
-          ? fieldsOf(latest, listing)
-          : NO_ESTIMATE),
+        ...(latest && dateOf(latest.estimateAt) === today && fieldsOf(latest, listing)),
         rank: listing.ranks[period],
         rankedCount: listing.rankedCounts[period],
       };

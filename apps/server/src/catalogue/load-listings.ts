@@ -5,9 +5,9 @@ import {
   oldestFreshNavDate,
   reasonNotBuyable,
 } from '@hecang/domain/fund/fund-terms.rules';
+import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
 import type { Fund, FundDetail } from '@hecang/domain/fund/fund.schema';
 import { byPeriod, type ByPeriod } from '@hecang/domain/fund/period.rules';
-import type { EstimateFields } from '@hecang/domain/fund/quote.schema';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
 import { listDistributions } from './history.queries';
@@ -20,26 +20,30 @@ import {
   type TypeStanding,
 } from './listing.queries';
 
-/** A fund as the catalogue keeps it: all of a row that stays the same through the day. */
-export interface Listing
-  extends
-    Omit<Fund, keyof EstimateFields | 'rank' | 'rankedCount'>,
-    Pick<FundDetail, 'ranks' | 'rankedCounts' | 'typeAverages'> {
+/** A fund as the catalogue keeps it. `EstimateBoard` fills in its estimate for each reply. */
+export interface Listing extends Fund, Pick<FundDetail, 'ranks' | 'rankedCounts' | 'typeAverages'> {
   trackedIndexCode: string | null;
   /** What today's estimate is measured against. */
   previousTradingDayNav: Decimal | null;
 }
 
+type Peers = Pick<Listing, 'rankedCounts' | 'typeAverages'>;
+
 interface Context {
   freshSince: BusinessDate;
   previousTradingDay: BusinessDate;
-  types: TypeStanding[];
+  peers: Map<FundType, Peers>;
 }
 
 const NONE = byPeriod(() => null);
 
 const periodsOf = <Value>(values?: (Value | null)[] | null): ByPeriod<Value | null> =>
   values ? byPeriod((_period, index) => values[index] ?? null) : NONE;
+
+const peersOf = (standing?: TypeStanding): Peers => ({
+  rankedCounts: byPeriod((_period, index) => standing?.rankedCounts[index] ?? 0),
+  typeAverages: periodsOf(standing?.averageReturns),
+});
 
 function byFund<Row extends { fundCode: string }>(rows: Row[]): (code: string) => Row[] {
   const groups = new Map<string, Row[]>();
@@ -56,12 +60,13 @@ export async function loadListings(
   const codes = rows.map((row) => row.code);
   const daysOf = byFund(await listLatestDays(sql, today));
   const distributionsOf = byFund(await listDistributions(sql, codes));
+  const standings = await listTypeStandings(sql);
   // Browsing goes on when the calendar has run out, though trading does not.
   const knownDay = today < calendar.lastKnownDate ? today : calendar.lastKnownDate;
   const context = {
     freshSince: oldestFreshNavDate(calendar, knownDay),
     previousTradingDay: calendar.addTradingDays(knownDay, -1),
-    types: await listTypeStandings(sql),
+    peers: new Map(standings.map((standing) => [standing.type, peersOf(standing)])),
   };
   return rows.map((row) =>
     listingOf(row, describeDays(row.type, daysOf(row.code), distributionsOf(row.code)), context),
@@ -70,24 +75,29 @@ export async function loadListings(
 
 function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Listing {
   const latest = days.at(-1);
-  const peers = context.types.find(({ type }) => type === row.type);
-  const terms = {
+  const peers = context.peers.get(row.type) ?? peersOf();
+  const ranks = periodsOf(row.ranks);
+  const listing: Listing = {
     ...row,
     redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type],
     nav: latest?.nav ?? null,
     navDate: latest?.date ?? null,
-  };
-  return {
-    ...terms,
-    reasonNotBuyable: reasonNotBuyable(terms, context.freshSince),
     dayChange: latest?.dayChange ?? null,
     incomePer10k: latest?.incomePer10k ?? null,
     sevenDayYield: latest?.sevenDayYield ?? null,
     previousTradingDayNav:
       days.find(({ date }) => date === context.previousTradingDay)?.nav ?? null,
     returns: periodsOf(row.returns),
-    ranks: periodsOf(row.ranks),
-    rankedCounts: byPeriod((_period, index) => peers?.rankedCounts[index] ?? 0),
-    typeAverages: periodsOf(peers?.averageReturns),
+    ranks,
+    rank: ranks.year,
+    rankedCount: peers.rankedCounts.year,
+    rankedCounts: peers.rankedCounts,
+    typeAverages: peers.typeAverages,
+    estimate: null,
+    estimateAt: null,
+    estimateChange: null,
+    reasonNotBuyable: null,
   };
+  listing.reasonNotBuyable = reasonNotBuyable(listing, context.freshSince);
+  return listing;
 }
