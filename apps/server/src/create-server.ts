@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
+import { fastifyCookie } from '@fastify/cookie';
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -56,6 +57,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
     logger: nestLogger(log),
     abortOnError: false,
   });
+  await app.register(fastifyCookie);
   if (settings.CORS_ORIGINS.length > 0) {
     app.enableCors({
       origin: settings.CORS_ORIGINS,
