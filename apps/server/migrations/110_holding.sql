@@ -9,6 +9,8 @@ CREATE TABLE holdings (
   cost numeric(18, 2) NOT NULL CHECK (cost >= 0 AND (units > 0 OR cost = 0)),
   -- Money taken out and cash dividends, less money put in.
   cash_flow numeric(18, 2) NOT NULL,
+  -- The share of its cash dividends that belongs to the units still held.
+  held_dividends numeric(18, 2) NOT NULL,
   dividend_mode text NOT NULL DEFAULT 'cash' CHECK (dividend_mode IN ('cash', 'reinvest')),
   -- No dividend, split or daily income dated up to this day is still due.
   distributed_through date NOT NULL,

@@ -21,6 +21,8 @@ CREATE TABLE orders (
   risk_confirmed boolean NOT NULL DEFAULT false,
   -- What a buy pays, fee included, or what a sale brings after its fee.
   amount numeric(18, 2) CHECK (amount >= 0),
+  -- For an amount that only the NAV will decide: what it came to at the NAV known on submission.
+  estimated_amount numeric(18, 2),
   units numeric(18, 2) CHECK (units >= 0),
   fee numeric(18, 2) NOT NULL DEFAULT 0,
   -- A buy's rates, locked on submission.

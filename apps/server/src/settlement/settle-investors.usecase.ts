@@ -1,0 +1,44 @@
+import { Injectable } from '@nestjs/common';
+import { lockInvestors, postEntries } from '../ledger/ledger.queries';
+import { NotifyUseCase } from '../notification/notify.usecase';
+import { ChangeOrdersUseCase } from '../order/change-orders.usecase';
+import { TradingScreens } from '../order/trading-screens';
+import { Clock } from '../platform/clock.port';
+import type { Transaction } from '../platform/database/sql';
+import { readBooks, type Books, type RunDate } from './books';
+import { cashEntryFor, noticesFor } from './distribution-outcome.rules';
+import { Settlement } from './settlement';
+import type { NavKey } from './settlement.queries';
+
+/** One chunk of the morning run: it reads in bulk, decides in memory and writes in bulk. */
+@Injectable()
+export class SettleInvestorsUseCase {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notify: NotifyUseCase,
+    private readonly screens: TradingScreens,
+    private readonly changeOrders: ChangeOrdersUseCase,
+  ) {}
+
+  /** Answers with the NAVs that were needed and missing. */
+  async execute(tx: Transaction, run: RunDate, userIds: readonly string[]): Promise<NavKey[]> {
+    await lockInvestors(tx, userIds);
+    const books = await readBooks(tx, run, userIds);
+    const { changes, missingNavs } = new Settlement(books).run();
+    await books.positions.save(tx);
+    await this.payDistributions(tx, books);
+    await this.changeOrders.execute(tx, [...changes.values()]);
+    return missingNavs;
+  }
+
+  private async payDistributions(tx: Transaction, { positions, fundOf }: Books): Promise<void> {
+    const received = positions
+      .all()
+      .flatMap((position) => position.entries.filter((entry) => !entry.orderId))
+      .map((entry) => ({ ...entry, name: fundOf(entry.fundCode).name }));
+    const userIds = received.map((entry) => entry.userId);
+    await postEntries(tx, this.clock.now(), received.map(cashEntryFor));
+    await this.notify.execute(tx, received.flatMap(noticesFor));
+    await this.screens.refresh(tx, userIds);
+  }
+}

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { CalendarModule } from '../calendar/calendar.module';
+import { NotificationModule } from '../notification/notification.module';
+import { OrderModule } from '../order/order.module';
+import { PaymentModule } from '../payment/payment.module';
+import { PayRedemptionsUseCase } from './pay-redemptions.usecase';
+import { SettleDayUseCase } from './settle-day.usecase';
+import { SettleInvestorsUseCase } from './settle-investors.usecase';
+
+@Module({
+  imports: [CalendarModule, NotificationModule, PaymentModule, OrderModule],
+  providers: [SettleInvestorsUseCase, SettleDayUseCase, PayRedemptionsUseCase],
+  exports: [SettleDayUseCase, PayRedemptionsUseCase],
+})
+export class SettlementModule {}
