@@ -6,14 +6,17 @@ import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { DayRunModule } from './day-run/day-run.module';
 import { DepositModule } from './deposit/deposit.module';
+import { HoldingModule } from './holding/holding.module';
 import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { LiveModule } from './live/live.module';
 import { NotificationModule } from './notification/notification.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
+import { OrderModule } from './order/order.module';
 import { PaymentModule } from './payment/payment.module';
 import { PlatformModule } from './platform/platform.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
+import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
 
 @Module({
@@ -30,6 +33,9 @@ import { StaffModule } from './staff/staff.module';
     MarketImportModule,
     CatalogueModule,
     CashModule,
+    HoldingModule,
+    OrderModule,
+    SettlementModule,
     DepositModule,
     OnboardingModule,
     ReconciliationModule,

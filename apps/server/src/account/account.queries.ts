@@ -24,12 +24,19 @@ interface NewAccount extends Assessment {
   idNumber: { sealed: Buffer; hash: Buffer; masked: string };
 }
 
+const ACCOUNTS = `SELECT user_id, status, risk_level, risk_assessed_at, hnw_status,
+  withdrawals_held_until FROM accounts`;
+
 export function findAccount(sql: Sql, userId: string): Promise<Account | undefined> {
-  return sql.first(
-    `SELECT user_id, status, risk_level, risk_assessed_at, hnw_status, withdrawals_held_until
-     FROM accounts WHERE user_id = $1`,
-    [userId],
-  );
+  return sql.first(`${ACCOUNTS} WHERE user_id = $1`, [userId]);
+}
+
+export async function findAccounts(
+  sql: Sql,
+  userIds: readonly string[],
+): Promise<Map<string, Account>> {
+  const accounts = await sql.rows<Account>(`${ACCOUNTS} WHERE user_id = ANY($1)`, [userIds]);
+  return new Map(accounts.map((account) => [account.userId, account]));
 }
 
 export async function insertAccount(sql: Sql, account: NewAccount): Promise<void> {

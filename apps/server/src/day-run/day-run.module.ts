@@ -4,12 +4,20 @@ import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
+import { SettlementModule } from '../settlement/settlement.module';
 import { DaySteps } from './day-steps';
 import { DayTicker } from './day-ticker';
 import { RunDueUseCase } from './run-due.usecase';
 
 @Module({
-  imports: [CalendarModule, PaymentModule, MarketModule, CashModule, DepositModule],
+  imports: [
+    CalendarModule,
+    PaymentModule,
+    MarketModule,
+    CashModule,
+    SettlementModule,
+    DepositModule,
+  ],
   providers: [DaySteps, RunDueUseCase, DayTicker],
   exports: [RunDueUseCase],
 })

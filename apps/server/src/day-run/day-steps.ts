@@ -6,6 +6,8 @@ import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
 import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
+import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
+import { SettleDayUseCase } from '../settlement/settle-day.usecase';
 
 /** Named steps, in order. Each can be repeated, or killed and begun again, with the same result. */
 export type Steps = Record<string, () => Promise<unknown>>;
@@ -26,6 +28,8 @@ export class DaySteps {
     private readonly creditCashIncome: CreditCashIncomeUseCase,
     private readonly payDueWithdrawals: PayDueWithdrawalsUseCase,
     private readonly matureDeposits: MatureDepositsUseCase,
+    private readonly settleDay: SettleDayUseCase,
+    private readonly payRedemptions: PayRedemptionsUseCase,
   ) {}
 
   morning(day: RunDay): Steps {
@@ -34,6 +38,8 @@ export class DaySteps {
       deposits: () => this.matureDeposits.execute(day.date),
       withdrawals: () => this.payDueWithdrawals.execute(day.date),
       transfers: () => this.chaseTransfers.execute('all'),
+      orders: () => this.settleDay.execute(day.date),
+      redemptions: () => this.payRedemptions.execute(day.date),
     };
   }
 

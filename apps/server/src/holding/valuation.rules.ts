@@ -12,7 +12,11 @@ const RETURN_PLACES = 6;
  * The NAV drops on the evening of an ex-date, and holders are paid on a later morning. What is
  * due in between counts as theirs, so that the drop never shows as a loss.
  */
-function valueOf(holding: StoredHolding, fund: FundTerms, due: readonly Distribution[]): Big | null {
+function valueOf(
+  holding: StoredHolding,
+  fund: FundTerms,
+  due: readonly Distribution[],
+): Big | null {
   const { nav, navDate } = fund;
   if (nav === null || navDate === null) return null;
   let [units, dividends] = [Big(holding.units), Big(0)];

@@ -12,7 +12,7 @@ import type { Account } from '../account/account.queries';
 import { requireNoWithdrawalHold, requireOpen } from '../account/account.rules';
 import type { Position } from '../holding/position';
 import { pickCard } from '../payment/choose-card';
-import { orNotFound, Refusal, refuseFault } from '../platform/http/refusal';
+import { Refusal, refuseFault } from '../platform/http/refusal';
 import {
   checkPurchase,
   countAgainstCap,

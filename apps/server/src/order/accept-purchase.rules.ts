@@ -27,7 +27,8 @@ export interface PurchaseTerms {
 }
 
 export function refusePrivateFund(fund: FundTerms): void {
-  if (fund.type === 'private') throw new Refusal('PRIVATE_FUND', '私募基金只能预约认购，不能直接买入或转换');
+  if (fund.type === 'private')
+    throw new Refusal('PRIVATE_FUND', '私募基金只能预约认购，不能直接买入或转换');
 }
 
 /** To an investor who has not qualified, a private fund does not exist. */

@@ -23,7 +23,9 @@ export class ApplyBankAnswersUseCase {
     if (ours.length === 0) return;
     const answers = new Map(ours.map((transfer) => [transfer.subjectId, transfer]));
     const orders = await findFundOrders(tx, [...answers.keys()]);
-    const changes = orders.map((order) => applyBankAnswer(order, answers.get(order.id) as Transfer));
+    const changes = orders.map((order) =>
+      applyBankAnswer(order, answers.get(order.id) as Transfer),
+    );
     await this.changeOrders.execute(tx, changes);
   }
 }

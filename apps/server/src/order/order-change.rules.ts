@@ -1,4 +1,3 @@
-import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Positions } from '../holding/positions';
 import type { Entry, EntryKind } from '../ledger/ledger.rules';
 import type { NewTransfer, Transfer, TransferPurpose } from '../payment/transfer.queries';
@@ -28,14 +27,14 @@ export function known(
 export const entryFor = (
   order: PlacedOrder,
   kind: EntryKind,
-  amount: Decimal = known(order, 'amount'),
+  particulars: Pick<Partial<Entry>, 'amount' | 'valueDate'> = {},
 ): Entry => ({
   userId: order.userId,
   kind,
   reference: order.id,
-  amount,
+  amount: known(order, 'amount'),
   memo: order.name,
-  valueDate: order.tradeDate,
+  ...particulars,
 });
 
 export const transferFor = (order: PlacedOrder, purpose: TransferPurpose): NewTransfer => ({

@@ -78,7 +78,7 @@ export class PlaceOrdersUseCase {
     const legs = orders.flatMap(({ id, buyLeg }) => (buyLeg ? [{ ...buyLeg, fundedBy: id }] : []));
     const freezes = orders
       .filter((order) => order.source === 'cash')
-      .map((order) => entryFor(order, 'orderFrozen'));
+      .map((order) => entryFor(order, 'orderFrozen', { valueDate: order.tradeDate }));
     const debits = orders
       .filter((order) => order.source === 'bank')
       .map((order) => transferFor(order, 'buy'));

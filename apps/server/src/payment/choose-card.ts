@@ -6,16 +6,19 @@ import type { Sql } from '../platform/database/sql';
 import { orNotFound, Refusal } from '../platform/http/refusal';
 import { listCards } from './bank-card.queries';
 
-/** The investor's own card with this id, or their main card. */
+/** Of one investor's cards, that with this id, or the main one. */
+export function pickCard(cards: readonly BankCard[], cardId?: string): BankCard {
+  const chosen = cards.find((card) => (cardId ? card.id === cardId : card.isMain));
+  return orNotFound(chosen, '银行卡');
+}
+
 export async function chooseCard(
   sql: Sql,
   userId: string,
   today: BusinessDate,
   cardId?: string,
 ): Promise<BankCard> {
-  const cards = await listCards(sql, [userId], today);
-  const chosen = cards.find((card) => (cardId ? card.id === cardId : card.isMain));
-  return orNotFound(chosen, '银行卡');
+  return pickCard(await listCards(sql, [userId], today), cardId);
 }
 
 export function requireCardLimit(card: BankCard, amount: Decimal): void {

@@ -2,16 +2,22 @@ import { Injectable } from '@nestjs/common';
 import { findAccrualDifferences, findCashMoveDifferences } from '../cash/cash-difference.queries';
 import { findDepositDifferences } from '../deposit/deposit.queries';
 import { findQuotaDifferences } from '../deposit/fixed-income.queries';
+import { findHoldingDifferences } from '../holding/holding.queries';
 import { findBalanceDifferences } from '../ledger/ledger.queries';
 import type { Difference } from '../ledger/ledger.rules';
+import { findOrderDifferences } from '../order/order-difference.queries';
 import { findTransferDifferences } from '../payment/transfer.queries';
 import { Database } from '../platform/database/database';
+import { findHeldMoneyDifferences } from './held-money.queries';
 
 const CHECKS = [
   findBalanceDifferences,
   findTransferDifferences,
   findCashMoveDifferences,
   findAccrualDifferences,
+  findHoldingDifferences,
+  findOrderDifferences,
+  findHeldMoneyDifferences,
   findDepositDifferences,
   findQuotaDifferences,
 ];

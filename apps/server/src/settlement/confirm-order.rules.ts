@@ -25,11 +25,21 @@ function confirm(books: Books, submitted: FundOrder, figures: Figures): OrderCha
     ? payoutDate(books.calendar, books.fundOf(fundCode), { tradeDate, confirmDate })
     : confirmDate;
   const status = toBank ? 'confirmed' : 'settled';
-  const order = { ...submitted, ...figures, status, reason: null, confirmDate, settleDate } as const;
+  const order = {
+    ...submitted,
+    ...figures,
+    status,
+    reason: null,
+    confirmDate,
+    settleDate,
+  } as const;
   const moves = source ? PAYMENTS[source] : PROCEEDS[destination ?? 'fund'];
   return {
     order,
-    entries: [...moves.map((kind) => entryFor(order, kind)), entryFor(order, 'tradeFee', fee)],
+    entries: [
+      ...moves.map((kind) => entryFor(order, kind, { valueDate: confirmDate })),
+      entryFor(order, 'tradeFee', { valueDate: confirmDate, amount: fee }),
+    ],
     // A conversion is announced by its buying leg, and a portfolio trade as a whole.
     notify: destination !== 'fund' && order.kind !== 'portfolio',
   };
@@ -55,7 +65,7 @@ export function confirmSale(books: Books, order: FundOrder, nav: Decimal): Order
 }
 
 /** For a conversion whose sale went through and whose purchase did not. */
-export const divertToCash = (sale: OrderChange): OrderChange => ({
+export const divertToCash = ({ day }: Books, sale: OrderChange): OrderChange => ({
   ...sale,
-  entries: [...(sale.entries ?? []), entryFor(sale.order, 'redeemToCash')],
+  entries: [...(sale.entries ?? []), entryFor(sale.order, 'redeemToCash', { valueDate: day })],
 });

@@ -15,7 +15,7 @@ export const cashEntryFor = (received: Received): Entry => ({
   reference: `${keyText(received)}:${received.date}`,
   amount: received.cashFlow,
   memo: received.name,
-  valueDate: received.date,
+  valueDate: received.confirmDate,
 });
 
 function wordsFor(received: Received): Pick<NewNotice, 'title' | 'body'> {

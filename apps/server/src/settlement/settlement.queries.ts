@@ -56,7 +56,10 @@ export function findHoldingsDue(
 }
 
 /** A flagged NAV counts as missing. */
-export function findNavs(sql: Sql, keys: readonly NavKey[]): Promise<(NavKey & { nav: Decimal })[]> {
+export function findNavs(
+  sql: Sql,
+  keys: readonly NavKey[],
+): Promise<(NavKey & { nav: Decimal })[]> {
   return sql.rows(
     `SELECT fund_code, date, nav FROM navs
      WHERE (fund_code, date) IN (SELECT * FROM unnest($1::text[], $2::date[])) AND NOT flagged`,

@@ -113,7 +113,8 @@ export class Settlement {
       return this.record(change, { ...unfunded, notify: false });
     }
     const bought = this.price({ ...buyLeg, amount: change.order.amount });
-    return this.record(bought.order.status === 'failed' ? divertToCash(change) : change, bought);
+    const sold = bought.order.status === 'failed' ? divertToCash(this.books, change) : change;
+    return this.record(sold, bought);
   }
 
   private price(order: FundOrder): OrderChange {

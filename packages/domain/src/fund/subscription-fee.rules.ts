@@ -22,7 +22,10 @@ export const isDiscounted = (fund: Pick<FundTerms, keyof FeeTerms>): boolean =>
 export const chargedFeeRate = ({ standardFeeRate, discountExcluded }: FeeTerms): Decimal =>
   discountExcluded ? standardFeeRate : Big(standardFeeRate).times(DISCOUNT).toFixed();
 
+export const feeAtRate = (amount: Decimal, rate: Decimal): Decimal =>
+  toMoney(Big(amount).times(rate));
+
 export const subscriptionFee = (amount: Decimal, terms: FeeTerms): SubscriptionFee => ({
-  fee: toMoney(Big(amount).times(chargedFeeRate(terms))),
-  standardFee: toMoney(Big(amount).times(terms.standardFeeRate)),
+  fee: feeAtRate(amount, chargedFeeRate(terms)),
+  standardFee: feeAtRate(amount, terms.standardFeeRate),
 });

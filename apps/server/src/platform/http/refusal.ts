@@ -17,3 +17,8 @@ export function orNotFound<Value>(value: Value | undefined, noun: string): Value
   if (value === undefined) throw new Refusal('NOT_FOUND', `未找到该${noun}`, 404);
   return value;
 }
+
+/** For the rules that a form shares, which answer with a reason or null. */
+export function refuseFault(code: string, fault: string | null): void {
+  if (fault !== null) throw new Refusal(code, fault);
+}
