@@ -1,8 +1,12 @@
 import type { DemoStep } from './demo-step';
 import { accountSteps } from './steps/account.steps';
+import { cashSteps } from './steps/cash.steps';
+import { depositSteps } from './steps/deposit.steps';
 
 /** Each feature's demo content and test investors' steps. On one day they go in this order. */
 export const STORY: DemoStep[][] = [
   // Accounts come first, since every other step needs them.
   accountSteps,
+  cashSteps,
+  depositSteps,
 ];

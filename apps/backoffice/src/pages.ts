@@ -1,4 +1,4 @@
-import { ScrollText, UserCog } from 'lucide-react';
+import { CalendarClock, Landmark, ScrollText, UserCog } from 'lucide-react';
 import type { OfficePage } from './shell/office-page';
 
 /** Every page, in the order of the menu. `roles` only hides a page: the server holds the rule. */
@@ -9,6 +9,8 @@ export const PAGES: OfficePage[] = [
   // 客户
 
   // 市场与产品
+  { path: 'term-rates', title: '短期理财利率', group: '市场与产品', icon: CalendarClock, roles: ['operations'], load: () => import('./deposit/term-rates-page') },
+  { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
 
   // 内容
 

@@ -7,11 +7,19 @@ import { DepositController } from './deposit.controller';
 import { FixedIncomeController } from './fixed-income.controller';
 import { MatureDepositsUseCase } from './mature-deposits.usecase';
 import { OpenDepositUseCase } from './open-deposit.usecase';
+import { SaveFixedIncomeUseCase } from './save-fixed-income.usecase';
+import { StaffDepositController } from './staff-deposit.controller';
 
 @Module({
   imports: [NotificationModule, AccountModule],
-  controllers: [DepositController, FixedIncomeController],
-  providers: [OpenDepositUseCase, BuyTermUseCase, BuyFixedIncomeUseCase, MatureDepositsUseCase],
+  controllers: [DepositController, FixedIncomeController, StaffDepositController],
+  providers: [
+    OpenDepositUseCase,
+    BuyTermUseCase,
+    BuyFixedIncomeUseCase,
+    MatureDepositsUseCase,
+    SaveFixedIncomeUseCase,
+  ],
   exports: [MatureDepositsUseCase],
 })
 export class DepositModule {}

@@ -1,3 +1,4 @@
+import { rateText } from '@hecang/domain/deposit/deposit.rules';
 import type { Deposit } from '@hecang/domain/deposit/deposit.schema';
 import { yuan, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
@@ -11,8 +12,7 @@ export const CHANGED_PATHS = ['/terms', '/cash', '/orders'];
 export function requireRate(offered: Decimal | undefined, quoted: Decimal | undefined): Decimal {
   if (offered === undefined) throw new Refusal('TERM_NOT_OFFERED', '该产品没有这个期限');
   if (quoted !== undefined && !Big(quoted).eq(offered)) {
-    const reason = `年化利率已调整为 ${Big(offered).times(100).toFixed(2)}%，请确认后重新买入`;
-    throw new Refusal('RATE_CHANGED', reason);
+    throw new Refusal('RATE_CHANGED', `年化利率已调整为 ${rateText(offered)}，请确认后重新买入`);
   }
   return offered;
 }

@@ -26,6 +26,13 @@ export const termRateFor = (
   termDays: number,
 ): Decimal | undefined => bands.findLast((band) => band.fromDays <= termDays)?.rate;
 
+/** `0.0365` → `3.65%` */
+export const rateText = (rate: Decimal): string => `${Big(rate).times(100).toFixed(2)}%`;
+
+/** For a progress bar. */
+export const soldPercent = ({ quota, remaining }: { quota: Decimal; remaining: Decimal }): number =>
+  Big(quota).minus(remaining).times(100).div(quota).round(0, Big.roundDown).toNumber();
+
 /** Why this much of a fixed-income product cannot be bought, or `null` when it can. */
 export function purchaseFault(
   product: { onSale: boolean; minAmount: Decimal; remaining: Decimal },

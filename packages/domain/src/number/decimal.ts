@@ -30,3 +30,6 @@ export function withThousands(value: Big.BigSource, places = 2): string {
 
 /** `1234.5` → `¥1,234.50` */
 export const yuan = (value: Big.BigSource): string => `¥${withThousands(value)}`;
+
+/** `1.5` percent → `0.015` */
+export const fractionOf = (percent: Big.BigSource): Decimal => Big(percent).div(100).toFixed();
