@@ -3,7 +3,7 @@ import type { Transaction } from '../platform/database/sql';
 import { fundCodeCell } from './cell/text-cell.rules';
 import { listKnownCodes } from './kind/fund.queries';
 import type { CellParser } from './sheet/column';
-import { FileFault } from './sheet/file-fault';
+import { FundCodeFault } from './sheet/file-fault';
 import type { Batch } from './sheet/open-table';
 import type { Row } from './sheet/row';
 import { Tally } from './tally';
@@ -51,7 +51,7 @@ export class ImportRun {
   codeOf(row: Row, parse: CellParser<string>): string {
     if (row.has('code')) return row.require('code', parse);
     if (this.source.impliedCode) return this.source.impliedCode;
-    throw new FileFault('没有代码列，文件名里也没有唯一的 6 位代码，请指定基金代码');
+    throw new FundCodeFault('没有代码列，文件名里也没有唯一的 6 位代码，请指定基金代码');
   }
 
   private holdsData(row: Row): boolean {
@@ -62,7 +62,7 @@ export class ImportRun {
   }
 
   private skipUnlisted(code: string, row: Row): void {
-    if (!row.has('code')) throw new FileFault(`基金库里没有 ${code}，请先导入它的基金资料`);
+    if (!row.has('code')) throw new FundCodeFault(`基金库里没有 ${code}，请先导入它的基金资料`);
     this.tally.skip(row.line, code, '基金库里没有这只基金');
   }
 }

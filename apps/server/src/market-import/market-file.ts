@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import type { Readable } from 'node:stream';
 import { Refusal } from '../platform/http/refusal';
-import { FileFault } from './sheet/file-fault';
+import { FileFault, FundCodeFault } from './sheet/file-fault';
 import { openTable } from './sheet/open-table';
 
 export interface MarketFile {
@@ -28,7 +28,8 @@ export async function withTable<Result>(
   } catch (error) {
     if (!(error instanceof FileFault)) throw error;
     const place = `${file.name} ${error.place}`.trim();
-    throw new Refusal('INVALID_MARKET_FILE', `${place}：${error.message}`);
+    const code = error instanceof FundCodeFault ? 'FUND_CODE_NEEDED' : 'INVALID_MARKET_FILE';
+    throw new Refusal(code, `${place}：${error.message}`);
   } finally {
     source.destroy();
   }

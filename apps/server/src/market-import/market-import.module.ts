@@ -1,12 +1,31 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
+import { MarketModule } from '../market/market.module';
 import { AnnounceMarketChangeUseCase } from './announce-market-change.usecase';
 import { ImportMarketFileUseCase } from './import-market-file.usecase';
 import { NavsChangedEvent } from './navs-changed.event';
+import { ChangeFundSettingsUseCase } from './office/change-fund-settings.usecase';
+import { ClosureController } from './office/closure.controller';
+import { FlaggedNavController } from './office/flagged-nav.controller';
+import { ManagedFundController } from './office/managed-fund.controller';
+import { MarketFileController } from './office/market-file.controller';
+import { ReviewNavUseCase } from './office/review-nav.usecase';
 
 @Module({
-  imports: [CalendarModule],
-  providers: [AnnounceMarketChangeUseCase, ImportMarketFileUseCase, NavsChangedEvent],
+  imports: [CalendarModule, MarketModule],
+  controllers: [
+    MarketFileController,
+    ManagedFundController,
+    FlaggedNavController,
+    ClosureController,
+  ],
+  providers: [
+    AnnounceMarketChangeUseCase,
+    ChangeFundSettingsUseCase,
+    ImportMarketFileUseCase,
+    NavsChangedEvent,
+    ReviewNavUseCase,
+  ],
   exports: [ImportMarketFileUseCase, NavsChangedEvent],
 })
 export class MarketImportModule {}

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { FundTerms, FundType } from '../fund/fund-terms.schema';
+import type { FundTerms, FundType, Ladder } from '../fund/fund-terms.schema';
 import type { Decimal } from '../number/decimal';
 
 export const FUND_TYPE_NAMES: Record<FundType, string> = {
@@ -30,3 +30,9 @@ export const isLadder = (steps: readonly { fromDays: number }[]): boolean =>
 
 /** `0.015` → `1.5`, with nothing rounded away. */
 export const percentOf = (rate: Decimal): Decimal => Big(rate).times(100).toFixed();
+
+export const rateOf = (percent: Big.BigSource): Decimal => Big(percent).div(100).toFixed();
+
+/** `0 天起 1.5%、7 天起 0%` */
+export const ladderText = (ladder: Ladder): string =>
+  ladder.map(({ fromDays, rate }) => `${fromDays} 天起 ${percentOf(rate)}%`).join('、');

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { optionalParam } from '../api/page.schema';
 import { dateSchema } from '../calendar/calendar.schema';
+import { fundCodeSchema } from '../fund/fund-terms.schema';
 import { decimalSchema } from '../number/decimal.schema';
 
 /** In the order in which files must go in: each kind may rely on those before it. */
@@ -24,7 +26,10 @@ export const FILE_KIND_NAMES: Record<FileKind, string> = {
   topHoldings: '十大持仓',
 };
 
-export const MAX_UPLOAD_MB = 64;
+export const MAX_UPLOAD_MB = 32;
+
+export const uploadQuerySchema = z.object({ fundCode: optionalParam(fundCodeSchema) });
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 
 /** A NAV beside the one before it. */
 export const navMoveSchema = z.object({

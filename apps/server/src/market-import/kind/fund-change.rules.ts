@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   FUND_STATUS_NAMES,
   FUND_TYPE_NAMES,
+  ladderText,
   percentOf,
 } from '@hecang/domain/market-import/fund-settings.rules';
 import type { FundRecord } from './fund.queries';
@@ -28,10 +29,7 @@ const WORDING: Wording = {
   minAmount: ['起购金额'],
   dailyCap: ['单日限额'],
   holdingDays: ['最短持有天数'],
-  redemptionLadder: [
-    '赎回费率',
-    (steps) => steps.map(({ fromDays, rate }) => `${fromDays} 天起 ${percent(rate)}`).join('、'),
-  ],
+  redemptionLadder: ['赎回费率', ladderText],
   managementFeeRate: ['管理费率', percent],
   custodyFeeRate: ['托管费率', percent],
   salesServiceFeeRate: ['销售服务费率', percent],

@@ -8,6 +8,9 @@ export class FileFault extends Error {
   }
 }
 
+/** The operator can mend this one by saying which fund the file is about. */
+export class FundCodeFault extends FileFault {}
+
 const QUOTED_LENGTH = 40;
 
 export const quoted = (text: string): string =>

@@ -1,0 +1,80 @@
+import { addHoliday, useGetClosureTable } from '@hecang/api-client/closure';
+import { holidaySchema, type ClosureTable } from '@hecang/domain/market-import/holiday.schema';
+import { Card, DatePicker, Form, Input, Select, Typography } from 'antd';
+import dayjs, { type Dayjs } from 'dayjs';
+import { useState, type ReactNode } from 'react';
+import { FormModal } from '../ui/form-modal';
+import { Loaded } from '../ui/loaded';
+import { Page } from '../ui/page';
+import { Month } from './month';
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+const GRID = {
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fill, minmax(230px, 1fr))',
+  gap: '16px 40px',
+};
+
+const dateOf = (day: Dayjs): string => day.format('YYYY-MM-DD');
+
+function AddHoliday({ today }: { today: string }): ReactNode {
+  return (
+    <FormModal
+      label="添加休市"
+      button={{ type: 'primary' }}
+      schema={holidaySchema}
+      toBody={({ name, days }: { name?: string; days?: [Dayjs, Dayjs] }) => ({
+        name,
+        days: days && { first: dateOf(days[0]), last: dateOf(days[1]) },
+      })}
+      onSubmit={(holiday) => addHoliday(holiday)}
+    >
+      <Form.Item name="name" label="名称">
+        <Input placeholder="如 春节" />
+      </Form.Item>
+      <Form.Item name="days" label="起止日期" extra="其中的周末会自动略过。">
+        <DatePicker.RangePicker minDate={dayjs(today).add(1, 'day')} style={{ width: '100%' }} />
+      </Form.Item>
+    </FormModal>
+  );
+}
+
+function Year({ today, lastKnownDate, closures }: ClosureTable): ReactNode {
+  const [year, setYear] = useState(today.slice(0, 4));
+  const years = [...new Set(closures.map(({ date }) => date.slice(0, 4)))].reverse();
+  const options = years.map((value) => ({ value, label: `${value} 年` }));
+  return (
+    <Card
+      title={<Select aria-label="年份" value={year} options={options} onChange={setYear} />}
+      extra={
+        <Typography.Text type="secondary">
+          日历已排到 {lastKnownDate}。点击未到的休市日可以取消。
+        </Typography.Text>
+      }
+    >
+      <div style={GRID}>
+        {MONTHS.map((month) => `${year}-${month}`).map((month) => (
+          <Month
+            key={month}
+            month={month}
+            today={today}
+            closures={closures.filter(({ date }) => date.startsWith(month))}
+          />
+        ))}
+      </div>
+    </Card>
+  );
+}
+
+export default function CalendarPage(): ReactNode {
+  const table = useGetClosureTable();
+  return (
+    <Page
+      title="交易日历"
+      hint="周末和休市日不交易。某一年只要有一个休市日，就视为全年已排定，所以新一年的安排请一次录完。"
+      actions={table.data && <AddHoliday today={table.data.today} />}
+    >
+      <Loaded query={table}>{(data) => <Year {...data} />}</Loaded>
+    </Page>
+  );
+}
