@@ -1,4 +1,13 @@
-import { CalendarClock, Landmark, ScrollText, UserCog } from 'lucide-react';
+import {
+  CalendarDays,
+  FileUp,
+  Library,
+  ScanSearch,
+  CalendarClock,
+  Landmark,
+  ScrollText,
+  UserCog,
+} from 'lucide-react';
 import type { OfficePage } from './shell/office-page';
 
 /** Every page, in the order of the menu. `roles` only hides a page: the server holds the rule. */
@@ -9,6 +18,10 @@ export const PAGES: OfficePage[] = [
   // 客户
 
   // 市场与产品
+  { path: 'funds', title: '基金', group: '市场与产品', icon: Library, roles: ['operations'], load: () => import('./market/funds-page') },
+  { path: 'import', title: '行情导入', group: '市场与产品', icon: FileUp, roles: ['operations'], load: () => import('./market/import-page') },
+  { path: 'flagged-navs', title: '净值复核', group: '市场与产品', icon: ScanSearch, roles: ['operations'], load: () => import('./market/flagged-navs-page') },
+  { path: 'calendar', title: '交易日历', group: '市场与产品', icon: CalendarDays, roles: ['operations'], load: () => import('./market/calendar-page') },
   { path: 'term-rates', title: '短期理财利率', group: '市场与产品', icon: CalendarClock, roles: ['operations'], load: () => import('./deposit/term-rates-page') },
   { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import multipart from '@fastify/multipart';
 import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
 import { fastifyCookie } from '@fastify/cookie';
 import type { DynamicModule } from '@nestjs/common';
@@ -58,6 +59,8 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
     abortOnError: false,
   });
   await app.register(fastifyCookie);
+  // A file is read only when a route asks for it, after its guards and with its own limit.
+  await app.register(multipart);
   if (settings.CORS_ORIGINS.length > 0) {
     app.enableCors({
       origin: settings.CORS_ORIGINS,

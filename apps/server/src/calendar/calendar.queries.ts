@@ -1,3 +1,4 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Closure } from '@hecang/domain/calendar/calendar.schema';
 import { columnsOf, type Sql } from '../platform/database/sql';
 
@@ -12,4 +13,8 @@ export function upsertClosures(sql: Sql, closures: readonly Closure[]): Promise<
      ON CONFLICT (date) DO UPDATE SET name = excluded.name WHERE closures.name <> excluded.name`,
     columnsOf(closures, ['date', 'name']),
   );
+}
+
+export function deleteClosures(sql: Sql, dates: readonly BusinessDate[]): Promise<number> {
+  return sql.run('DELETE FROM closures WHERE date = ANY($1)', [dates]);
 }

@@ -1,10 +1,11 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Closure } from '@hecang/domain/calendar/calendar.schema';
 import { Injectable } from '@nestjs/common';
 import { Broadcast } from '../platform/database/broadcast';
 import type { Transaction } from '../platform/database/sql';
 import { LiveEvents } from '../platform/live-events';
 import { CALENDAR_TOPIC } from './calendar';
-import { upsertClosures } from './calendar.queries';
+import { deleteClosures, upsertClosures } from './calendar.queries';
 
 @Injectable()
 export class SaveClosuresUseCase {
@@ -13,9 +14,13 @@ export class SaveClosuresUseCase {
     private readonly live: LiveEvents,
   ) {}
 
-  /** Answers with the number of closures that were new or renamed. */
-  async execute(tx: Transaction, closures: readonly Closure[]): Promise<number> {
-    const changed = await upsertClosures(tx, closures);
+  /** Answers with the number of closures that were new, renamed or reopened. */
+  async execute(
+    tx: Transaction,
+    closures: readonly Closure[],
+    reopened: readonly BusinessDate[] = [],
+  ): Promise<number> {
+    const changed = (await upsertClosures(tx, closures)) + (await deleteClosures(tx, reopened));
     if (changed > 0) {
       await this.broadcast.send(tx, CALENDAR_TOPIC);
       await this.live.toEveryone(tx, '/calendar');
