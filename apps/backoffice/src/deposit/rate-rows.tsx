@@ -43,6 +43,7 @@ export function RateRows({ name, label, days }: Props): ReactNode {
                     placeholder="年化利率"
                     suffix="%"
                     step="0.05"
+                    precision={2}
                     style={FULL_WIDTH}
                   />
                 </Form.Item>

@@ -1,5 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { columnsOf, type Sql, type Transaction } from '../platform/database/sql';
+import { groupBy } from '../platform/group-by';
 import type { CashAccrual } from './accrual.rules';
 import type { PostedEntry } from './earning.rules';
 
@@ -47,9 +48,7 @@ export async function findUnreadEntries(
      ORDER BY entry.id`,
     [userIds],
   );
-  const unread = new Map<string, PostedEntry[]>(userIds.map((userId) => [userId, []]));
-  for (const entry of entries) unread.get(entry.userId)?.push(entry);
-  return unread;
+  return groupBy(entries, (entry) => entry.userId);
 }
 
 /** The investors are locked, so any later entry of theirs gets an id above the ledger's last. */

@@ -13,7 +13,7 @@ import { Calendar } from '../calendar/calendar';
 import { postEntries } from '../ledger/ledger.queries';
 import { requireCash } from '../ledger/require-cash';
 import { chooseCard } from '../payment/choose-card';
-import { Refusal } from '../platform/http/refusal';
+import { refuseFault } from '../platform/http/refusal';
 import { LiveEvents } from '../platform/live-events';
 import { findInstantRemaining, insertMove, type DueWithdrawal } from './cash-move.queries';
 import { insertPayouts } from './insert-payouts';
@@ -37,8 +37,7 @@ export class WithdrawUseCase {
   private async instant(trader: Trader, request: WithdrawRequest): Promise<TradeResult> {
     const { tx, account, now, today } = trader;
     const remaining = await findInstantRemaining(tx, account.userId, today);
-    const fault = instantCapFault(request.amount, remaining);
-    if (fault) throw new Refusal('INSTANT_CAP_EXCEEDED', fault);
+    refuseFault('INSTANT_CAP_EXCEEDED', instantCapFault(request.amount, remaining));
     const withdrawal = await this.takeCash(trader, request, {
       kind: 'instantWithdrawal',
       status: 'pending',
