@@ -5,6 +5,7 @@ CREATE TABLE accounts (
   id_number_hash bytea NOT NULL,
   id_number_masked text NOT NULL,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'frozen', 'closed')),
+  frozen_reason text,
   risk_level text NOT NULL,
   risk_assessed_at date NOT NULL,
   hnw_status text NOT NULL DEFAULT 'none'
@@ -13,6 +14,7 @@ CREATE TABLE accounts (
   opened_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX accounts_id_number ON accounts (id_number_hash) WHERE status <> 'closed';
+CREATE INDEX accounts_real_name ON accounts (real_name);
 
 CREATE TABLE risk_assessments (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

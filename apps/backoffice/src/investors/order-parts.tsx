@@ -1,0 +1,98 @@
+import { withThousands } from '@hecang/domain/number/decimal';
+import type { Order, OrderKind, OrderStatus } from '@hecang/domain/order/order.schema';
+import { Flex, Tag, Typography, type TableColumnsType, type TagProps } from 'antd';
+import type { ReactNode } from 'react';
+import { moneyText, orUnknown, timeText, UNKNOWN } from '../ui/format';
+
+const KINDS: Record<OrderKind, [buying: string, selling?: string]> = {
+  buy: ['买入'],
+  redeem: ['赎回'],
+  convert: ['转换转入', '转换转出'],
+  plan: ['定投'],
+  term: ['定期'],
+  portfolio: ['组合买入', '组合卖出'],
+};
+
+const STATUS_TAGS: Record<OrderStatus, TagProps> = {
+  submitted: { color: 'warning', children: '待确认' },
+  confirmed: { color: 'processing', children: '已确认' },
+  settled: { color: 'success', children: '已完成' },
+  failed: { color: 'error', children: '失败' },
+  cancelled: { children: '已撤单' },
+};
+
+const kindOf = ({ kind, side }: Order): string =>
+  (side === 'sell' && KINDS[kind][1]) || KINDS[kind][0];
+
+const unitsText = (units: string | null): string =>
+  units ? `${withThousands(units)} 份` : UNKNOWN;
+
+const caption = (text: string | null): ReactNode =>
+  text && (
+    <Typography.Text type="secondary" style={{ display: 'block', fontSize: 12 }}>
+      {text}
+    </Typography.Text>
+  );
+
+export const orderColumns: TableColumnsType<Order> = [
+  {
+    title: '订单',
+    width: 130,
+    render: (_, order) => (
+      <>
+        {order.id}
+        {caption(timeText(order.createdAt))}
+      </>
+    ),
+  },
+  { title: '类型', width: 80, render: (_, order) => kindOf(order) },
+  {
+    title: '产品',
+    render: (_, order) => (
+      <>
+        {order.name}
+        {caption(order.fundCode)}
+      </>
+    ),
+  },
+  { title: '金额', dataIndex: 'amount', align: 'right', render: moneyText },
+  { title: '份额', dataIndex: 'units', align: 'right', render: unitsText },
+  { title: '手续费', dataIndex: 'fee', align: 'right', render: moneyText },
+  {
+    title: '交易日净值',
+    align: 'right',
+    render: (_, order) => (
+      <>
+        {orUnknown(order.nav)}
+        {caption(order.tradeDate)}
+      </>
+    ),
+  },
+  {
+    title: '状态',
+    width: 170,
+    align: 'right',
+    render: (_, order) => (
+      <>
+        <Tag {...STATUS_TAGS[order.status]} />
+        {caption(order.reason)}
+      </>
+    ),
+  },
+];
+
+export function OrderBrief(order: Order): ReactNode {
+  return (
+    <div>
+      <Flex justify="space-between" gap={8}>
+        <Typography.Text strong>
+          {kindOf(order)} {order.amount ? moneyText(order.amount) : unitsText(order.units)}
+        </Typography.Text>
+        <Tag {...STATUS_TAGS[order.status]} />
+      </Flex>
+      {order.name}
+      {caption(`订单 ${order.id} · ${timeText(order.createdAt)}`)}
+      {caption(order.reason)}
+    </div>
+  );
+}
