@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { NotificationModule } from '../notification/notification.module';
+import { AnswerChatUseCase } from './answer-chat.usecase';
+import { AskSupportUseCase } from './ask-support.usecase';
+import { ChatAssignments } from './chat-assignments';
+import { ChatWriter } from './chat-writer';
+import { DeskController } from './desk.controller';
+import { FaqController } from './faq.controller';
+import { NotifyMissedRepliesUseCase } from './notify-missed-replies.usecase';
+import { SupportController } from './support.controller';
+
+@Module({
+  imports: [NotificationModule],
+  controllers: [FaqController, SupportController, DeskController],
+  providers: [
+    ChatWriter,
+    ChatAssignments,
+    AskSupportUseCase,
+    AnswerChatUseCase,
+    NotifyMissedRepliesUseCase,
+  ],
+  exports: [NotifyMissedRepliesUseCase],
+})
+export class SupportModule {}
