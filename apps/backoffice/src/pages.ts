@@ -1,12 +1,17 @@
+import { INVESTOR_READERS } from '@hecang/domain/staff/role.rules';
 import {
+  CalendarClock,
   CalendarDays,
+  CircleHelp,
   FileUp,
+  Headset,
+  Landmark,
+  LayoutDashboard,
   Library,
   ScanSearch,
-  CalendarClock,
-  Landmark,
   ScrollText,
   UserCog,
+  Users,
 } from 'lucide-react';
 import type { OfficePage } from './shell/office-page';
 
@@ -14,8 +19,12 @@ import type { OfficePage } from './shell/office-page';
 // prettier-ignore
 export const PAGES: OfficePage[] = [
   // 工作台
+  { path: 'today', title: '今日', group: '工作台', icon: LayoutDashboard, roles: [], load: () => import('./today/today-page') },
 
   // 客户
+  { path: 'desk', title: '在线客服', group: '客户', icon: Headset, roles: ['agent'], load: () => import('./desk/desk-page') },
+  { path: 'investors', title: '投资者', group: '客户', icon: Users, roles: INVESTOR_READERS, load: () => import('./investors/investors-page') },
+  { path: 'investors/:id', title: '投资者资料', roles: INVESTOR_READERS, load: () => import('./investors/investor-page') },
 
   // 市场与产品
   { path: 'funds', title: '基金', group: '市场与产品', icon: Library, roles: ['operations'], load: () => import('./market/funds-page') },
@@ -26,6 +35,7 @@ export const PAGES: OfficePage[] = [
   { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
 
   // 内容
+  { path: 'faq', title: '常见问题', group: '内容', icon: CircleHelp, roles: ['agent', 'operations'], load: () => import('./faq/faq-page') },
 
   // 系统
   { path: 'members', title: '员工', group: '系统', icon: UserCog, roles: ['administrator'], load: () => import('./members/members-page') },

@@ -47,6 +47,8 @@ CREATE TABLE orders (
 CREATE INDEX orders_user ON orders (user_id, id);
 CREATE INDEX orders_user_fund ON orders (user_id, fund_code, id);
 CREATE INDEX orders_open ON orders (user_id) WHERE status = 'submitted';
+CREATE INDEX orders_waiting ON orders (fund_code, trade_date)
+  WHERE status = 'submitted' AND reason IS NOT NULL;
 CREATE INDEX orders_payable ON orders (settle_date)
   WHERE status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL;
 CREATE INDEX orders_parent ON orders (kind, parent_id, id) WHERE parent_id IS NOT NULL;

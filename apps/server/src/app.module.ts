@@ -11,13 +11,16 @@ import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { LiveModule } from './live/live.module';
 import { NotificationModule } from './notification/notification.module';
+import { InvestorCareModule } from './onboarding/investor-care.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
 import { OrderModule } from './order/order.module';
+import { OverviewModule } from './overview/overview.module';
 import { PaymentModule } from './payment/payment.module';
 import { PlatformModule } from './platform/platform.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
 import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
+import { SupportModule } from './support/support.module';
 
 @Module({
   imports: [
@@ -37,9 +40,12 @@ import { StaffModule } from './staff/staff.module';
     OrderModule,
     SettlementModule,
     DepositModule,
+    SupportModule,
     OnboardingModule,
+    InvestorCareModule,
     ReconciliationModule,
     DayRunModule,
+    OverviewModule,
   ],
 })
 export class AppModule {}

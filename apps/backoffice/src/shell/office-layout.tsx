@@ -4,8 +4,10 @@ import { Outlet } from 'react-router';
 import { AccountMenu } from '../session/account-menu';
 import { Brand } from './brand';
 import { SideMenu } from './side-menu';
+import { useLiveEvents } from './use-live-events';
 
 export function OfficeLayout(): ReactNode {
+  useLiveEvents();
   const rule = `1px solid ${theme.useToken().token.colorBorderSecondary}`;
   return (
     <Layout style={{ height: '100vh', minWidth: 1024 }}>

@@ -5,7 +5,6 @@ import { PAGES } from '../pages';
 import { useHasRole } from '../session/signed-in-staff';
 import { OfficeLayout } from './office-layout';
 import type { OfficePage } from './office-page';
-import { useMenuPages } from './side-menu';
 
 const homeButton = <Button href={import.meta.env.BASE_URL}>返回首页</Button>;
 
@@ -17,10 +16,6 @@ const crashed = (
     extra={<Button onClick={() => location.reload()}>刷新页面</Button>}
   />
 );
-
-function FirstPage(): ReactNode {
-  return <Navigate to={useMenuPages()[0]?.path ?? 'none'} replace />;
-}
 
 function PageGate({ page, children }: { page: OfficePage; children: ReactNode }): ReactNode {
   if (!useHasRole(...page.roles))
@@ -45,7 +40,7 @@ function routeOf(page: OfficePage): RouteObject {
 
 export function createOfficeRouter(): DataRouter {
   const children = [
-    { index: true, element: <FirstPage /> },
+    { index: true, element: <Navigate to="today" replace /> },
     ...PAGES.map(routeOf),
     { path: '*', element: <Result title="页面不存在" extra={homeButton} /> },
   ];

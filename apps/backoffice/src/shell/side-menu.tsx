@@ -1,12 +1,13 @@
 import { isAllowed } from '@hecang/domain/staff/role.rules';
-import { Menu } from 'antd';
+import { Badge, Menu } from 'antd';
 import type { ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 import { PAGES } from '../pages';
 import { useSignedInStaff } from '../session/signed-in-staff';
+import { useWorkQueues } from '../today/use-work-queues';
 import { MENU_GROUPS, type OfficePage } from './office-page';
 
-export function useMenuPages(): OfficePage[] {
+function useMenuPages(): OfficePage[] {
   const { roles } = useSignedInStaff();
   return PAGES.filter((page) => page.group && isAllowed(roles, page.roles));
 }
@@ -14,6 +15,9 @@ export function useMenuPages(): OfficePage[] {
 export function SideMenu(): ReactNode {
   const pages = useMenuPages();
   const section = useLocation().pathname.split('/').slice(1, 2);
+  const queues = useWorkQueues().data ?? [];
+  const waitingAt = (path: string): number =>
+    queues.reduce((total, { page, count }) => total + (page === path ? count : 0), 0);
   const groups = MENU_GROUPS.map((group) => ({
     type: 'group' as const,
     label: group,
@@ -23,6 +27,7 @@ export function SideMenu(): ReactNode {
         key: path,
         icon: Icon && <Icon size={16} />,
         label: <Link to={`/${path}`}>{title}</Link>,
+        extra: <Badge size="small" count={waitingAt(path)} />,
       })),
   }));
   const items = groups.filter(({ children }) => children.length > 0);

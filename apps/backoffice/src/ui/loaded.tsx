@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { failureText } from './format';
 
 interface Query<Data> {
-  data: Data | undefined;
+  data?: Data;
   error: unknown;
   refetch: () => unknown;
 }

@@ -9,15 +9,18 @@ interface Props<Row> extends Omit<TableProps<Row>, 'dataSource' | 'pagination' |
   queryKey: QueryKey;
   load: (cursor: string | undefined) => Promise<Page<Row>>;
   empty: string;
+  refetchInterval?: number;
 }
 
-function Pages<Row extends object>({ queryKey, load, empty, ...table }: Props<Row>): ReactNode {
+function Pages<Row extends object>(props: Props<Row>): ReactNode {
+  const { queryKey, load, empty, refetchInterval, ...table } = props;
   const [cursors, setCursors] = useState<string[]>([]);
   const cursor = cursors.at(-1);
   const query = useQuery({
     queryKey: [...queryKey, { cursor }],
     queryFn: () => load(cursor),
     placeholderData: keepPreviousData,
+    refetchInterval,
   });
   if (query.isError) return <LoadFailure query={query} />;
 

@@ -4,7 +4,9 @@ import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
+import { ReconciliationModule } from '../reconciliation/reconciliation.module';
 import { SettlementModule } from '../settlement/settlement.module';
+import { SupportModule } from '../support/support.module';
 import { DaySteps } from './day-steps';
 import { DayTicker } from './day-ticker';
 import { RunDueUseCase } from './run-due.usecase';
@@ -17,6 +19,8 @@ import { RunDueUseCase } from './run-due.usecase';
     CashModule,
     SettlementModule,
     DepositModule,
+    SupportModule,
+    ReconciliationModule,
   ],
   providers: [DaySteps, RunDueUseCase, DayTicker],
   exports: [RunDueUseCase],

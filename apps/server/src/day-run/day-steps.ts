@@ -6,8 +6,11 @@ import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
 import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
+import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
 import { SettleDayUseCase } from '../settlement/settle-day.usecase';
+import { NotifyMissedRepliesUseCase } from '../support/notify-missed-replies.usecase';
+import { warnOfCalendarEnd } from './calendar-end';
 
 /** Named steps, in order. Each can be repeated, or killed and begun again, with the same result. */
 export type Steps = Record<string, () => Promise<unknown>>;
@@ -30,6 +33,8 @@ export class DaySteps {
     private readonly matureDeposits: MatureDepositsUseCase,
     private readonly settleDay: SettleDayUseCase,
     private readonly payRedemptions: PayRedemptionsUseCase,
+    private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
+    private readonly recordReconciliation: RecordReconciliationUseCase,
   ) {}
 
   morning(day: RunDay): Steps {
@@ -40,6 +45,10 @@ export class DaySteps {
       transfers: () => this.chaseTransfers.execute('all'),
       orders: () => this.settleDay.execute(day.date),
       redemptions: () => this.payRedemptions.execute(day.date),
+      ...(day.isLatest && {
+        calendar: () => warnOfCalendarEnd(this.calendar),
+        reconciliation: () => this.recordReconciliation.scheduleDaily(),
+      }),
     };
   }
 
@@ -53,6 +62,7 @@ export class DaySteps {
   sweep(_now: Date): Steps {
     return {
       transfers: () => this.chaseTransfers.execute('due'),
+      supportReplies: () => this.notifyMissedReplies.execute(),
     };
   }
 }

@@ -1,5 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ReconcileUseCase } from './reconcile.usecase';
+import { RecordReconciliationUseCase } from './record-reconciliation.usecase';
 
-@Module({ providers: [ReconcileUseCase], exports: [ReconcileUseCase] })
+const providers = [ReconcileUseCase, RecordReconciliationUseCase];
+
+@Module({ providers, exports: providers })
 export class ReconciliationModule {}

@@ -1,0 +1,21 @@
+import type { WorkQueue } from '@hecang/domain/staff/overview.schema';
+import type { StaffRole } from '@hecang/domain/staff/role.rules';
+
+export interface QueueSource extends Omit<WorkQueue, 'count'> {
+  role: StaffRole;
+  /** SQL that follows `FROM`, with a row for each thing that waits. It needs an index. */
+  rows: string;
+}
+
+/** A day run has passed them by, and written down why. */
+export const WAITING_ORDERS = "orders WHERE status = 'submitted' AND reason IS NOT NULL";
+export const UNKNOWN_TRANSFERS = "transfers WHERE status = 'pending' AND attempts > 0";
+
+/** Everything that waits for a person. A live event for `/staff/queues` refreshes the counts. */
+// prettier-ignore
+export const QUEUES: QueueSource[] = [
+  { title: '等待净值的订单', role: 'operations', page: 'today', rows: WAITING_ORDERS },
+  { title: '待核对的净值', role: 'operations', page: 'imports', rows: 'navs WHERE flagged' },
+  { title: '结果未知的转账', role: 'operations', page: 'today', rows: UNKNOWN_TRANSFERS },
+  { title: '排队中的咨询', role: 'agent', page: 'desk', rows: "support_chats WHERE status = 'waiting'" },
+];
