@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnvironment } from '@hecang/server/platform/settings';
 import { z } from 'zod';
@@ -15,6 +16,10 @@ const devSettingsSchema = z.object({
   DEV_MARKET: z
     .string()
     .transform((folder) => path.resolve(folder))
+    .refine(
+      (folder) => existsSync(path.join(folder, 'funds.csv')),
+      'must be a folder with funds.csv',
+    )
     .optional(),
   DEV_NOW: z.iso
     .datetime({ offset: true, error: 'must be a time such as 2025-07-21T10:00:00+08:00' })
@@ -31,6 +36,6 @@ export function addressesOf(settings: DevSettings): Record<'api' | 'app' | 'offi
   return {
     api: `http://${host}:${settings.PORT}`,
     app: `http://${host}:${settings.APP_PORT}`,
-    office: `http://localhost:${settings.OFFICE_PORT}`,
+    office: `http://localhost:${settings.OFFICE_PORT}/office/`,
   };
 }

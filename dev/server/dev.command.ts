@@ -1,5 +1,67 @@
-import { readDevSettings } from './dev-settings';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { dateOf, timeOf } from '@hecang/domain/calendar/business-date';
+import { TEST_LOGINS, TEST_TRADE_PASSWORD } from '../test-logins';
+import { addressesOf, readDevSettings, type DevSettings } from './dev-settings';
+import { startFrontEnds, warmFrontEnds } from './front-ends';
 import { serve } from './serve';
+import type { DevServer } from './start-dev-server';
 
-const server = await serve(readDevSettings(), console.log);
-console.log(`The server is at ${server.url}`);
+const serverOnly = process.argv.includes('--server-only');
+let server: DevServer | undefined;
+let stopping = false;
+
+function report(message: string): void {
+  console.log(`${process.uptime().toFixed(0).padStart(3)}s  ${message}`);
+}
+
+/** A seed that is cut short here starts over the next time. */
+async function stop(fault?: string): Promise<void> {
+  if (stopping) return;
+  stopping = true;
+  if (fault) console.error(fault);
+  await server?.close();
+  process.exit(fault ? 1 : 0);
+}
+
+async function requireFreePort(name: string, port: number): Promise<void> {
+  const probe = createServer().listen(port, '127.0.0.1');
+  await once(probe, 'listening').catch(() => {
+    throw new Error(`Port ${port} is in use. Stop what has it, or set ${name} to another.`);
+  });
+  await once(probe.close(), 'close');
+}
+
+async function runFrontEnds(settings: DevSettings): Promise<void> {
+  for (const [name, child] of Object.entries(startFrontEnds(settings))) {
+    process.on('exit', () => child.kill());
+    child.on('exit', () => void stop(`${name} stopped.`));
+  }
+  report('Bundling the app');
+  await warmFrontEnds(settings);
+  report('The app is bundled');
+}
+
+function summary(settings: DevSettings, now: Date): string {
+  const { api, app, office } = addressesOf(settings);
+  const lines = [`API            ${api}`, `Business time  ${dateOf(now)} ${timeOf(now)}`];
+  if (!serverOnly) lines.unshift(`App            ${app}`, `Back office    ${office}`);
+  if (!settings.DEV_MARKET) {
+    lines.push('', `Test logins, with the trade password ${TEST_TRADE_PASSWORD}:`);
+    for (const { mobile, label } of Object.values(TEST_LOGINS)) lines.push(`${mobile}    ${label}`);
+  }
+  lines.push('', `Sign-in codes show in the app's dev panel, and at ${api}/dev/sms`);
+  return lines.map((line) => `\n      ${line}`).join('');
+}
+
+process.on('SIGINT', () => void stop()).on('SIGTERM', () => void stop());
+
+try {
+  const settings = readDevSettings();
+  const ports = serverOnly ? (['PORT'] as const) : (['PORT', 'APP_PORT', 'OFFICE_PORT'] as const);
+  for (const name of ports) await requireFreePort(name, settings[name]);
+  [server] = await Promise.all([serve(settings, report), serverOnly || runFrontEnds(settings)]);
+  report(`禾仓基金 is ready. Ctrl-C stops it.\n${summary(settings, server.sandbox.clock.now())}\n`);
+} catch (error) {
+  await stop((error as Error).message || String(error));
+}

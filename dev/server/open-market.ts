@@ -1,5 +1,6 @@
 import { DemoFeed } from '../demo/demo-feed';
 import { FEATURED_FUNDS } from '../demo/featured-funds';
+import { ReplayFeed } from '../replay/replay-feed';
 import { createSandbox, type Sandbox, type SandboxOptions } from '../sandbox/sandbox';
 import type { MarketDescription } from './dev-state.queries';
 import type { MarketFeed } from './market-feed';
@@ -12,5 +13,9 @@ export async function openMarket(
   const cashFund = market.kind === 'demo' && { CASH_FUND_CODE: FEATURED_FUNDS.cash.code };
   const sandbox = await createSandbox({ ...options, env: { ...options.env, ...cashFund } });
   await sandbox.app.init();
-  return { sandbox, feed: new DemoFeed(sandbox) };
+  const feed =
+    market.kind === 'demo'
+      ? new DemoFeed(sandbox, market.size, market.origin)
+      : new ReplayFeed(sandbox, market.folder);
+  return { sandbox, feed };
 }

@@ -1,12 +1,9 @@
-import {
-  configuredDatabaseUrl,
-  databaseExists,
-  databaseNameOf,
-  dropDatabase,
-} from '../sandbox/databases';
-import { refuseForeignDatabase } from './prepare-database';
+import { dropDevDatabases } from './dev-databases';
 
-const name = databaseNameOf(configuredDatabaseUrl());
-if (await databaseExists(name)) await refuseForeignDatabase(configuredDatabaseUrl());
-await dropDatabase(name);
-console.log(`Dropped ${name}. The next start seeds it afresh.`);
+try {
+  const dropped = await dropDevDatabases();
+  console.log(`Dropped ${dropped.join(' and ') || 'nothing'}. The next start seeds afresh.`);
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}

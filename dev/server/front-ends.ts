@@ -1,0 +1,55 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addressesOf, type DevSettings } from './dev-settings';
+
+const POLL_MS = 250;
+const root = path.join(import.meta.dirname, '../..');
+
+/** Run without npm or a shell between, a tool gets the signal that stops it. */
+function commandOf(tool: string, workspace: string): string {
+  const require = createRequire(path.join(root, workspace, 'package.json'));
+  const manifest = require.resolve(`${tool}/package.json`);
+  return path.join(path.dirname(manifest), require(manifest).bin[tool]);
+}
+
+const run = (folder: string, args: string[], env: Record<string, string>): ChildProcess =>
+  spawn(process.execPath, args, {
+    cwd: path.join(root, folder),
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+
+export function startFrontEnds(settings: DevSettings): Record<string, ChildProcess> {
+  const { api } = addressesOf(settings);
+  const { APP_PORT, OFFICE_PORT, DEV_HOST } = settings;
+  const expo = [commandOf('expo', 'dev/mobile'), 'start', '--port', `${APP_PORT}`];
+  const vite = [commandOf('vite', 'apps/backoffice'), '--port', `${OFFICE_PORT}`, '--strictPort'];
+  return {
+    Expo: run('dev/mobile', [...expo, '--host', DEV_HOST ? 'lan' : 'localhost'], {
+      EXPO_PUBLIC_API_URL: api,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...(DEV_HOST && { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST }),
+    }),
+    Vite: run('dev/office', vite, { API_URL: `http://127.0.0.1:${settings.PORT}` }),
+  };
+}
+
+async function readOnceUp(url: string): Promise<string> {
+  for (;;) {
+    const reply = await fetch(url, { headers: { accept: 'text/html' } }).catch(() => undefined);
+    if (reply) return reply.text();
+    await sleep(POLL_MS);
+  }
+}
+
+/** Metro builds on the first request, so make it before anybody opens the page. */
+export async function warmFrontEnds(settings: DevSettings): Promise<void> {
+  const { app, office } = addressesOf(settings);
+  const [page] = await Promise.all([readOnceUp(app), readOnceUp(office)]);
+  const script = /<script src="([^"]+)"/.exec(page)?.[1] ?? '';
+  await readOnceUp(new URL(script, app).href);
+}
