@@ -26,6 +26,7 @@ export async function withTable<Result>(
   try {
     return await work(await openTable(source));
   } catch (error) {
+    if (error instanceof Refusal) error.message = `${file.name}：${error.message}`;
     if (!(error instanceof FileFault)) throw error;
     const place = `${file.name} ${error.place}`.trim();
     const code = error instanceof FundCodeFault ? 'FUND_CODE_NEEDED' : 'INVALID_MARKET_FILE';

@@ -5,6 +5,7 @@ import type { CellParser, Column } from '../sheet/column';
 import { FileFault } from '../sheet/file-fault';
 
 const PLAIN = /^-?(\d{1,20}(\.\d{0,24})?|\.\d{1,24})(e[-+]?\d{1,2})?$/i;
+const MAYBE_THOUSANDS = /^-?[1-9]\d{0,2}\.\d{3}$/;
 const WITH_POINT = /^-?(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?$/;
 const WITH_COMMA = /^-?(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?$/;
 /** What a binary float adds to a decimal, as in 1.1230000000000002. */
@@ -23,11 +24,12 @@ function decimalMarkShownBy(text: string): '.' | ',' | undefined {
 
 export const numberCell: CellParser<Big> = (written, column) => {
   const text = bare(written);
-  if (PLAIN.test(text) && column.convention(decimalMarkShownBy) !== ',') return Big(text);
+  if (PLAIN.test(text) && !MAYBE_THOUSANDS.test(text)) return Big(text);
   if (!WITH_POINT.test(text) && !WITH_COMMA.test(text)) throw new FileFault('不是数字');
   const mark = decimalMarkShownBy(text) ?? column.convention(decimalMarkShownBy);
-  if (!mark && text.includes(',')) {
-    throw new FileFault('分不清逗号是小数点还是千位分隔符，请写作 1234 或 1.234');
+  // One stray 1,13 must not turn a column of NAVs such as 1.132 into thousands.
+  if (mark === ',' ? MAYBE_THOUSANDS.test(text) : !mark && text.includes(',')) {
+    throw new FileFault('分不清是小数点还是千位分隔符，请统一写作 1234.5');
   }
   const plain = text.replace(mark === ',' ? /[^\d,-]/g : /[^\d.-]/g, '').replace(',', '.');
   if (!PLAIN.test(plain)) throw new FileFault('不是数字');

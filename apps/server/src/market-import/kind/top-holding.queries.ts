@@ -1,6 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import { columnsOf, type Sql, type Transaction } from '../../platform/database/sql';
+import { groupBy } from '../../platform/group-by';
 
 export interface Position {
   fundCode: string;
@@ -16,9 +17,7 @@ export async function findPositions(sql: Sql, codes: string[]): Promise<Map<stri
      FROM top_holdings WHERE fund_code = ANY($1)`,
     [codes],
   );
-  const byFund = new Map(codes.map((code): [string, Position[]] => [code, []]));
-  for (const position of positions) byFund.get(position.fundCode)?.push(position);
-  return byFund;
+  return groupBy(positions, (position) => position.fundCode);
 }
 
 /** Replaces the whole list of each fund that has a position here. */

@@ -4,7 +4,7 @@ const PLAIN_FIGURE = /^\d[\d.-]*$/;
 const NOTHING = /^(|[-—–/]+|nan|nat|null|none|n\/?a|#n\/a|\\n|无|暂无|暂无数据)$/i;
 /** How spreadsheets are made to keep a code's zeros: `="000001"` and `'000001`. */
 const TEXT_GUARD = /^=?"(.*)"$|^'([^']*)'?$/s;
-const INVISIBLE = /[\u200b-\u200f\u2060\ufeff]/g;
+const INVISIBLE = /[\u200b\u200e\u200f\u2060\ufeff]/g;
 
 /** A cell's text, or undefined for the many ways of writing nothing. */
 export function contentOf(cell = ''): string | undefined {
@@ -27,15 +27,19 @@ export class Column {
     readonly title: string,
   ) {}
 
-  /** Settles a cell such as 01/02/2024 or 1,234 by the cells around it, if they all agree. */
+  /** Settles a cell such as 01/02/2024 or 1,234 by its column, or else by the rest of the table. */
   convention(clue: Clue): string | undefined {
     if (!this.conventions.has(clue)) {
-      const texts = this.lines.map(({ cells }) => contentOf(cells[this.index]) ?? '');
-      const found = new Set(texts.map((text) => clue(text.normalize('NFKC'))));
-      found.delete(undefined);
-      this.conventions.set(clue, found.size === 1 ? [...found][0] : undefined);
+      const own = this.cluesIn(clue, (cells) => cells.slice(this.index, this.index + 1));
+      const found = own.length > 0 ? own : this.cluesIn(clue, (cells) => cells);
+      this.conventions.set(clue, new Set(found).size === 1 ? found[0] : undefined);
     }
     return this.conventions.get(clue);
+  }
+
+  private cluesIn(clue: Clue, pick: (cells: string[]) => string[]): string[] {
+    const cells = this.lines.flatMap((line) => pick(line.cells));
+    return cells.flatMap((cell) => clue(contentOf(cell)?.normalize('NFKC') ?? '') ?? []);
   }
 }
 

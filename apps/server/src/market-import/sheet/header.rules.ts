@@ -20,12 +20,14 @@ const SIGNS: [FileKind, ...Field[][]][] = [
   ['distributions', ['date'], ['cashPerUnit', 'cashPerTenUnits', 'splitRatio', 'distributionText']],
 ];
 
+const FIGURES = SIGNS.flatMap(([, ...groups]) => groups.flat()).filter((field) => field !== 'date');
+
 function kindOf(columns: Header['columns']): FileKind | undefined {
   const has = (group: Field[]): boolean => group.some((field) => columns[field]);
   const signed = SIGNS.find(([, ...groups]) => groups.every(has));
   if (signed) return signed[0];
   // A price list with a column that we did not recognise must not pass for one of these two.
-  if (has(['nav', 'accumulatedNav', 'incomePer10k', 'close']) && !has(['type'])) return undefined;
+  if (has(FIGURES) && !has(['type'])) return undefined;
   if (columns.code) return !columns.date && Object.keys(columns).length > 1 ? 'funds' : undefined;
   const named = columns.holiday ?? columns.name;
   return columns.date && named && !/基金|指数|fund|index/i.test(named.title)

@@ -53,6 +53,8 @@ describe('CSV', () => {
       'CR alone': CLEAN.replaceAll('\n', '\r'),
       'semicolons and decimal commas': CLEAN.replaceAll(',', ';').replaceAll('.', ','),
       'a title, empty rows and a footer': `净值表, 3 月\n\n${CLEAN},,\n合计,,2.323\n数据来源：托管行\n`,
+      'decimal commas that only another column shows':
+        'code;date;nav;growth\n1;20260302;1,123;0,5\n1;20260313;1,200;6,9',
       'a repeated header': `${CLEAN}基金代码,净值日期,单位净值\n`,
       'an index column':
         ',id,Fund Code,NAV Date,NAV (CNY)\n0,7,1,2026-03-02,1.123\n1,8,1.0,2026-03-13,1.2',
@@ -80,7 +82,9 @@ describe('CSV', () => {
     ['有两列都叫“nav”', 'date,nav,nav\n2026-03-02,1,2'],
     ['第 2 行第 2 列（净值日期）：“01/02/2026”分不清', dated('01/02/2026', '03/02/2026')],
     ['“2026-02-30”不是有效的日期', dated('2026-02-30', '2026-03-02')],
-    ['分不清逗号', 'date,nav\n2026-03-02,"1,123"'],
+    ['“1.123”分不清是小数点', CLEAN.replace('1.2', '"1,2"')],
+    ['没有可识别的表头', 'code,kind,cash_per_unit\n1,dividend,0.05'],
+    ['“1,123”分不清是小数点', 'date,nav\n2026-03-02,"1,123"'],
     ['最多保留 4 位小数', CLEAN.replace('1.123', '1.12345')],
     ['须大于 0', CLEAN.replace('1.123', '0.0000')],
     ['第 2 行：有 4 列', CLEAN.replace('1.123', '1,123')],

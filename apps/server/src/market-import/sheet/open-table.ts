@@ -14,10 +14,11 @@ export interface Batch {
 }
 
 function rowsUnder(header: Header, lines: Line[]): Row[] {
+  const key = header.columns.date ?? header.columns.securityCode ?? header.columns.code;
   // Joined exports repeat the header, page by page.
-  const isData = ({ cells }: Line): boolean =>
-    cells.some((cell, index) => (contentOf(cell) ?? header.titles[index]) !== header.titles[index]);
-  const data = lines.filter(isData);
+  const isHeader = (cells: string[]): boolean =>
+    cells[key?.index ?? 0]?.trim().toLowerCase() === key?.title.toLowerCase();
+  const data = lines.filter(({ cells }) => cells.some(contentOf) && !isHeader(cells));
   for (const column of Object.values(header.columns)) column.lines = data;
   return data.map(({ number, cells }) => new Row(header, number, cells));
 }
