@@ -8,6 +8,7 @@ import { AnnounceMarketChangeUseCase } from '../market-import/announce-market-ch
 import { ImportMarketFileUseCase } from '../market-import/import-market-file.usecase';
 import { NavsChangedEvent } from '../market-import/navs-changed.event';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
+import { PricedNavListener } from '../order/priced-nav.listener';
 import { Clock } from '../platform/clock.port';
 import { runCommand } from '../platform/command';
 import { findMarketFiles, type LocalFile } from './local-files';
@@ -41,6 +42,7 @@ const providers = [
   AnnounceMarketChangeUseCase,
   ImportMarketFileUseCase,
   NavsChangedEvent,
+  PricedNavListener,
   RefreshFiguresUseCase,
   SaveClosuresUseCase,
 ];
