@@ -10,6 +10,7 @@ import type { Fund, FundDetail } from '@hecang/domain/fund/fund.schema';
 import { byPeriod, type ByPeriod } from '@hecang/domain/fund/period.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
+import { groupBy } from '../platform/group-by';
 import { listDistributions } from './history.queries';
 import { describeDays, type DescribedDay } from './history.rules';
 import {
@@ -46,8 +47,7 @@ const peersOf = (standing?: TypeStanding): Peers => ({
 });
 
 function byFund<Row extends { fundCode: string }>(rows: Row[]): (code: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) groups.set(row.fundCode, [...(groups.get(row.fundCode) ?? []), row]);
+  const groups = groupBy(rows, (row) => row.fundCode);
   return (code) => groups.get(code) ?? [];
 }
 
