@@ -15,6 +15,7 @@ export interface DevServerOptions {
   env?: SandboxOptions['env'];
   /** When false the clock stands still between jumps, and so do estimates and news. */
   live?: boolean;
+  addRoutes?: (app: Sandbox['app']) => void;
 }
 
 export interface DevServer {
@@ -37,6 +38,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   try {
     addDevRoutes(sandbox, timekeeper, env?.OFFICE_URL);
+    options.addRoutes?.(app);
     await app.get(Outbox).start();
     timekeeper.start();
     await app.listen(port, app.get<Settings>(SETTINGS).HOST);

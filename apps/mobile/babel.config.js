@@ -1,0 +1,3 @@
+module.exports = {
+  presets: [[require.resolve('babel-preset-expo'), { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+};

@@ -1,0 +1,34 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../ui/Card';
+import { Footnote } from '../ui/Footnote';
+import { RadioList } from '../ui/RadioList';
+import { Text } from '../ui/Text';
+import type { Questionnaire } from './use-questionnaire';
+
+export function QuestionCard({ index, answers, answer }: Questionnaire): ReactNode {
+  const { t } = useTranslation('accountOpening');
+  const questions = t('assessment.questions', { returnObjects: true });
+  const question = questions[index];
+  if (!question) return null;
+  return (
+    <>
+      <Card className="gap-1 pb-1">
+        <Text size="caption" tone="muted">
+          {t('assessment.progress', { number: index + 1, total: questions.length })}
+        </Text>
+        <Text role="heading" aria-level={2} aria-live="polite" size="title" strong>
+          {question.text}
+        </Text>
+        <RadioList
+          label={question.text}
+          options={question.options.map((label, value) => ({ label, value }))}
+          value={answers[index]}
+          onChange={answer}
+        />
+      </Card>
+      <Footnote icon={Lock} text={t('assessment.privacy')} />
+    </>
+  );
+}

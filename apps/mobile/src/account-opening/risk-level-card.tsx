@@ -1,0 +1,21 @@
+import { RISK_LEVELS, type RiskLevel } from '@hecang/domain/account/risk.rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../ui/Card';
+import { StepBar } from '../ui/StepBar';
+import { Text } from '../ui/Text';
+
+export function RiskLevelCard({ level }: { level: RiskLevel }): ReactNode {
+  const { t } = useTranslation(['accountOpening', 'core']);
+  return (
+    <Card className="gap-2">
+      <Text size="title" tone="primary" strong>
+        {t(`core:investorRisk.${level}`)}
+      </Text>
+      <StepBar labels={RISK_LEVELS} current={RISK_LEVELS.indexOf(level)} />
+      <Text size="label" tone="secondary">
+        {t(`suits.${level}`) + t('validity')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import { invalidateUnder } from '@hecang/api-client/live';
+import { QueryClient } from '@tanstack/react-query';
+
+export const CACHE_LIFE_MS = 14 * 86_400_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure shows its reason and a retry at once.
+    queries: { staleTime: 15_000, gcTime: CACHE_LIFE_MS, retry: false },
+    // Offline, a change fails. It never waits to be sent later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** Reads again everything under a URL, such as `/plans`. */
+export const refresh = (path: string): Promise<void> => invalidateUnder(queryClient, path);

@@ -1,0 +1,33 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { accountOpeningTexts } from '../account-opening/texts';
+import { homeTexts } from '../home/texts';
+import { profileTexts } from '../profile/texts';
+import { signInTexts } from '../sign-in/texts';
+import { tradeProofTexts } from '../trade-proof/texts';
+import { coreTexts } from './texts';
+
+const texts = {
+  core: coreTexts,
+  accountOpening: accountOpeningTexts,
+  home: homeTexts,
+  profile: profileTexts,
+  signIn: signInTexts,
+  tradeProof: tradeProofTexts,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'core';
+    resources: typeof texts;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'zh-CN',
+  resources: { 'zh-CN': texts },
+  defaultNS: 'core',
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { t } from 'i18next';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '../../theme/use-colors';
+import { useWide } from '../../theme/use-wide';
+import { linking } from './linking';
+import { RouteView } from './route-view';
+import { stackRoutes, tabRoutes } from './routes';
+import { BottomBar, SideRail, TAB_NAMES } from './tab-bars';
+import { navigationRef } from './use-app-navigation';
+
+const Tab = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+// Without the flex, a screen on the web grows with its content and never scrolls.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    [...new Set([options?.title, t('appName')])].filter(Boolean).join(' - '),
+};
+
+function Tabs(): ReactNode {
+  const wide = useWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <BottomBar current={state.routeNames[state.index]} />}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tab.Screen key={name} name={name}>
+          {({ route }) => <RouteView route={tabRoutes[name]} params={route.params} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const screens = (
+  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    {Object.entries(stackRoutes).map(([name, route]) => (
+      <Stack.Screen key={name} name={name}>
+        {({ route: { params } }) => <RouteView route={route} params={params} />}
+      </Stack.Screen>
+    ))}
+  </Stack.Navigator>
+);
+
+function currentTab(): string {
+  const tabs = navigationRef.getRootState()?.routes[0]?.state;
+  return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
+}
+
+export function AppNavigator(): ReactNode {
+  const wide = useWide();
+  const background = useColors().page;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const [tab, setTab] = useState('Home');
+  const followTab = (): void => setTab(currentTab());
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={followTab}
+      onStateChange={followTab}
+    >
+      <View className="flex-1 flex-row bg-page">
+        {wide && <SideRail current={tab} />}
+        <View className="flex-1">{screens}</View>
+      </View>
+    </NavigationContainer>
+  );
+}

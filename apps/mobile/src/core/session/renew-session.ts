@@ -1,0 +1,22 @@
+import { isRefusal } from '@hecang/api-client/problem';
+import { refreshTokens } from '@hecang/api-client/sign-in';
+import { currentSession, setSession } from './session-store';
+
+let renewal: Promise<void> | undefined;
+
+async function renew(refreshToken: string): Promise<void> {
+  const renewed = await refreshTokens({ refreshToken }).catch((error: unknown) => {
+    // Only the server's refusal signs out. A lost connection does not.
+    if (isRefusal(error)) return null;
+    throw error;
+  });
+  if (currentSession()?.refreshToken === refreshToken) setSession(renewed);
+}
+
+/** All the calls that were refused with one token share one refresh. */
+export async function renewSession(refusedToken: string): Promise<void> {
+  const session = currentSession();
+  if (session?.token !== refusedToken) return;
+  renewal ??= renew(session.refreshToken).finally(() => (renewal = undefined));
+  await renewal;
+}

@@ -1,0 +1,15 @@
+import { loadAsync } from 'expo-font';
+import { z } from 'zod';
+import { fonts } from '../theme/fonts';
+import { connectHttp } from './api/connect-http';
+import { watchConnectivity } from './api/connectivity';
+import { restoreQueryCache } from './api/stored-queries';
+import { useSession } from './session/session-store';
+
+/** The app still starts when a font or a stored cache cannot be read. */
+export async function startUp(apiUrl: string): Promise<void> {
+  z.config(z.locales.zhCN());
+  connectHttp(apiUrl);
+  watchConnectivity(apiUrl);
+  await Promise.allSettled([loadAsync(fonts), useSession.persist.rehydrate(), restoreQueryCache()]);
+}

@@ -1,0 +1,44 @@
+import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMemo, useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const MINUTE_MS = 60_000;
+const TOLERANCE_MS = 2_000;
+
+/** How far the server's business time is ahead of this device's clock. */
+const skew = create(
+  persist(() => ({ ms: 0 }), {
+    name: 'hecang.clock',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function learnBusinessTime(serverTime: string): void {
+  const ms = Date.parse(serverTime) - Date.now();
+  if (Math.abs(ms - skew.getState().ms) > TOLERANCE_MS) skew.setState({ ms });
+}
+
+/** The business time at a reading of the device's clock. */
+export const businessTimeAt = (deviceMs: number): Date => new Date(deviceMs + skew.getState().ms);
+
+function subscribe(onChange: () => void): () => void {
+  const timer = setInterval(onChange, TOLERANCE_MS);
+  const unsubscribe = skew.subscribe(onChange);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+/** Business time, to the minute. */
+export function useNow(): Date {
+  const minute = useSyncExternalStore(subscribe, () =>
+    Math.floor(businessTimeAt(Date.now()).getTime() / MINUTE_MS),
+  );
+  return useMemo(() => new Date(minute * MINUTE_MS), [minute]);
+}
+
+export const useToday = (): BusinessDate =>
+  useSyncExternalStore(subscribe, () => dateOf(businessTimeAt(Date.now())));

@@ -1,0 +1,16 @@
+export const signInTexts = {
+  title: '登录 / 注册',
+  welcome: '欢迎来到禾仓基金',
+  pitch: '申购费 1 折起，每笔费用和到账日期都提前说清',
+  mobile: '手机号',
+  mobilePlaceholder: '请输入 11 位手机号',
+  mobileHint: '未注册的手机号将自动注册',
+  sendCode: '获取验证码',
+  codeTitle: '输入验证码',
+  code: '验证码',
+  sentTo: '已发送至 {{mobile}}，5 分钟内有效',
+  resend: '重新获取',
+  resendIn: '{{seconds}} 秒后可重新获取',
+  changeMobile: '更换手机号',
+  device: { ios: 'iPhone 或 iPad', android: '安卓设备', web: '网页版' },
+};

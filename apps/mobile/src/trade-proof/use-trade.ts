@@ -1,0 +1,71 @@
+import type { TradeProof } from '@hecang/domain/account/trade-proof.schema';
+import { IDEMPOTENCY_HEADER } from '@hecang/domain/api/headers';
+import { useMutation } from '@tanstack/react-query';
+import type { AxiosRequestConfig } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { refresh } from '../core/api/query-client';
+import { tradeFailureOf } from './trade-failure';
+
+export interface TradeRequest<Reply> {
+  /** What the password sheet says is being confirmed: `买入 青岚成长混合A`, and `¥10,000.00`. */
+  summary: string;
+  figure?: string;
+  /** Spread `proof` into the body, and pass `options` on: it holds the idempotency key. */
+  send(proof: TradeProof, options: AxiosRequestConfig): Promise<Reply>;
+  onDone(reply: Reply): void;
+}
+
+export interface Trade {
+  /** Opens the password sheet. */
+  start: <Reply>(request: TradeRequest<Reply>) => void;
+  /** The last failure. It stays after a refusal closes the sheet, for the form to show. */
+  error: unknown;
+  clearError: () => void;
+  request?: TradeRequest<unknown>;
+  busy: boolean;
+  prove: (proof: TradeProof) => void;
+  retry: () => void;
+  dismiss: () => void;
+}
+
+/** Any call that needs the trade password. Show it with `TradeFooter` or `TradePasswordSheet`. */
+export function useTrade(): Trade {
+  const [request, setRequest] = useState<TradeRequest<unknown>>();
+  const [key, setKey] = useState(randomUUID);
+
+  function finish(): void {
+    setKey(randomUUID());
+    setRequest(undefined);
+    void refresh('/');
+  }
+
+  const attempt = useMutation({
+    mutationFn: async (proof: TradeProof) =>
+      request?.send(proof, { headers: { [IDEMPOTENCY_HEADER]: key } }),
+    onSuccess: (reply) => {
+      void notificationAsync(NotificationFeedbackType.Success);
+      finish();
+      request?.onDone(reply);
+    },
+    onError: (error) => {
+      void notificationAsync(NotificationFeedbackType.Error);
+      if (tradeFailureOf(error) === 'refused') finish();
+    },
+  });
+
+  return {
+    start: (next) => {
+      attempt.reset();
+      setRequest(next);
+    },
+    error: attempt.error,
+    clearError: attempt.reset,
+    request,
+    busy: attempt.isPending,
+    prove: attempt.mutate,
+    retry: () => attempt.variables && attempt.mutate(attempt.variables),
+    dismiss: () => !attempt.isPending && setRequest(undefined),
+  };
+}

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { IconButton } from './IconButton';
+import { Text, type TextProps } from './Text';
+
+const MASK = '****';
+
+const useEye = create(
+  persist(() => ({ closed: false }), {
+    name: 'hecang.eye',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+/** For an investor's amount inside a sentence or a label. */
+export function useMask(): (amount: string) => string {
+  const { closed } = useEye();
+  return (amount) => (closed ? MASK : amount);
+}
+
+/** An investor's own money or units, which the eye hides. */
+export function Amount({ children, ...props }: TextProps & { children: string }): ReactNode {
+  return <Text {...props}>{useMask()(children)}</Text>;
+}
+
+export function AmountsEye(): ReactNode {
+  const { t } = useTranslation();
+  const { closed } = useEye();
+  return (
+    <IconButton
+      icon={closed ? EyeOff : Eye}
+      label={t(closed ? 'showAmounts' : 'hideAmounts')}
+      onPress={() => useEye.setState({ closed: !closed })}
+      tone="on-hero-soft"
+      size={16}
+      className="-my-3.5 -ml-2"
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from './Chip';
+import { FieldError, Input } from './Input';
+import { Text } from './Text';
+import type { FieldProps } from './TextField';
+
+interface AmountFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** Units have no currency sign. */
+  measure?: 'yuan' | 'units';
+  /** Chips that fill the field in. */
+  presets?: readonly { label: string; value: string }[];
+}
+
+/** The large field of a trade. `hint` stands at the end of the label's line. */
+export function AmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  measure = 'yuan',
+  presets = [],
+  ...input
+}: AmountFieldProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const rule = fieldState.error ? 'border-danger' : 'border-primary';
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text size="label" tone="secondary">
+          {input.label}
+        </Text>
+        <Text size="caption" tone="muted">
+          {hint}
+        </Text>
+      </View>
+      <View className={`flex-row items-center gap-2 border-b-2 ${rule}`}>
+        {measure === 'yuan' && (
+          <Text size="display" strong aria-hidden>
+            ¥
+          </Text>
+        )}
+        <Input
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          inputMode="decimal"
+          autoComplete="off"
+          maxLength={20}
+          className={`h-14 flex-1 p-0 ${field.value ? 'font-strong text-display' : 'font-regular text-heading'}`}
+          {...input}
+        />
+      </View>
+      <FieldError message={fieldState.error?.message} />
+      <View className="flex-row flex-wrap gap-x-2">
+        {presets.map(({ label, value }) => (
+          <Chip
+            key={label}
+            label={label}
+            on="card"
+            selected={field.value === value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

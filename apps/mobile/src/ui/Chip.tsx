@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon } from './Icon';
+import type { ChoiceProps } from './RadioList';
+import { Text } from './Text';
+import { Touchable, type Action } from './Touchable';
+
+/** A chip's ground at rest, by what it stands on. */
+const GROUNDS = { page: 'bg-card', card: 'bg-page', chart: 'bg-card' };
+type Surface = keyof typeof GROUNDS;
+
+interface ChipProps extends Action {
+  selected?: boolean;
+  on?: Surface;
+  icon?: LucideIcon;
+  role?: 'button' | 'radio' | 'checkbox';
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  on = 'page',
+  icon,
+  role = 'button',
+}: ChipProps): ReactNode {
+  const tone = selected ? 'primary' : 'secondary';
+  const look = `${selected ? 'bg-primary-tint' : GROUNDS[on]} ${on === 'chart' ? 'px-2.5' : 'px-3'}`;
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 justify-center"
+    >
+      <View className={`min-h-8 flex-row items-center justify-center gap-1 rounded-full ${look}`}>
+        {icon && <Icon glyph={icon} tone={tone} size={14} />}
+        <Text size="label" tone={tone} strong={selected}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One choice from a line of chips, which scrolls sideways when it does not fit. */
+export function ChipGroup<Value>(props: ChoiceProps<Value> & { on?: Surface }): ReactNode {
+  const { label, options, value, onChange, on } = props;
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={on === 'chart' ? 'grow justify-between' : 'gap-2'}
+      >
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            on={on}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

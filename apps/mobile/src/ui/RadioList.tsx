@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divided } from './Card';
+import { ROW, RowLabel, type RowWords } from './ListRow';
+import { Touchable } from './Touchable';
+
+export interface RadioOption<Value> extends RowWords {
+  value: Value;
+  /** Its hint should say why. */
+  disabled?: boolean;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly RadioOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function RadioList<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <Divided>
+        {options.map(({ value: own, disabled, ...words }) => (
+          <Touchable
+            key={String(own)}
+            role="radio"
+            label={[words.label, words.hint].filter(Boolean).join(' ')}
+            aria-checked={own === value}
+            disabled={disabled}
+            onPress={() => onChange(own)}
+            className={`${ROW} ${disabled ? 'opacity-50' : ''}`}
+          >
+            <RowLabel {...words} />
+            <View
+              className={`h-5 w-5 rounded-full ${own === value ? 'border-[6px] border-primary' : 'border border-muted'}`}
+            />
+          </Touchable>
+        ))}
+      </Divided>
+    </View>
+  );
+}

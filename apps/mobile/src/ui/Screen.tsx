@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../core/api/connectivity';
+import { refresh } from '../core/api/query-client';
+import { OfflineBanner, ReadTimesContext } from './OfflineBanner';
+import { BackHeader } from './ScreenHeader';
+import { InDetailPane } from './SplitView';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+const COLUMN = 'w-full max-w-[760px] self-center px-4';
+const FILL = { flex: 1 };
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** At the end of the title's line. */
+  headerAction?: ReactNode;
+  /** Takes the place of the back button and title, as on a tab. */
+  header?: ReactNode;
+  /** Stays under the content and above the keyboard: the screen's main buttons. */
+  footer?: ReactNode;
+  /** False when the children bring their own scrolling list. */
+  scroll?: boolean;
+  /** A sentence added to the offline banner. */
+  offlineNote?: string;
+}
+
+function ScrollingBody({ children }: PropsWithChildren): ReactNode {
+  const refreshControl = usePullToRefresh(() => refresh('/'));
+  return (
+    <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
+      <View className={`${COLUMN} gap-3 pb-6`}>{children}</View>
+    </ScrollView>
+  );
+}
+
+/** The frame of every screen. It stacks its children with the standard gap. */
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, headerAction, header, footer, scroll = true, offlineNote, children } = props;
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const online = useOnline();
+  const inPane = use(InDetailPane);
+  const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const [readTimes, setReadTimes] = useState<readonly number[]>([]);
+
+  useEffect(() => {
+    if (!inPane) navigation.setOptions({ title });
+  }, [navigation, inPane, title]);
+
+  return (
+    <ReadTimesContext value={setReadTimes}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={FILL}>
+        <View className={COLUMN} style={{ paddingTop: insets.top }}>
+          <View className="min-h-16 flex-row items-center gap-3">
+            {header ?? <BackHeader title={title}>{headerAction}</BackHeader>}
+          </View>
+          {!online && (
+            <View className="pb-3">
+              <OfflineBanner readTimes={readTimes} note={offlineNote} />
+            </View>
+          )}
+        </View>
+        {scroll ? (
+          <ScrollingBody>{children}</ScrollingBody>
+        ) : (
+          <View className={`${COLUMN} flex-1 gap-1.5`}>{children}</View>
+        )}
+        <View
+          className={footer ? 'border-t border-rule bg-card' : 'bg-page'}
+          style={{ paddingBottom }}
+        >
+          {Boolean(footer) && <View className={`${COLUMN} gap-2 py-2.5`}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </ReadTimesContext>
+  );
+}

@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../theme/use-wide';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const FILL = { flex: 1 };
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** A tall sheet, whose children bring their own scrolling list. */
+  tall?: boolean;
+}
+
+/** Rises from the bottom of a phone, and is a dialog on a computer. Render it while it is open. */
+export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const shape = `${wide ? 'w-[440px] rounded-3xl' : 'rounded-t-3xl'} ${tall ? 'h-[85%]' : 'max-h-[90%]'}`;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <View className={`flex-1 ${wide ? 'items-center justify-center' : 'justify-end'}`}>
+          <View
+            className="absolute inset-0 bg-scrim"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View className={`bg-card ${shape}`} style={{ paddingBottom }}>
+            <View className="flex-row items-center justify-between py-2 pl-4 pr-1.5">
+              <Text role="heading" aria-level={2} size="heading" strong className="shrink">
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </View>
+            {tall ? (
+              <View className="flex-1 gap-3 px-4">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-5"
+              >
+                {children}
+              </ScrollView>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

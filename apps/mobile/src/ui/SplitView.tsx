@@ -1,0 +1,24 @@
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWide } from '../theme/use-wide';
+
+/** True for a screen shown beside its list, which then needs no way back. */
+export const InDetailPane = createContext(false);
+
+/** A list screen, with a detail screen beside it where the window is wide enough. */
+export function SplitView({
+  detail,
+  children,
+}: PropsWithChildren<{ detail: ReactNode }>): ReactNode {
+  const wide = useWide();
+  return (
+    <View className="w-full max-w-[1280px] flex-1 flex-row self-center">
+      <View className={wide ? '-mr-2 w-[44%]' : 'flex-1'}>{children}</View>
+      {wide && (
+        <View className="-ml-2 flex-1">
+          <InDetailPane value>{detail}</InDetailPane>
+        </View>
+      )}
+    </View>
+  );
+}

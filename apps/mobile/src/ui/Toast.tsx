@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { create } from 'zustand';
+import { Text } from './Text';
+
+const SHOWN_MS = 2_500;
+
+const useToast = create<{ text?: string }>(() => ({}));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** A short confirmation that needs no answer. */
+export function toast(text: string): void {
+  useToast.setState({ text });
+  AccessibilityInfo.announceForAccessibility(text);
+  clearTimeout(timer);
+  timer = setTimeout(() => useToast.setState({ text: undefined }), SHOWN_MS);
+}
+
+export function ToastHost(): ReactNode {
+  const { text } = useToast();
+  if (!text) return null;
+  return (
+    <View className="pointer-events-none absolute inset-x-6 bottom-32 items-center">
+      <View role="status" className="rounded-3xl bg-ink px-4 py-2.5">
+        <Text size="label" tone="on-primary">
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
+import { useColors } from '../theme/use-colors';
+
+/** A browser has no such gesture. */
+export function usePullToRefresh(
+  reload: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
+  const { primary } = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  if (Platform.OS === 'web') return undefined;
+
+  function pull(): void {
+    setRefreshing(true);
+    void reload().finally(() => setRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={pull}
+      tintColor={primary}
+      colors={[primary]}
+    />
+  );
+}

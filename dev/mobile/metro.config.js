@@ -1,0 +1,1 @@
+module.exports = require('@hecang/mobile/metro.base')(__dirname);

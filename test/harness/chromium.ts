@@ -1,0 +1,11 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumPath(): string {
+  const found =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
