@@ -1,3 +1,19 @@
+import { addDays } from '@hecang/domain/calendar/business-date';
+import { shanghai } from './test-server';
+
+/** Lets each test of a file start from its own time. What earlier tests left does not move back. */
+export async function restartAt({ db, clock }, time) {
+  await db.run('DELETE FROM day_runs');
+  clock.set(shanghai(time));
+}
+
+/** The same value for each day, with both ends included. */
+export function daily(from, to, value) {
+  const values = {};
+  for (let date = from; date <= to; date = addDays(date, 1)) values[date] = value;
+  return values;
+}
+
 /** Orders as an investor places them, and what they then see. Any risk is confirmed. */
 export const buy = (investor, fundCode, amount, more = {}) =>
   investor.trade('/orders', {

@@ -24,7 +24,7 @@ export class ReadHoldingUseCase {
       const stored = await findHoldings(tx, [key]);
       const [valued] = await valueHoldings(tx, stored, this.calendar.today());
       const held = { ...orNotFound(valued, '持仓'), lots: await findLots(tx, [key]) };
-      return { ...held, sellableUnits: sellableUnits(held, held.fund.holdingDays, tradeDate) };
+      return { ...held, sellableUnits: sellableUnits(held, held.terms.holdingDays, tradeDate) };
     });
   }
 }

@@ -13,12 +13,12 @@ export async function valueHoldings(
   sql: Sql,
   holdings: readonly StoredHolding[],
   today: BusinessDate,
-): Promise<(Holding & { fund: FundTerms })[]> {
+): Promise<(Holding & { terms: FundTerms })[]> {
   const codes = holdings.map((holding) => holding.fundCode);
   const funds = await findFundTerms(sql, codes, today);
   const dueTo = await findDueDistributions(sql, holdings, addDays(today, 1));
   return holdings.map((holding) => {
-    const fund = orNotFound(funds.get(holding.fundCode), '基金');
-    return { ...valueHolding(holding, fund, dueTo(holding)), fund };
+    const terms = orNotFound(funds.get(holding.fundCode), '基金');
+    return { ...valueHolding(holding, terms, dueTo(holding)), terms };
   });
 }

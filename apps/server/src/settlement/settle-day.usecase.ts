@@ -7,7 +7,7 @@ import type { RunDate } from './books';
 import { SettleInvestorsUseCase } from './settle-investors.usecase';
 import {
   findInvestorsDue,
-  findLastInvestorId,
+  findInvestorIdRange,
   type IdRange,
   type NavKey,
 } from './settlement.queries';
@@ -15,8 +15,8 @@ import {
 const INVESTORS_PER_CHUNK = 200;
 const CHUNKS_AT_ONCE = 3;
 
-function* rangesUpTo(lastId: number): Generator<IdRange> {
-  for (let from = 1; from <= lastId; from += INVESTORS_PER_CHUNK) {
+function* chunksOf(all: IdRange): Generator<IdRange> {
+  for (let from = all.from; from <= all.to; from += INVESTORS_PER_CHUNK) {
     yield { from, to: from + INVESTORS_PER_CHUNK - 1 };
   }
 }
@@ -37,7 +37,7 @@ export class SettleDayUseCase {
     const calendar = this.calendar.trading;
     const run = { day, calendar, isTradingDay: calendar.isTradingDay(day) };
     const missing = new Map<string, NavKey>();
-    await Readable.from(rangesUpTo(await findLastInvestorId(this.db))).forEach(
+    await Readable.from(chunksOf(await findInvestorIdRange(this.db))).forEach(
       async (range: IdRange) => {
         for (const key of await this.settle(run, range)) missing.set(key.fundCode + key.date, key);
       },

@@ -24,9 +24,10 @@ const HOLDINGS_DUE = `holdings, LATERAL (
     LIMIT 1
   ) AS due`;
 
-export async function findLastInvestorId(sql: Sql): Promise<number> {
-  const { id } = await sql.one<{ id: string | null }>('SELECT max(user_id) AS id FROM balances');
-  return Number(id);
+export function findInvestorIdRange(sql: Sql): Promise<IdRange> {
+  return sql.one(
+    'SELECT coalesce(min(user_id), 1)::int AS from, coalesce(max(user_id), 0)::int AS to FROM balances',
+  );
 }
 
 export async function findInvestorsDue(

@@ -43,7 +43,7 @@ const lotSchema = z.object({
 
 export const holdingDetailSchema = holdingSchema
   .extend({
-    fund: fundTermsSchema,
+    terms: fundTermsSchema,
     /** What an order placed now could sell. */
     sellableUnits: decimalSchema,
     lots: z.array(lotSchema),
