@@ -2,6 +2,7 @@ import type { DemoStep } from './demo-step';
 import { accountSteps } from './steps/account.steps';
 import { cashSteps } from './steps/cash.steps';
 import { depositSteps } from './steps/deposit.steps';
+import { supportSteps } from './steps/support.steps';
 
 /** Each feature's demo content and test investors' steps. On one day they go in this order. */
 export const STORY: DemoStep[][] = [
@@ -9,4 +10,5 @@ export const STORY: DemoStep[][] = [
   accountSteps,
   cashSteps,
   depositSteps,
+  supportSteps,
 ];

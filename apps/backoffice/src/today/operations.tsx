@@ -17,7 +17,8 @@ const navColumns: TableColumnsType<AwaitedNav> = [
   {
     title: '操作',
     width: 120,
-    render: (_, { flagged }) => <Link to="/imports">{flagged ? '去核对' : '导入净值'}</Link>,
+    render: (_, { flagged }) =>
+      flagged ? <Link to="/flagged-navs">去核对</Link> : <Link to="/import">导入净值</Link>,
   },
 ];
 
@@ -49,7 +50,7 @@ export function Operations(): ReactNode {
               type="warning"
               showIcon
               title={`交易日历只到 ${calendarEndsOn}，之后的交易都会被拒绝。`}
-              action={<Link to="/imports">导入下一年的休市日</Link>}
+              action={<Link to="/import">导入下一年的休市日</Link>}
             />
           )}
           <Flex gap={16}>

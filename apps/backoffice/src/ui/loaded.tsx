@@ -2,13 +2,13 @@ import { Button, Result, Skeleton } from 'antd';
 import type { ReactNode } from 'react';
 import { failureText } from './format';
 
-interface Query<Data> {
-  data?: Data;
+interface Query {
+  data: unknown;
   error: unknown;
   refetch: () => unknown;
 }
 
-export function LoadFailure({ query }: { query: Query<unknown> }): ReactNode {
+export function LoadFailure({ query }: { query: Query }): ReactNode {
   return (
     <Result
       status="warning"
@@ -18,13 +18,13 @@ export function LoadFailure({ query }: { query: Query<unknown> }): ReactNode {
   );
 }
 
-interface Props<Data> {
-  query: Query<Data>;
-  children: (data: Data) => ReactNode;
+interface Props<Read extends Query> {
+  query: Read;
+  children: (data: NonNullable<Read['data']>) => ReactNode;
 }
 
 /** A skeleton, then the data, or the server's reason with a retry. */
-export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+export function Loaded<Read extends Query>({ query, children }: Props<Read>): ReactNode {
+  if (query.data) return children(query.data);
   return query.error ? <LoadFailure query={query} /> : <Skeleton active />;
 }

@@ -15,7 +15,7 @@ export const UNKNOWN_TRANSFERS = "transfers WHERE status = 'pending' AND attempt
 // prettier-ignore
 export const QUEUES: QueueSource[] = [
   { title: '等待净值的订单', role: 'operations', page: 'today', rows: WAITING_ORDERS },
-  { title: '待核对的净值', role: 'operations', page: 'imports', rows: 'navs WHERE flagged' },
+  { title: '待核对的净值', role: 'operations', page: 'flagged-navs', rows: 'navs WHERE flagged' },
   { title: '结果未知的转账', role: 'operations', page: 'today', rows: UNKNOWN_TRANSFERS },
   { title: '排队中的咨询', role: 'agent', page: 'desk', rows: "support_chats WHERE status = 'waiting'" },
 ];
