@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
 import { fastifyCookie } from '@fastify/cookie';
@@ -57,6 +58,10 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   const app = await NestFactory.create<NestFastifyApplication>(rootModule(parts), adapter, {
     logger: nestLogger(log),
     abortOnError: false,
+  });
+  // TLS ends at the operator's proxy, and without one an upgraded request would fail.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
   await app.register(fastifyCookie);
   // A file is read only when a route asks for it, after its guards and with its own limit.

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const required = z.string('is not set');
 const secret = required.min(32, 'needs at least 32 characters');
+const port = z.coerce.number().int().min(0).max(65_535);
 const list = z
   .string()
   .transform((text) => text.split(',').map((item) => item.trim()))
@@ -16,7 +17,7 @@ const settingsSchema = databaseSchema.extend({
   DATA_KEY: secret,
   PASSWORD_PEPPER: secret,
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: list,
   CORS_ORIGINS: list,
@@ -27,6 +28,12 @@ const settingsSchema = databaseSchema.extend({
     .default('000198'),
   FEED_TOKEN: secret.optional(),
   HOTLINE: required.regex(/^\+?[\d-]{5,20}$/, 'must be a phone number'),
+});
+
+const productionSchema = settingsSchema.extend({
+  GATEWAYS_MODULE: required,
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -45,6 +52,9 @@ export function parseEnvironment<Values>(schema: z.ZodType<Values>, env: Environ
 }
 
 export const readSettings = (env: Environment): Settings => parseEnvironment(settingsSchema, env);
+
+export const readProductionSettings = (env: Environment): z.infer<typeof productionSchema> =>
+  parseEnvironment(productionSchema, env);
 
 export const readDatabaseSettings = (env: Environment): DatabaseSettings =>
   parseEnvironment(databaseSchema, env);
