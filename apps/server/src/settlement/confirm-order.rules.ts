@@ -66,6 +66,6 @@ export function confirmSale(books: Books, order: FundOrder, nav: Decimal): Order
 
 /** For a conversion whose sale went through and whose purchase did not. */
 export const divertToCash = ({ day }: Books, sale: OrderChange): OrderChange => ({
-  ...sale,
+  order: { ...sale.order, destination: 'cash' },
   entries: [...(sale.entries ?? []), entryFor(sale.order, 'redeemToCash', { valueDate: day })],
 });

@@ -11,7 +11,7 @@ export interface OrderDates {
   settleDate: BusinessDate;
 }
 
-interface Route {
+export interface OrderRoute {
   fund: Pick<FundTerms, 'type' | 'confirmLag'>;
   /** The fund that a conversion buys. Both legs confirm with the slower one. */
   target?: Pick<FundTerms, 'confirmLag'>;
@@ -33,7 +33,7 @@ export function payoutDate(
 export function orderDates(
   calendar: TradingCalendar,
   tradeDate: BusinessDate,
-  { fund, target = fund, toBank = false }: Route,
+  { fund, target = fund, toBank = false }: OrderRoute,
 ): OrderDates {
   const lag = Math.max(fund.confirmLag, target.confirmLag);
   const dates = { tradeDate, confirmDate: calendar.addTradingDays(tradeDate, lag) };
