@@ -5,7 +5,8 @@ import type { Lines } from './lines';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
 
-const BLOCK_BYTES = 256 * 1024;
+/** Small enough that a block's rows die young, which keeps the heap small. */
+const BLOCK_BYTES = 64 * 1024;
 const XLSX_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
 
