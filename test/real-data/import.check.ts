@@ -31,7 +31,11 @@ const dayIn = (table, code, date) =>
 describe('fund lists as people saved them', () => {
   it('restores lost zeros, and finds the name under `symbol`', async () => {
     const report = await importTwice('fund-list-gbk-lost-leading-zeros.csv');
-    expect(report).toMatchObject({ kind: 'funds', read: 433, added: 432, skipped: 1 });
+    expect(report).toMatchObject({ kind: 'funds', read: 433, added: 431 });
+    expect(report.skippedRows.map((row) => row.subject)).toEqual([
+      '000270 建信安心保本',
+      '000393 招商标普指数港币',
+    ]);
     expect(await fund('000001')).toMatchObject({
       name: '华夏成长',
       type: 'hybrid',

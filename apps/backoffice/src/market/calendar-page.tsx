@@ -48,7 +48,7 @@ function Year({ today, lastKnownDate, closures }: ClosureTable): ReactNode {
       title={<Select aria-label="年份" value={year} options={options} onChange={setYear} />}
       extra={
         <Typography.Text type="secondary">
-          日历已排到 {lastKnownDate}。点击未到的休市日可以取消。
+          日历已排到 {lastKnownDate}。深色为休市日，点击未到的可恢复为交易日。
         </Typography.Text>
       }
     >

@@ -19,7 +19,7 @@ function FundCodeField({
 }): ReactNode {
   return (
     <Flex align="center" gap={12}>
-      <Typography.Text>文件没有代码列，它属于</Typography.Text>
+      <Typography.Text>这个文件属于基金</Typography.Text>
       <Input.Search
         key={code}
         aria-label="基金代码"
@@ -28,6 +28,7 @@ function FundCodeField({
         defaultValue={code}
         enterButton={<Button>重新预览</Button>}
         style={{ width: 220 }}
+        onBlur={({ target }) => target.value !== (code ?? '') && onChange(target.value)}
         onSearch={(typed) => onChange(typed)}
       />
     </Flex>

@@ -10,6 +10,7 @@ import {
   type ManagedFund,
   type ManagedFundQuery,
 } from '@hecang/domain/market-import/fund-settings.schema';
+import { withThousands } from '@hecang/domain/number/decimal';
 import { Badge, Card, Flex, Input, Select, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { moneyText, orUnknown, UNKNOWN } from '../ui/format';
@@ -31,7 +32,11 @@ function Status({ status, reasonNotBuyable }: ManagedFund): ReactNode {
 
 function Fee({ standardFeeRate, discountExcluded }: ManagedFund): ReactNode {
   if (standardFeeRate === null) return UNKNOWN;
-  return <Noted note={discountExcluded && '不参与折扣'}>{percentOf(standardFeeRate)}%</Noted>;
+  return (
+    <Noted note={discountExcluded && '不参与折扣'}>
+      {withThousands(percentOf(standardFeeRate))}%
+    </Noted>
+  );
 }
 
 const columns: TableColumnsType<ManagedFund> = [

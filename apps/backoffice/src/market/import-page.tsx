@@ -1,6 +1,5 @@
 import {
   FILE_KIND_NAMES,
-  FILE_KINDS,
   MAX_UPLOAD_MB,
   type FileKind,
 } from '@hecang/domain/market-import/import-report.schema';
@@ -11,11 +10,11 @@ import { Page } from '../ui/page';
 import { FileImport } from './file-import';
 
 const HEADERS: Record<FileKind, [needed: string, optional: string]> = {
+  navs: ['净值日期、单位净值', '基金代码、累计净值、分红送配'],
   funds: [
     '基金代码；新基金还须有基金简称、基金类型',
     '基金公司、基金经理、风险等级、标准申购费率、状态、起购金额、单日限额、最短持有天数、赎回费率、规模等',
   ],
-  navs: ['净值日期、单位净值', '基金代码、累计净值、分红送配'],
   distributions: ['除息日，以及每份分红或拆分比例', '基金代码'],
   moneyYields: ['日期、万份收益', '基金代码、七日年化'],
   topHoldings: ['股票代码、股票名称、占净值比例', '基金代码、报告期'],
@@ -62,7 +61,7 @@ function FilePicker({ onPick }: { onPick: (file: File) => void }): ReactNode {
           size="middle"
           pagination={false}
           columns={columns}
-          dataSource={FILE_KINDS.map((kind) => ({ kind }))}
+          dataSource={(Object.keys(HEADERS) as FileKind[]).map((kind) => ({ kind }))}
         />
       </Card>
     </>

@@ -57,7 +57,7 @@ function Day({
       title={title}
       aria-label={title}
       style={style}
-      confirm={`取消${title}，恢复为交易日？`}
+      confirm={`将${dayText(date)}恢复为交易日？`}
       done="已恢复为交易日"
       action={() => removeClosure(date)}
     >

@@ -23,6 +23,9 @@ const DEFAULT_MIN_AMOUNT = '10.00';
 const lagCell = daysCell(1, MAX_CONFIRM_LAG);
 const holdingCell = daysCell(0, MAX_HOLDING_DAYS);
 
+/** A money fund is priced another way, and a private one must stay hidden. */
+const isSetApart = (type: FundRecord['type']): boolean => type === 'money' || type === 'private';
+
 /** Only what the row states, so that an absent column or an empty cell blanks nothing. */
 function statedDetails(row: Row): Partial<FundRecord> {
   const typeText = row.read('type', textCell);
@@ -59,8 +62,8 @@ export function fundAfter(row: Row, code: string, stored?: FundRecord): FundReco
   if (!type) return `不销售${quoted(typeText)}类基金`;
   const currency = row.read('currency', currencyCell) ?? stored?.currency ?? currencyNamedIn(name);
   if (currency === 'other') return '不销售人民币和美元以外的份额';
-  if (stored?.isPriced && (stored.type === 'money') !== (type === 'money')) {
-    return '已有净值或收益的基金不能在货币型与其他类型之间更改';
+  if (stored?.isPriced && stored.type !== type && [stored.type, type].some(isSetApart)) {
+    return '已有净值或收益的基金，不能改入或改出货币型和私募';
   }
   const description = `${name} ${typeText} ${category ?? ''}`;
   const base = stored ?? {
