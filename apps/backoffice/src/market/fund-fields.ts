@@ -1,5 +1,6 @@
-import { percentOf, rateOf } from '@hecang/domain/market-import/fund-settings.rules';
+import { percentOf } from '@hecang/domain/market-import/fund-settings.rules';
 import type { ManagedFund } from '@hecang/domain/market-import/fund-settings.schema';
+import { fractionOf } from '@hecang/domain/number/decimal';
 
 /** The form shows rates as percentages. An emptied number field holds null. */
 export interface FundFields extends Omit<ManagedFund, 'redemptionLadder'> {
@@ -14,11 +15,11 @@ export const fieldsOf = (fund: ManagedFund): FundFields => ({
 
 export const settingsOf = (fields: FundFields): unknown => ({
   ...fields,
-  standardFeeRate: fields.standardFeeRate && rateOf(fields.standardFeeRate),
+  standardFeeRate: fields.standardFeeRate && fractionOf(fields.standardFeeRate),
   redemptionLadder: fields.hasOwnLadder
     ? fields.redemptionLadder.map(({ fromDays, rate }) => ({
         fromDays,
-        rate: rate && rateOf(rate),
+        rate: rate && fractionOf(rate),
       }))
     : null,
 });

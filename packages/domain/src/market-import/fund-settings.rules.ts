@@ -31,8 +31,6 @@ export const isLadder = (steps: readonly { fromDays: number }[]): boolean =>
 /** `0.015` → `1.5`, with nothing rounded away. */
 export const percentOf = (rate: Decimal): Decimal => Big(rate).times(100).toFixed();
 
-export const rateOf = (percent: Big.BigSource): Decimal => Big(percent).div(100).toFixed();
-
 /** `0 天起 1.5%、7 天起 0%` */
 export const ladderText = (ladder: Ladder): string =>
   ladder.map(({ fromDays, rate }) => `${fromDays} 天起 ${percentOf(rate)}%`).join('、');

@@ -1,5 +1,5 @@
-import { MAX_FEE_PERCENT, rateOf } from '@hecang/domain/market-import/fund-settings.rules';
-import type { Decimal } from '@hecang/domain/number/decimal';
+import { MAX_FEE_PERCENT } from '@hecang/domain/market-import/fund-settings.rules';
+import { fractionOf, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import type { CellParser, Column } from '../sheet/column';
 import { FileFault } from '../sheet/file-fault';
@@ -90,7 +90,7 @@ export function percentCell(least: number, most: number, doubtfulBelow = 0): Cel
     }
     if (percent.lt(least) || percent.gt(most))
       throw new FileFault(`须在 ${least}% 到 ${most}% 之间`);
-    return rateOf(percent);
+    return fractionOf(percent);
   };
 }
 
