@@ -42,7 +42,7 @@ export function InvestorProfile(investor: InvestorDetail): ReactNode {
     活钱仓可用: balances.cash,
     冻结资金: balances.frozen,
     在途资金: balances.transit,
-    定期本金: balances.deposit,
+    理财本金: balances.deposit,
   };
   return (
     <Card>

@@ -9,7 +9,7 @@ const KINDS: Record<OrderKind, [buying: string, selling?: string]> = {
   redeem: ['赎回'],
   convert: ['转换转入', '转换转出'],
   plan: ['定投'],
-  term: ['定期'],
+  term: ['理财'],
   portfolio: ['组合买入', '组合卖出'],
 };
 

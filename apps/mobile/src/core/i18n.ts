@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
+import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
 import { profileTexts } from '../profile/texts';
 import { signInTexts } from '../sign-in/texts';
@@ -10,6 +11,7 @@ import { coreTexts } from './texts';
 const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
+  help: helpTexts,
   home: homeTexts,
   profile: profileTexts,
   signIn: signInTexts,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasAccount, useUser } from '../core/session/use-user';
+import { HelpCard } from '../help/help-card';
 import { WelcomeCard } from '../home/welcome-card';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
@@ -14,6 +15,7 @@ export function MeScreen(): ReactNode {
     <Screen title={title} header={<TabHeader title={title} />}>
       {user && <UserCard user={user} />}
       {!hasAccount(user) && <WelcomeCard />}
+      <HelpCard />
       {user && <SignOutButton />}
     </Screen>
   );

@@ -29,7 +29,7 @@ test('an investor is found by any identifier, shown masked, and every look is au
   const detail = await agent.get(`/staff/investors/${investor.id}`);
   expect(detail.balances.cash).toBe('100.00');
   expect((await agent.get(`/staff/investors/${investor.id}/ledger`)).items).toMatchObject([
-    { kind: '转入', toAccount: '活钱仓', amount: '100.00' },
+    { kind: '充值', toAccount: '活钱仓', amount: '100.00' },
     { kind: '银行卡扣款', fromAccount: '银行' },
   ]);
   expect(await auditOf(investor)).toEqual(['查看投资者资料', '查看资金流水']);

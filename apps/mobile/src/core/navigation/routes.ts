@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
+import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
 import { MeScreen } from '../../profile/me-screen';
 import { signInRoutes } from '../../sign-in/routes';
@@ -16,6 +17,7 @@ export const tabRoutes = {
 export const stackRoutes = {
   ...signInRoutes,
   ...accountOpeningRoutes,
+  ...helpRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 

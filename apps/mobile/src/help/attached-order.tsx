@@ -1,0 +1,41 @@
+import { useGetOrder } from '@hecang/api-client/order';
+import { useLinkTo } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatAmount, formatYuan } from '../format/figures';
+import { useMask } from '../ui/Amount';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function AttachedOrder({ id, className }: { id: string; className: string }): ReactNode {
+  const { t } = useTranslation('help', { keyPrefix: 'chat' });
+  const linkTo = useLinkTo();
+  const mask = useMask();
+  const order = useGetOrder(id).data;
+  const size = order?.amount
+    ? formatYuan(order.amount)
+    : t('units', { units: formatAmount(order?.units) });
+  return (
+    <Touchable
+      label={t('openOrder', { id })}
+      onPress={() => linkTo(`/orders/${id}`)}
+      className={`min-h-11 flex-row items-center gap-2.5 px-3 py-2 ${className}`}
+    >
+      <Icon glyph={ReceiptText} tone="primary" />
+      <View className="shrink">
+        {order && (
+          <Text size="label" strong>
+            {order.name}
+          </Text>
+        )}
+        <Text size="caption" tone="muted">
+          {t('order', { id })}
+          {order && ` · ${mask(size)}`}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

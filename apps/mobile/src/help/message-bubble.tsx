@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FieldError } from '../ui/Input';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { AttachedOrder } from './attached-order';
+import { deliverLine, discardLine, type ChatLine } from './outgoing-messages';
+
+const BUBBLE = 'max-w-full rounded-2xl px-3.5 py-2.5';
+
+function OwnBubble({ line }: { line: ChatLine }): ReactNode {
+  const { t } = useTranslation('help', { keyPrefix: 'chat' });
+  return (
+    <View className="items-end gap-1">
+      {line.orderId !== null && (
+        <AttachedOrder id={line.orderId} className="max-w-full rounded-2xl bg-card" />
+      )}
+      <View className={`${BUBBLE} rounded-br bg-primary`}>
+        <Text tone="on-primary" selectable>
+          {line.text}
+        </Text>
+      </View>
+      {line.failure !== undefined && (
+        <View className="items-end">
+          <FieldError message={line.failure} />
+          <View className="-my-1.5 flex-row gap-3">
+            <TextButton label={t('discard')} tone="muted" onPress={() => discardLine(line)} />
+            <TextButton label={t('resend')} onPress={() => deliverLine(line)} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MessageBubble({ line }: { line: ChatLine }): ReactNode {
+  const { t } = useTranslation('help', { keyPrefix: 'chat' });
+  if (line.sender === 'investor') return <OwnBubble line={line} />;
+  if (line.sender === 'system') {
+    return (
+      <View className="rounded-xl bg-rule px-2.5 py-0.5">
+        <Text size="caption" tone="secondary">
+          {line.text}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View className="items-start gap-1">
+      <Text size="caption" tone="muted">
+        {line.sender === 'auto' ? t('auto') : t('agent', { name: line.agentName })}
+      </Text>
+      <View className={`${BUBBLE} rounded-tl bg-card`}>
+        <Text selectable>{line.text}</Text>
+      </View>
+    </View>
+  );
+}
