@@ -5,11 +5,13 @@ import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { DayRunModule } from './day-run/day-run.module';
+import { FeedModule } from './feed/feed.module';
 import { DepositModule } from './deposit/deposit.module';
 import { HoldingModule } from './holding/holding.module';
 import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { LiveModule } from './live/live.module';
+import { NewsModule } from './news/news.module';
 import { NotificationModule } from './notification/notification.module';
 import { InvestorCareModule } from './onboarding/investor-care.module';
 import { OnboardingModule } from './onboarding/onboarding.module';
@@ -41,6 +43,8 @@ import { SupportModule } from './support/support.module';
     SettlementModule,
     DepositModule,
     SupportModule,
+    NewsModule,
+    FeedModule,
     OnboardingModule,
     InvestorCareModule,
     ReconciliationModule,
