@@ -8,6 +8,7 @@ import {
   Landmark,
   LayoutDashboard,
   Library,
+  Newspaper,
   ScanSearch,
   ScrollText,
   UserCog,
@@ -35,6 +36,7 @@ export const PAGES: OfficePage[] = [
   { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
 
   // 内容
+  { path: 'news', title: '资讯', group: '内容', icon: Newspaper, roles: ['operations'], load: () => import('./news/news-page') },
   { path: 'faq', title: '常见问题', group: '内容', icon: CircleHelp, roles: ['agent', 'operations'], load: () => import('./faq/faq-page') },
 
   // 系统
