@@ -3,12 +3,14 @@ import { accountSteps } from './steps/account.steps';
 import { cashSteps } from './steps/cash.steps';
 import { depositSteps } from './steps/deposit.steps';
 import { supportSteps } from './steps/support.steps';
+import { tradingSteps } from './steps/trading.steps';
 
 /** Each feature's demo content and test investors' steps. On one day they go in this order. */
 export const STORY: DemoStep[][] = [
   // Accounts come first, since every other step needs them.
   accountSteps,
   cashSteps,
+  tradingSteps,
   depositSteps,
   supportSteps,
 ];

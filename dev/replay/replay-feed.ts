@@ -4,7 +4,7 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import Papa from 'papaparse';
 import type { Sandbox } from '../sandbox/sandbox';
 import { lastPublishedDay, type MarketFeed, type OnProgress } from '../server/market-feed';
-import { publishFiles, refreshFigures, type CsvFile } from '../server/publish-file';
+import { publishFiles, settleHistory, type CsvFile } from '../server/publish-file';
 
 /** In the order of import. The rows of a daily file come out on their own dates. */
 const FILES = [
@@ -51,7 +51,7 @@ export class ReplayFeed implements MarketFeed {
     const through = lastPublishedDay(this.sandbox.clock.now());
     const files = this.files.map((file) => rowsDated(file, (date) => date <= through));
     await publishFiles(this.sandbox, files, onProgress);
-    await refreshFigures(this.sandbox);
+    await settleHistory(this.sandbox);
   }
 
   publishDay(day: BusinessDate): Promise<void> {

@@ -48,10 +48,13 @@ export async function beginSeed(sql: Sql): Promise<void> {
     CREATE TABLE dev.state (now timestamptz NOT NULL, market jsonb NOT NULL)`);
 }
 
+export async function analyseTables(sql: Sql): Promise<void> {
+  await sql.run('ANALYZE funds, navs, distributions, money_yields, index_closes, top_holdings');
+}
+
 export async function finishSeed(sql: Sql, now: Date, market: MarketDescription): Promise<void> {
   // Or a year of text messages would arrive when the server starts.
   await sql.run('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
-  await sql.run('ANALYZE');
   await sql.run('INSERT INTO dev.state VALUES ($1, $2)', [now, market]);
 }
 

@@ -3,8 +3,10 @@ import { Calendar } from '@hecang/server/calendar/calendar';
 import { ImportMarketFileUseCase } from '@hecang/server/market-import/import-market-file.usecase';
 import { RefreshFiguresUseCase } from '@hecang/server/market/refresh-figures.usecase';
 import { Broadcast } from '@hecang/server/platform/database/broadcast';
+import { Database } from '@hecang/server/platform/database/database';
 import Papa from 'papaparse';
 import type { Sandbox } from '../sandbox/sandbox';
+import { analyseTables } from './dev-state.queries';
 import type { OnProgress } from './market-feed';
 
 const ROWS_PER_CHUNK = 2_000;
@@ -53,7 +55,9 @@ export async function publishFiles(
   }
 }
 
-export async function refreshFigures({ app }: Pick<Sandbox, 'app'>): Promise<void> {
+/** Readies a database that has just been given a whole history. */
+export async function settleHistory({ app }: Pick<Sandbox, 'app'>): Promise<void> {
+  await analyseTables(app.get(Database));
   await app.get(RefreshFiguresUseCase).execute(app.get(Calendar).today());
   await app.get(Broadcast).caughtUp();
 }

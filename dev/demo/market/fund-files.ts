@@ -43,7 +43,7 @@ export function topStocksOf(fund: InventedFund): Stock[] {
 }
 
 /** Reports come out some weeks after their quarter ends. */
-function lastReportedQuarter(today: BusinessDate): BusinessDate {
+export function lastReportedQuarter(today: BusinessDate): BusinessDate {
   const monthStart = `${addDays(today, -25).slice(0, 7)}-01`;
   const monthsIntoQuarter = (Number(monthStart.slice(5, 7)) - 1) % 3;
   return addDays(addMonths(monthStart, -monthsIntoQuarter), -1);

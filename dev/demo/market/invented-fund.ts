@@ -40,7 +40,7 @@ function inventAge(dice: Dice): number {
   if (percentile < 2) return dice.whole(20, 300);
   if (percentile < 5) return dice.whole(FIVE_YEARS, FIVE_YEARS + 200);
   if (percentile < 9) return dice.whole(740, 1_200);
-  return dice.whole(380, 450);
+  return dice.whole(405, 435);
 }
 
 /** The A class, or the only one. */

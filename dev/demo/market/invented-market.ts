@@ -24,6 +24,8 @@ export interface Distribution {
 /** Every price is a function of the fund and the date, so nothing has to be remembered. */
 export class InventedMarket {
   readonly funds: InventedFund[];
+  readonly distributingFunds: InventedFund[];
+  private readonly launchDates = new Map<InventedFund, BusinessDate>();
   private readonly steps = new Map<BusinessDate, number>();
 
   constructor(
@@ -32,6 +34,7 @@ export class InventedMarket {
     readonly calendar: { trading: TradingCalendar },
   ) {
     this.funds = inventFunds(size);
+    this.distributingFunds = this.funds.filter((fund) => fund.dividendMonths ?? fund.splitAge);
   }
 
   stepOn(date: BusinessDate): number {
@@ -41,7 +44,9 @@ export class InventedMarket {
   }
 
   launchDate(fund: InventedFund): BusinessDate {
-    return this.tradingDayAgo(fund.age);
+    const date = this.launchDates.get(fund) ?? this.tradingDayAgo(fund.age);
+    this.launchDates.set(fund, date);
+    return date;
   }
 
   indexLevel({ level, motion }: InventedIndex, date: BusinessDate): number {
