@@ -5,6 +5,6 @@ export default defineConfig({
   input: 'src/main.ts',
   platform: 'node',
   tsconfig: '../../tsconfig.json',
-  external: /^(?!@hecang\/)[@a-z]/,
+  external: /^(?!@hecang\/|@oxc-project\/)[@a-z]/,
   output: { dir: 'dist', sourcemap: true, cleanDir: true },
 });
