@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { forkHost } from './fork-host';
+import { officeOn } from './office';
 import { phoneOn } from './phone';
 
 function serverAt(url) {
@@ -59,6 +60,9 @@ export const test = base.extend({
   },
   newPhone: async ({ newPage, server }, provide) => {
     await provide(async (options) => phoneOn(await newPage(options), server));
+  },
+  office: async ({ newPage, server }, provide) => {
+    await provide(officeOn(await newPage({ viewport: { width: 1366, height: 800 } }), server));
   },
   phone: async ({ newPhone }, provide) => {
     await provide(await newPhone());

@@ -22,7 +22,10 @@ const commands = {
       databaseUrl: await createDatabase(name, template),
       port: 0,
       live: false,
-      addRoutes: (app) => serveWebApp(app, '/app', path.resolve('dev/mobile/dist')),
+      addRoutes: (app) => {
+        serveWebApp(app, '/app', path.resolve('dev/mobile/dist'));
+        serveWebApp(app, '/office', path.resolve('dev/office/dist'));
+      },
     });
     running = { name, ...server };
     return server.url;

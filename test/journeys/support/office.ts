@@ -1,0 +1,20 @@
+import { ROLE_NAMES } from '@hecang/domain/staff/role.rules';
+
+/** The back office as a member of staff uses it. */
+export function officeOn(page, server) {
+  const office = {
+    page,
+    open: (path = '') => page.goto(`${server.url}/office/${path}`),
+    text: (text) => page.getByText(text).filter({ visible: true }).first(),
+    field: (label) => page.getByLabel(label, { exact: true }),
+    click: (name) => page.getByRole('button', { name, exact: true }).last().click(),
+    follow: (name) => page.getByRole('link', { name, exact: true }).last().click(),
+    /** Opens a page as the test member of a role. */
+    async openAs(role, path = '') {
+      await office.open(path);
+      await office.click(ROLE_NAMES[role]);
+      await office.text('退出登录').waitFor();
+    },
+  };
+  return office;
+}
