@@ -8,6 +8,7 @@ import { DayRunModule } from './day-run/day-run.module';
 import { FeedModule } from './feed/feed.module';
 import { DepositModule } from './deposit/deposit.module';
 import { HoldingModule } from './holding/holding.module';
+import { InsightModule } from './insight/insight.module';
 import { MarketImportModule } from './market-import/market-import.module';
 import { MarketModule } from './market/market.module';
 import { LiveModule } from './live/live.module';
@@ -49,6 +50,7 @@ import { SupportModule } from './support/support.module';
     InvestorCareModule,
     ReconciliationModule,
     DayRunModule,
+    InsightModule,
     OverviewModule,
   ],
 })

@@ -1,0 +1,58 @@
+import { addDays, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import { MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
+import type { Span } from '@hecang/domain/insight/span.rules';
+import { findDueDistributions } from '../holding/due-distribution.queries';
+import { listHoldings } from '../holding/holding.queries';
+import { keyText } from '../holding/holding.rules';
+import { findFundTerms } from '../market/fund-terms.queries';
+import type { Transaction } from '../platform/database/sql';
+import { groupBy } from '../platform/group-by';
+import { orNotFound } from '../platform/http/refusal';
+import type { History, NavSeries } from './history';
+import { findNavSeries, listMoneyDays, listUnitDays } from './history.queries';
+import { replay, type Standing } from './profit.rules';
+
+const UNPRICED: NavSeries = { dates: [], navs: [] };
+
+/** All of an investor's money, or only what is in one fund. */
+interface Scope {
+  userId: string;
+  fundCode?: string;
+}
+
+export interface Standings {
+  /** The end of the day before the span. */
+  opening: Standing;
+  /** Takes dates within the span, in rising order. */
+  advanceTo: (date: BusinessDate) => Standing;
+}
+
+async function loadHistory(
+  tx: Transaction,
+  { userId, fundCode }: Scope,
+  span: Span,
+): Promise<History> {
+  const all = await listHoldings(tx, userId);
+  const holdings = all.filter((holding) => !fundCode || holding.fundCode === fundCode);
+  const codes = [...new Set(holdings.map((holding) => holding.fundCode))];
+  const funds = await findFundTerms(tx, codes, span.to);
+  const dueTo = await findDueDistributions(tx, holdings, addDays(span.to, 1));
+  const days = groupBy(await listUnitDays(tx, userId, codes, span), keyText);
+  const series = await findNavSeries(tx, codes, span);
+  const atPar = { dates: [span.from], navs: [MONEY_FUND_NAV] };
+  return {
+    money: fundCode ? [] : await listMoneyDays(tx, userId, span),
+    holdings: holdings.map((holding) => {
+      const fund = orNotFound(funds.get(holding.fundCode), '基金');
+      const prices = fund.type === 'money' ? atPar : (series.get(fund.code) ?? UNPRICED);
+      return { holding, fund, prices, days: days.get(keyText(holding)) ?? [], due: dueTo(holding) };
+    }),
+  };
+}
+
+/** Call it inside a snapshot, so that the records agree with each other. */
+export async function loadStandings(tx: Transaction, scope: Scope, span: Span): Promise<Standings> {
+  const eve = addDays(span.from, -1);
+  const advanceTo = replay(await loadHistory(tx, scope, { from: eve, to: span.to }));
+  return { opening: advanceTo(eve), advanceTo };
+}
