@@ -1,5 +1,6 @@
 import { Caller } from './caller';
-import { SANDBOX_ENV, type Sandbox } from './sandbox';
+import type { Sandbox } from './sandbox';
+import { SANDBOX_ENV } from './sandbox-env';
 
 /** Calls as the operator's data vendor does. */
 export const feedCaller = ({ app }: Pick<Sandbox, 'app'>): Caller =>
