@@ -1,4 +1,5 @@
 import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
+import { isBuyable } from '@hecang/domain/fund/fund-terms.rules';
 import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
 import { isDiscounted } from '@hecang/domain/fund/subscription-fee.rules';
 import { LRUCache } from 'lru-cache';
@@ -10,10 +11,6 @@ const MAX_REMEMBERED_ROWS = 2_000_000;
 const MAX_REMEMBERED_LISTS = 2_000;
 
 type Criteria = Omit<FundQuery, 'cursor'>;
-
-/** Private funds are subscribed to by request, never by an ordinary buy. */
-const isBuyable = (fund: Listing): boolean =>
-  fund.reasonNotBuyable === null && fund.type !== 'private';
 
 function meets(fund: Listing, criteria: Criteria): boolean {
   const { type, risk, discounted, buyable, codes, manager, companyId, trackedIndex } = criteria;

@@ -1,6 +1,7 @@
 import type { BusinessDate } from '../calendar/business-date';
 import type { TradingCalendar } from '../calendar/trading-calendar';
 import type { FundTerms, FundType, Ladder } from './fund-terms.schema';
+import type { Fund } from './fund.schema';
 
 export const MONEY_FUND_NAV = '1.0000';
 const STALE_TRADING_DAYS = 10;
@@ -31,6 +32,10 @@ export const DEFAULT_LADDERS: Record<FundType, Ladder> = {
 export const oldestFreshNavDate = (calendar: TradingCalendar, today: BusinessDate): BusinessDate =>
   calendar.addTradingDays(today, -STALE_TRADING_DAYS);
 
+/** Its name says that it locks money in, and we do not know for how long. */
+export const hasUnknownLock = (fund: FundTerms): boolean =>
+  fund.holdingDays === null && LOCKED_NAME.test(fund.name);
+
 /** Why a fund cannot be bought, as the investor is told, or null when it can. */
 export function reasonNotBuyable(fund: FundTerms, freshSince: BusinessDate): string | null {
   if (fund.status === 'closed') return '该基金已暂停交易';
@@ -39,8 +44,10 @@ export function reasonNotBuyable(fund: FundTerms, freshSince: BusinessDate): str
   if (fund.navDate === null) return '该基金尚未公布净值，暂不能买入';
   if (fund.standardFeeRate === null) return '该基金费率未公布，暂不能买入';
   if (fund.navDate < freshSince) return '该基金近期未公布净值，暂不能买入';
-  if (fund.holdingDays === null && LOCKED_NAME.test(fund.name)) {
-    return '该基金设有锁定期，期限待核实，暂不能买入';
-  }
+  if (hasUnknownLock(fund)) return '该基金设有锁定期，期限待核实，暂不能买入';
   return null;
 }
+
+/** Private funds are subscribed to by request, never by an ordinary buy. */
+export const isBuyable = (fund: Fund): boolean =>
+  fund.reasonNotBuyable === null && fund.type !== 'private';

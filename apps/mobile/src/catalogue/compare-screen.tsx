@@ -1,0 +1,77 @@
+import { useCompareFunds } from '@hecang/api-client/fund';
+import type { FundComparison } from '@hecang/domain/fund/fund-history.schema';
+import { MAX_COMPARED } from '@hecang/domain/fund/fund-query.schema';
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FundPickerSheet } from '../fund/fund-picker-sheet';
+import { LegendChart } from '../fund/legend-chart';
+import { useChartPeriod } from '../fund/use-chart-period';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { PastReturnsNote } from '../ui/Footnote';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { ComparedFundsCard } from './compared-funds-card';
+import { toneOfCompared } from './compared-tones';
+import { ComparisonTables } from './comparison-tables';
+import { useSetParams } from '../core/navigation/use-set-params';
+
+interface CompareParams {
+  /** Joined by commas. */
+  codes?: string;
+}
+
+function ComparisonChart({ funds, points }: FundComparison): ReactNode {
+  const lines = funds.map(({ code }, place) => ({
+    label: code,
+    tone: toneOfCompared(place),
+    values: points.map(({ returns }) => returns[place]),
+  }));
+  return <LegendChart measure="totalReturn" dates={points.map(({ date }) => date)} lines={lines} />;
+}
+
+export function CompareScreen({ codes = '' }: CompareParams): ReactNode {
+  const { t } = useTranslation('catalogue', { keyPrefix: 'compare' });
+  const setParams = useSetParams<CompareParams>();
+  const [picking, setPicking] = useState(false);
+  const { period, periodChips, placeholderData } = useChartPeriod();
+  const chosen = codes.split(',').filter(Boolean);
+  const choose = (next: string[]): void => setParams({ codes: next.join() || undefined });
+  const query = useCompareFunds({ codes, period }, { query: { enabled: chosen.length > 0, placeholderData } });
+  const add = { label: t('add'), onPress: () => setPicking(true) };
+  return (
+    <Screen title={t('title')}>
+      {chosen.length === 0 ? (
+        <EmptyState icon={GitCompare} title={t('empty')} hint={t('limit', { most: MAX_COMPARED })} action={add} />
+      ) : (
+        <QueryView query={query}>
+          {(comparison) => (
+            <>
+              <ComparedFundsCard
+                funds={comparison.funds}
+                onAdd={add.onPress}
+                onRemove={(code) => choose(chosen.filter((other) => other !== code))}
+              />
+              <Card title={t('trend')}>
+                <ComparisonChart {...comparison} />
+                {periodChips}
+              </Card>
+              <ComparisonTables funds={comparison.funds} />
+              <PastReturnsNote />
+            </>
+          )}
+        </QueryView>
+      )}
+      {picking && (
+        <FundPickerSheet
+          title={t('add')}
+          anyFund
+          except={chosen}
+          onPick={({ code }) => choose([...chosen, code])}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { UNKNOWN } from '../format/figures';
+import { FundList } from '../fund/fund-list';
+import { useFundPages } from '../fund/use-fund-pages';
+import { ChipGroup } from '../ui/Chip';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { filtersIn, type FilterParams } from './fund-filters';
+import { TypeChips } from './type-chips';
+import { useSetParams } from '../core/navigation/use-set-params';
+
+const PODIUM = 3;
+
+type RankingsParams = Pick<FilterParams, 'type' | 'period'>;
+
+function Place({ place }: { place: number | null }): ReactNode {
+  const leads = place !== null && place <= PODIUM;
+  return (
+    <View className={`mr-1 min-w-5 items-center rounded-md ${leads ? 'bg-gold-tint' : ''}`}>
+      <Text size="caption" tone={leads ? 'gold' : 'muted'} strong>
+        {place ?? UNKNOWN}
+      </Text>
+    </View>
+  );
+}
+
+export function RankingsScreen(params: RankingsParams): ReactNode {
+  const { t } = useTranslation(['catalogue', 'fund']);
+  const setParams = useSetParams<RankingsParams>();
+  const { type, period = 'year' } = filtersIn(params);
+  return (
+    <Screen title={t('rankings.title')} scroll={false}>
+      <View className="-mt-1.5">
+        <TypeChips value={type} onChange={(value) => setParams({ type: value })} />
+        <ChipGroup
+          label={t('filter.period')}
+          options={RETURN_PERIODS.map((value) => ({ value, label: t(`fund:shortPeriod.${value}`) }))}
+          value={period}
+          onChange={(value) => setParams({ period: value })}
+        />
+      </View>
+      <FundList
+        key={`${type} ${period}`}
+        pages={useFundPages({ type, period })}
+        period={period}
+        empty={{ title: t('rankings.empty'), hint: t('rankings.emptyHint') }}
+        // A fund's rank is within its type, so across types its place in the list stands instead.
+        rowProps={({ rank }, index) => ({ leading: <Place place={rank && (type ? rank : index + 1)} /> })}
+      />
+    </Screen>
+  );
+}

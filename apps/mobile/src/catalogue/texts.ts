@@ -1,0 +1,27 @@
+export const catalogueTexts = {
+  searchHint: '名称 / 代码 / 拼音 / 基金经理',
+  browse: '浏览全部基金',
+  filter: {
+    type: '基金类型',
+    all: '全部',
+    risk: '风险等级',
+    anyRisk: '不限风险',
+    period: '业绩区间',
+    discounted: '费率1折',
+    clear: '清除筛选',
+  },
+  recent: { title: '最近搜索', clear: '清空搜索记录' },
+  rankings: { title: '业绩排行', empty: '暂无排行', emptyHint: '换一个类型或区间看看' },
+  manager: { title: '基金经理', funds: '在管 {{total}} 只基金', empty: '没有找到这位经理在管的基金' },
+  compare: {
+    title: '基金对比',
+    add: '添加基金',
+    remove: '移除 {{name}}',
+    limit: '最多同时对比 {{most}} 只基金',
+    empty: '还没有要对比的基金',
+    trend: '业绩走势',
+    returns: '区间涨跌',
+    risk: '近1年风险与评级',
+    costs: '费率与规模',
+  },
+};

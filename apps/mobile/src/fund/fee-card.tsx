@@ -1,0 +1,22 @@
+import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { Card } from '../ui/Card';
+import { FeeCalculator } from './fee-calculator';
+import { SubscriptionRates } from './subscription-rates';
+
+export function FeeCard({ fund }: { fund: FundTerms }): ReactNode {
+  const { t } = useTranslation('fund', { keyPrefix: 'fee' });
+  const navigation = useAppNavigation();
+  const { code, standardFeeRate, discountExcluded } = fund;
+  return (
+    <Card
+      title={t('subscription')}
+      more={{ label: t('more'), onPress: () => navigation.navigate('FundRules', { code }) }}
+    >
+      <SubscriptionRates fund={fund} />
+      {standardFeeRate !== null && <FeeCalculator terms={{ standardFeeRate, discountExcluded }} />}
+    </Card>
+  );
+}

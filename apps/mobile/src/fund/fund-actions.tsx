@@ -1,0 +1,28 @@
+import type { Fund } from '@hecang/domain/fund/fund.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { useTradingBlock } from '../trade-proof/use-trading-block';
+import { Button } from '../ui/Button';
+import { Footnote } from '../ui/Footnote';
+
+export function FundActions({ fund }: { fund: Fund }): ReactNode {
+  const { t } = useTranslation('fund');
+  const navigation = useAppNavigation();
+  const { code } = fund;
+  const block = useTradingBlock() ?? (fund.type === 'private' ? t('privateOnly') : fund.reasonNotBuyable);
+  return (
+    <>
+      {block !== null && <Footnote text={block} />}
+      <View className="flex-row items-center gap-3">
+        <Button
+          label={t('buy')}
+          disabled={block !== null}
+          onPress={() => navigation.navigate('Buy', { code })}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { timeOf } from '@hecang/domain/calendar/business-date';
+import type { Fund, FundPage } from '@hecang/domain/fund/fund.schema';
+import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
+import { withThousands } from '@hecang/domain/number/decimal';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Pages } from '../core/api/use-pages';
+import type { EmptyStateProps } from '../ui/EmptyState';
+import { PastReturnsNote } from '../ui/Footnote';
+import { PagedList } from '../ui/PagedList';
+import { Caption } from '../ui/Caption';
+import { FundRow, RETURN_COLUMN, type FundRowProps } from './fund-row';
+import { useLiveEstimate } from './use-live-estimate';
+
+interface FundListProps {
+  pages: Pages<FundPage>;
+  period?: ReturnPeriod;
+  header?: ReactElement;
+  empty?: Partial<EmptyStateProps>;
+  rowProps?: (fund: Fund, index: number) => Partial<FundRowProps>;
+}
+
+function NavTitle({ fund }: { fund: Fund }): ReactNode {
+  const { t } = useTranslation('fund');
+  const live = useLiveEstimate(fund);
+  return live ? t('list.navAndEstimate', { time: timeOf(live.estimateAt) }) : t('list.nav');
+}
+
+function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): ReactNode {
+  const { t } = useTranslation('fund');
+  const priced = page.items.filter((fund) => fund.type !== 'money');
+  const sample = priced.find((fund) => fund.estimateAt) ?? priced[0];
+  return (
+    <View className="flex-row items-center gap-1 pb-1 pt-3">
+      <Caption className="flex-1">{t('list.total', { total: withThousands(page.total, 0) })}</Caption>
+      <Caption>{sample ? <NavTitle fund={sample} /> : t('figure.sevenDayYield')}</Caption>
+      <View className={RETURN_COLUMN}>
+        <Caption tone="primary">{t(`period.${period}`)}</Caption>
+      </View>
+    </View>
+  );
+}
+
+export function FundList({ pages, period = 'year', header, empty, rowProps }: FundListProps): ReactNode {
+  const { t } = useTranslation('fund');
+  const firstPage = pages.data?.pages[0];
+  return (
+    <PagedList
+      pages={pages}
+      keyOf={(fund) => fund.code}
+      renderRow={(fund, index) => <FundRow fund={fund} period={period} {...rowProps?.(fund, index)} />}
+      header={header}
+      columns={firstPage && <Columns page={firstPage} period={period} />}
+      empty={{ icon: SearchX, title: t('list.empty'), ...empty }}
+      footer={<PastReturnsNote />}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { Fund } from '@hecang/domain/fund/fund.schema';
+import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { formatReturn } from '../format/figures';
+import { Return } from '../ui/Change';
+import { FundTitle } from '../ui/FundTitle';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { LatestValue } from './latest-value';
+
+/** Column titles take the same width, so that they stand over their figures. */
+export const RETURN_COLUMN = 'min-w-16 items-end min-[360px]:min-w-20';
+
+export interface FundRowProps {
+  fund: Fund;
+  period?: ReturnPeriod;
+  /** Opens the fund unless given. */
+  onPress?: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  /** Stands before the name. */
+  leading?: ReactNode;
+  /** Takes the place of the NAV and estimate. */
+  middle?: ReactNode;
+}
+
+export function FundRow(props: FundRowProps): ReactNode {
+  const { fund, period = 'year', onPress, selected, disabled, leading } = props;
+  const { middle = <LatestValue fund={fund} /> } = props;
+  const { t } = useTranslation('fund');
+  const navigation = useAppNavigation();
+  const status = fund.reasonNotBuyable === null ? null : t(`status.${fund.status}`);
+  const gain = `${t(`period.${period}`)} ${formatReturn(fund.returns[period])}`;
+  const look = `${selected ? 'bg-primary-tint' : ''} ${disabled ? 'opacity-50' : ''}`;
+  return (
+    <Touchable
+      label={[fund.name, fund.code, status, gain].filter(Boolean).join(' ')}
+      disabled={disabled}
+      onPress={onPress ?? (() => navigation.push('FundDetail', { code: fund.code }))}
+      className={`-mx-2 min-h-16 flex-row items-center gap-1 rounded-xl px-2 py-3 ${look}`}
+    >
+      {leading}
+      <FundTitle fund={fund}>{status !== null && <Tag label={status} tone="gold" />}</FundTitle>
+      {middle}
+      <View className={RETURN_COLUMN}>
+        <Return value={fund.returns[period]} strong />
+        {period !== 'year' && (
+          <Text size="caption" tone="muted">
+            {t('shortPeriod.year')} {formatReturn(fund.returns.year)}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

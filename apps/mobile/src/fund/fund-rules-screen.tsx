@@ -1,0 +1,72 @@
+import { useGetFund } from '@hecang/api-client/fund';
+import { hasUnknownLock, isBuyable } from '@hecang/domain/fund/fund-terms.rules';
+import { YEARLY_FEES, type FundDetail } from '@hecang/domain/fund/fund.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRate, formatYuan } from '../format/figures';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { FundTitle } from '../ui/FundTitle';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { Caption } from '../ui/Caption';
+import { LadderFacts } from './ladder-facts';
+import { SubscriptionRates } from './subscription-rates';
+import { TradingDatesCard } from './trading-dates-card';
+
+function FeeCards({ fund }: { fund: FundDetail }): ReactNode {
+  const { t } = useTranslation('fund');
+  return (
+    <>
+      <Card title={t('fee.subscription')}>
+        <SubscriptionRates fund={fund} />
+        <Caption className="mt-1">{t('fee.formula')}</Caption>
+      </Card>
+      <Card title={t('ladder.title')}>
+        <LadderFacts ladder={fund.redemptionLadder} />
+        <Caption className="mt-1">{t('ladder.note')}</Caption>
+      </Card>
+      <Card title={t('yearly.title')}>
+        {YEARLY_FEES.map((fee) => (
+          <Fact key={fee} label={t(`yearly.${fee}`)} value={formatRate(fund[fee])} />
+        ))}
+        <Caption className="mt-1">{t('yearly.note')}</Caption>
+      </Card>
+    </>
+  );
+}
+
+function LimitsCard({ fund }: { fund: FundDetail }): ReactNode {
+  const { t } = useTranslation('fund', { keyPrefix: 'rules' });
+  const { minAmount, dailyCap, holdingDays: days } = fund;
+  return (
+    <Card title={t('limits')}>
+      <Fact label={t('minimum')} value={formatYuan(minAmount)} />
+      <Fact label={t('dailyCap')} value={dailyCap ? formatYuan(dailyCap) : t('none')} />
+      <Fact label={t('holding')} value={days ? t('days', { days }) : t(hasUnknownLock(fund) ? 'unknown' : 'none')} />
+    </Card>
+  );
+}
+
+export function FundRulesScreen({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation('fund');
+  return (
+    <Screen title={t('rules.title')}>
+      <QueryView query={useGetFund(code)}>
+        {(fund) => (
+          <>
+            <Card>
+              <FundTitle fund={fund} />
+            </Card>
+            {fund.reasonNotBuyable !== null && <Banner text={fund.reasonNotBuyable} />}
+            <FeeCards fund={fund} />
+            {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
+            {fund.status !== 'closed' && <TradingDatesCard fund={fund} side="sell" />}
+            <LimitsCard fund={fund} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

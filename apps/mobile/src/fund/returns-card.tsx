@@ -1,0 +1,37 @@
+import type { FundDetail } from '@hecang/domain/fund/fund.schema';
+import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPercent } from '../format/figures';
+import { Card } from '../ui/Card';
+import { Return } from '../ui/Change';
+import { Fact } from '../ui/Fact';
+import { Text } from '../ui/Text';
+import { Caption } from '../ui/Caption';
+import { formatRank } from './fund-formats';
+import { TableHead, TableRow } from './table-row';
+
+export function ReturnsCard({ fund }: { fund: FundDetail }): ReactNode {
+  const { t } = useTranslation('fund');
+  return (
+    <Card title={t('returns.title')}>
+      <TableHead titles={[t('returns.period'), t('returns.gain'), t('returns.average'), t('returns.rank')]} />
+      {RETURN_PERIODS.map((period) => (
+        <TableRow key={period}>
+          <Text size="label" tone="secondary">
+            {t(`period.${period}`)}
+          </Text>
+          <Return value={fund.returns[period]} size="label" strong />
+          <Return value={fund.typeAverages[period]} size="caption" />
+          <Caption tone="ink">{formatRank(fund.ranks[period], fund.rankedCounts[period])}</Caption>
+        </TableRow>
+      ))}
+      <View className="mt-1 border-t border-rule py-2">
+        <Fact label={t('returns.drawdown')} value={formatPercent(fund.maxDrawdown)} />
+        <Fact label={t('returns.volatility')} value={formatPercent(fund.volatility)} />
+      </View>
+      <Caption>{t('returns.note')}</Caption>
+    </Card>
+  );
+}

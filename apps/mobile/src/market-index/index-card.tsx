@@ -1,0 +1,68 @@
+import { useGetIndexChart, useListIndexQuotes } from '@hecang/api-client/market-index';
+import type { IndexChart } from '@hecang/domain/fund/fund-history.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatAmount, formatProfit, formatReturn, toneOfChange } from '../format/figures';
+import { Caption } from '../ui/Caption';
+import { LegendChart } from '../fund/legend-chart';
+import { useChartPeriod } from '../fund/use-chart-period';
+import { Card } from '../ui/Card';
+import { Return } from '../ui/Change';
+import { QueryView } from '../ui/QueryView';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { CodeAndTime } from './code-and-time';
+
+function LatestLevel({ code }: { code: string }): ReactNode {
+  const index = useListIndexQuotes().data?.items.find((each) => each.code === code);
+  if (!index) return null;
+  const points = formatProfit(index.pointChange);
+  const tone = toneOfChange(points);
+  return (
+    <View className="mb-3">
+      <Text role="heading" aria-level={2} size="heading" strong>
+        {index.name}
+      </Text>
+      <CodeAndTime index={index} />
+      <View className="mt-1 flex-row flex-wrap items-baseline gap-x-3">
+        <Text size="display" tone={tone} strong>
+          {formatAmount(index.level)}
+        </Text>
+        <Text tone={tone} strong>
+          {points} {formatReturn(index.change)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function IndexTrend({ points }: IndexChart): ReactNode {
+  const { t } = useTranslation('marketIndex');
+  return (
+    <LegendChart
+      measure="level"
+      dates={points.map(({ date }) => date)}
+      lines={[{ label: t('close'), tone: 'primary', values: points.map(({ close }) => close) }]}
+      renderNote={(scrubbed) => (
+        <Caption>
+          {t('periodChange')} <Return value={points.at(scrubbed ?? -1)?.totalReturn} size="caption" strong />
+        </Caption>
+      )}
+    />
+  );
+}
+
+export function IndexCard({ code }: { code: string }): ReactNode {
+  const { period, periodChips, placeholderData } = useChartPeriod();
+  const query = useGetIndexChart(code, { period }, { query: { placeholderData } });
+  return (
+    <Card>
+      <LatestLevel code={code} />
+      <QueryView query={query} skeleton={<Skeleton bare />}>
+        {(chart) => <IndexTrend {...chart} />}
+      </QueryView>
+      {periodChips}
+    </Card>
+  );
+}

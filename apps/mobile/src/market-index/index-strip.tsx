@@ -1,0 +1,32 @@
+import { useListIndexQuotes } from '@hecang/api-client/market-index';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { formatAmount } from '../format/figures';
+import { Return } from '../ui/Change';
+import { useShownAsOf } from '../ui/OfflineBanner';
+import { Text } from '../ui/Text';
+import { IndexLink } from './index-link';
+
+export function IndexStrip(): ReactNode {
+  const { data, dataUpdatedAt, isLoading } = useListIndexQuotes();
+  useShownAsOf(dataUpdatedAt);
+  if (!isLoading && !data?.items.length) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="min-h-[82px] grow-0 rounded-2xl bg-card"
+      contentContainerClassName="px-1"
+    >
+      {data?.items.map((index) => (
+        <IndexLink key={index.code} index={index} className="min-w-[102px] p-3">
+          <Text size="caption" tone="secondary">
+            {index.name}
+          </Text>
+          <Text strong>{formatAmount(index.level)}</Text>
+          <Return value={index.change} size="caption" strong />
+        </IndexLink>
+      ))}
+    </ScrollView>
+  );
+}
