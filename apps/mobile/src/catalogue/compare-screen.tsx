@@ -38,12 +38,20 @@ export function CompareScreen({ codes = '' }: CompareParams): ReactNode {
   const { period, periodChips, placeholderData } = useChartPeriod();
   const chosen = codes.split(',').filter(Boolean);
   const choose = (next: string[]): void => setParams({ codes: next.join() || undefined });
-  const query = useCompareFunds({ codes, period }, { query: { enabled: chosen.length > 0, placeholderData } });
+  const query = useCompareFunds(
+    { codes, period },
+    { query: { enabled: chosen.length > 0, placeholderData } },
+  );
   const add = { label: t('add'), onPress: () => setPicking(true) };
   return (
     <Screen title={t('title')}>
       {chosen.length === 0 ? (
-        <EmptyState icon={GitCompare} title={t('empty')} hint={t('limit', { most: MAX_COMPARED })} action={add} />
+        <EmptyState
+          icon={GitCompare}
+          title={t('empty')}
+          hint={t('limit', { most: MAX_COMPARED })}
+          action={add}
+        />
       ) : (
         <QueryView query={query}>
           {(comparison) => (

@@ -18,15 +18,28 @@ const COLUMN_WIDTH = 62;
 type Row = [label: string, cell: (fund: FundDetail, place: number) => ReactNode];
 
 /** Where the columns leave no room for a label, it goes on a line above them. */
-function Table({ title, funds, rows }: { title: string; funds: FundDetail[]; rows: Row[] }): ReactNode {
+function Table({
+  title,
+  funds,
+  rows,
+}: {
+  title: string;
+  funds: FundDetail[];
+  rows: Row[];
+}): ReactNode {
   const flexBasis = funds.length * COLUMN_WIDTH * useWindowDimensions().fontScale;
-  const head: Row = ['', ({ code }, place) => <LegendKey tone={toneOfCompared(place)} label={code} />];
+  const head: Row = [
+    '',
+    ({ code }, place) => <LegendKey tone={toneOfCompared(place)} label={code} />,
+  ];
   return (
     <Card title={title}>
       <Divided>
         {[head, ...rows].map(([label, cell]) => (
           <View key={label} className="flex-row flex-wrap items-center py-2">
-            <Caption tone="secondary" className="min-w-16">{label}</Caption>
+            <Caption tone="secondary" className="min-w-16">
+              {label}
+            </Caption>
             <View className="shrink grow flex-row" style={{ flexBasis }}>
               {funds.map((fund, place) => (
                 <View key={fund.code} className="flex-1 items-end">
@@ -51,9 +64,10 @@ const subscriptionRateOf = ({ standardFeeRate, discountExcluded }: FundDetail): 
 
 export function ComparisonTables({ funds }: { funds: FundDetail[] }): ReactNode {
   const { t } = useTranslation(['fund', 'catalogue']);
-  const returns = RETURN_PERIODS.map(
-    (period): Row => [t(`period.${period}`), (fund) => <Return value={fund.returns[period]} size="caption" strong />],
-  );
+  const returns = RETURN_PERIODS.map((period): Row => [
+    t(`period.${period}`),
+    (fund) => <Return value={fund.returns[period]} size="caption" strong />,
+  ]);
   const risks: Row[] = [
     plain(t('catalogue:filter.risk'), (fund) => fund.riskLevel),
     plain(t('figure.maxDrawdown'), (fund) => formatPercent(fund.maxDrawdown)),

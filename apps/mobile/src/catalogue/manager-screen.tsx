@@ -10,7 +10,13 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
 /** The company tells namesakes apart. */
-export function ManagerScreen({ name, companyId }: { name: string; companyId?: string }): ReactNode {
+export function ManagerScreen({
+  name,
+  companyId,
+}: {
+  name: string;
+  companyId?: string;
+}): ReactNode {
   const { t } = useTranslation('catalogue');
   const pages = useFundPages({ manager: name, companyId });
   const { items = [], total = 0 } = pages.data?.pages[0] ?? {};
@@ -33,7 +39,10 @@ export function ManagerScreen({ name, companyId }: { name: string; companyId?: s
       <FundList
         pages={pages}
         header={total > 0 ? profile : undefined}
-        empty={{ title: t('manager.empty'), action: { label: t('browse'), onPress: () => openTab('Funds') } }}
+        empty={{
+          title: t('manager.empty'),
+          action: { label: t('browse'), onPress: () => openTab('Funds') },
+        }}
       />
     </Screen>
   );

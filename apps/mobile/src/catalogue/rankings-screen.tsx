@@ -37,7 +37,10 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
         <TypeChips value={type} onChange={(value) => setParams({ type: value })} />
         <ChipGroup
           label={t('filter.period')}
-          options={RETURN_PERIODS.map((value) => ({ value, label: t(`fund:shortPeriod.${value}`) }))}
+          options={RETURN_PERIODS.map((value) => ({
+            value,
+            label: t(`fund:shortPeriod.${value}`),
+          }))}
           value={period}
           onChange={(value) => setParams({ period: value })}
         />
@@ -48,7 +51,9 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
         period={period}
         empty={{ title: t('rankings.empty'), hint: t('rankings.emptyHint') }}
         // A fund's rank is within its type, so across types its place in the list stands instead.
-        rowProps={({ rank }, index) => ({ leading: <Place place={rank && (type ? rank : index + 1)} /> })}
+        rowProps={({ rank }, index) => ({
+          leading: <Place place={rank && (type ? rank : index + 1)} />,
+        })}
       />
     </Screen>
   );

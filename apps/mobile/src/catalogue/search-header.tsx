@@ -50,6 +50,7 @@ export function SearchHeader({ text, onChange, focus }: SearchHeaderProps): Reac
 export function FundSearchLink(): ReactNode {
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
-  const open = (): void => navigation.navigate('Tabs', { screen: 'Funds', params: { focus: 'search' } }, { pop: true });
+  const open = (): void =>
+    navigation.navigate('Tabs', { screen: 'Funds', params: { focus: 'search' } }, { pop: true });
   return <SearchLink label={t('search')} placeholder={t('searchHint')} onPress={open} />;
 }

@@ -22,13 +22,27 @@ function outlineOf({ points }: FundChart): string {
 /** A fund's last year in miniature. It is plain SVG, so that Home need not load the chart library. */
 export function Sparkline({ code }: { code: string }): ReactNode {
   const color = useColors().primary;
-  const { data: outline } = useGetFundChart(code, { period: 'year' }, { query: { select: outlineOf } });
+  const { data: outline } = useGetFundChart(
+    code,
+    { period: 'year' },
+    { query: { select: outlineOf } },
+  );
   if (!outline) return null;
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Polygon points={`0,${HEIGHT} ${outline} ${WIDTH},${HEIGHT}`} fill={color} fillOpacity={0.08} />
-        <Polyline points={outline} fill="none" stroke={color} strokeWidth={1.5} strokeLinejoin="round" />
+        <Polygon
+          points={`0,${HEIGHT} ${outline} ${WIDTH},${HEIGHT}`}
+          fill={color}
+          fillOpacity={0.08}
+        />
+        <Polyline
+          points={outline}
+          fill="none"
+          stroke={color}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );

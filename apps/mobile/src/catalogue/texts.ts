@@ -12,7 +12,11 @@ export const catalogueTexts = {
   },
   recent: { title: '最近搜索', clear: '清空搜索记录' },
   rankings: { title: '业绩排行', empty: '暂无排行', emptyHint: '换一个类型或区间看看' },
-  manager: { title: '基金经理', funds: '在管 {{total}} 只基金', empty: '没有找到这位经理在管的基金' },
+  manager: {
+    title: '基金经理',
+    funds: '在管 {{total}} 只基金',
+    empty: '没有找到这位经理在管的基金',
+  },
   compare: {
     title: '基金对比',
     add: '添加基金',

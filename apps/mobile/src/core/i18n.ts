@@ -1,8 +1,11 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
+import { catalogueTexts } from '../catalogue/texts';
+import { fundTexts } from '../fund/texts';
 import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
+import { marketIndexTexts } from '../market-index/texts';
 import { profileTexts } from '../profile/texts';
 import { signInTexts } from '../sign-in/texts';
 import { tradeProofTexts } from '../trade-proof/texts';
@@ -11,8 +14,11 @@ import { coreTexts } from './texts';
 const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
+  catalogue: catalogueTexts,
+  fund: fundTexts,
   help: helpTexts,
   home: homeTexts,
+  marketIndex: marketIndexTexts,
   profile: profileTexts,
   signIn: signInTexts,
   tradeProof: tradeProofTexts,

@@ -21,7 +21,11 @@ function BenchmarkMenu(props: Pick<ChoiceProps<string>, 'value' | 'onChange'>): 
   const { data: options = [] } = useListIndexQuotes({
     query: { select: ({ items }) => items.map(({ code, name }) => ({ value: code, label: name })) },
   });
-  return options.length > 0 && <DropdownChip on="card" alignEnd label={label} text={label} options={options} {...props} />;
+  return (
+    options.length > 0 && (
+      <DropdownChip on="card" alignEnd label={label} text={label} options={options} {...props} />
+    )
+  );
 }
 
 export function ChartCard({ fund }: { fund: Fund }): ReactNode {
@@ -41,7 +45,9 @@ export function ChartCard({ fund }: { fund: Fund }): ReactNode {
           value={view}
           onChange={setView}
         />
-        {view === 'totalReturn' && <BenchmarkMenu value={query.data?.index?.code} onChange={setIndex} />}
+        {view === 'totalReturn' && (
+          <BenchmarkMenu value={query.data?.index?.code} onChange={setIndex} />
+        )}
       </View>
       <QueryView query={query} skeleton={<Skeleton bare />}>
         {(chart) => <FundTrend code={fund.code} chart={chart} view={view} />}

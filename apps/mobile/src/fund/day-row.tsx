@@ -26,7 +26,9 @@ export function DayRow({ day }: { day: FundDay }): ReactNode {
       <TableRow>
         <Caption tone="secondary">{day.date}</Caption>
         <Text size="label">{formatNav(day.incomePer10k ?? day.nav)}</Text>
-        <Text size="label">{isMoney ? formatYield(day.sevenDayYield) : formatNav(day.accumulatedNav)}</Text>
+        <Text size="label">
+          {isMoney ? formatYield(day.sevenDayYield) : formatNav(day.accumulatedNav)}
+        </Text>
         {!isMoney && <Return value={day.dayChange} size="label" strong />}
       </TableRow>
       {day.distribution && (

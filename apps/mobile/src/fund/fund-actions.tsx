@@ -11,7 +11,8 @@ export function FundActions({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
   const { code } = fund;
-  const block = useTradingBlock() ?? (fund.type === 'private' ? t('privateOnly') : fund.reasonNotBuyable);
+  const block =
+    useTradingBlock() ?? (fund.type === 'private' ? t('privateOnly') : fund.reasonNotBuyable);
   return (
     <>
       {block !== null && <Footnote text={block} />}

@@ -20,9 +20,23 @@ export function FundHistoryScreen({ code }: { code: string }): ReactNode {
       <PagedList
         pages={useFundDays(code)}
         keyOf={(day) => day.date}
-        header={fund && <Card><FundTitle fund={fund} /></Card>}
-        columns={<View className="pt-2"><DayColumns isMoney={isMoney} /></View>}
-        renderRow={(day) => <View className="py-1"><DayRow day={day} /></View>}
+        header={
+          fund && (
+            <Card>
+              <FundTitle fund={fund} />
+            </Card>
+          )
+        }
+        columns={
+          <View className="pt-2">
+            <DayColumns isMoney={isMoney} />
+          </View>
+        }
+        renderRow={(day) => (
+          <View className="py-1">
+            <DayRow day={day} />
+          </View>
+        )}
         empty={{ icon: CalendarClock, title: t('empty'), hint: t('emptyHint') }}
         footer={<PastReturnsNote />}
       />

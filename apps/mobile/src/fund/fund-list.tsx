@@ -34,7 +34,9 @@ function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): Re
   const sample = priced.find((fund) => fund.estimateAt) ?? priced[0];
   return (
     <View className="flex-row items-center gap-1 pb-1 pt-3">
-      <Caption className="flex-1">{t('list.total', { total: withThousands(page.total, 0) })}</Caption>
+      <Caption className="flex-1">
+        {t('list.total', { total: withThousands(page.total, 0) })}
+      </Caption>
       <Caption>{sample ? <NavTitle fund={sample} /> : t('figure.sevenDayYield')}</Caption>
       <View className={RETURN_COLUMN}>
         <Caption tone="primary">{t(`period.${period}`)}</Caption>
@@ -43,14 +45,22 @@ function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): Re
   );
 }
 
-export function FundList({ pages, period = 'year', header, empty, rowProps }: FundListProps): ReactNode {
+export function FundList({
+  pages,
+  period = 'year',
+  header,
+  empty,
+  rowProps,
+}: FundListProps): ReactNode {
   const { t } = useTranslation('fund');
   const firstPage = pages.data?.pages[0];
   return (
     <PagedList
       pages={pages}
       keyOf={(fund) => fund.code}
-      renderRow={(fund, index) => <FundRow fund={fund} period={period} {...rowProps?.(fund, index)} />}
+      renderRow={(fund, index) => (
+        <FundRow fund={fund} period={period} {...rowProps?.(fund, index)} />
+      )}
       header={header}
       columns={firstPage && <Columns page={firstPage} period={period} />}
       empty={{ icon: SearchX, title: t('list.empty'), ...empty }}

@@ -35,7 +35,13 @@ export function FundPickerSheet(props: FundPickerSheetProps): ReactNode {
 
   return (
     <Sheet title={title} onClose={onClose} tall>
-      <SearchBar on="card" label={t('search')} placeholder={t('searchHint')} value={text} onChangeText={setText} />
+      <SearchBar
+        on="card"
+        label={t('search')}
+        placeholder={t('searchHint')}
+        value={text}
+        onChangeText={setText}
+      />
       <View className="-mx-4 flex-1">
         <FundList
           key={q}

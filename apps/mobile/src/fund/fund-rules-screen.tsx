@@ -44,16 +44,20 @@ function LimitsCard({ fund }: { fund: FundDetail }): ReactNode {
     <Card title={t('limits')}>
       <Fact label={t('minimum')} value={formatYuan(minAmount)} />
       <Fact label={t('dailyCap')} value={dailyCap ? formatYuan(dailyCap) : t('none')} />
-      <Fact label={t('holding')} value={days ? t('days', { days }) : t(hasUnknownLock(fund) ? 'unknown' : 'none')} />
+      <Fact
+        label={t('holding')}
+        value={days ? t('days', { days }) : t(hasUnknownLock(fund) ? 'unknown' : 'none')}
+      />
     </Card>
   );
 }
 
 export function FundRulesScreen({ code }: { code: string }): ReactNode {
   const { t } = useTranslation('fund');
+  const query = useGetFund(code);
   return (
     <Screen title={t('rules.title')}>
-      <QueryView query={useGetFund(code)}>
+      <QueryView query={query}>
         {(fund) => (
           <>
             <Card>

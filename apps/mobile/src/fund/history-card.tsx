@@ -21,7 +21,9 @@ export function HistoryCard({ fund: { code, type } }: { fund: Fund }): ReactNode
     >
       <DayColumns isMoney={isMoney} />
       <QueryView query={useFundDays(code)} skeleton={<Skeleton bare rows={3} />}>
-        {({ pages }) => pages[0]?.items.slice(0, DAYS_SHOWN).map((day) => <DayRow key={day.date} day={day} />)}
+        {({ pages }) =>
+          pages[0]?.items.slice(0, DAYS_SHOWN).map((day) => <DayRow key={day.date} day={day} />)
+        }
       </QueryView>
     </Card>
   );

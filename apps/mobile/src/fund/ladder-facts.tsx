@@ -14,6 +14,10 @@ export function LadderFacts({ ladder }: { ladder: Ladder }): ReactNode {
   }
 
   return ladder.map(({ fromDays, rate }, step) => (
-    <Fact key={fromDays} label={spanOf(fromDays, ladder[step + 1]?.fromDays)} value={formatRate(rate)} />
+    <Fact
+      key={fromDays}
+      label={spanOf(fromDays, ladder[step + 1]?.fromDays)}
+      value={formatRate(rate)}
+    />
   ));
 }

@@ -3,7 +3,13 @@ import Big from 'big.js';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatAmount, formatNav, formatReturn, toneOfChange, type Figure } from '../format/figures';
+import {
+  formatAmount,
+  formatNav,
+  formatReturn,
+  toneOfChange,
+  type Figure,
+} from '../format/figures';
 import type { ColorName } from '../theme/tokens';
 import { Dot } from '../ui/chart/Dot';
 import { TrendChart, type Mark } from '../ui/chart/TrendChart';
@@ -34,7 +40,11 @@ interface LegendChartProps {
   renderNote?: (scrubbed: number | null) => ReactNode;
 }
 
-export function LegendKey({ tone, label, children }: PropsWithChildren<Omit<Line, 'values'>>): ReactNode {
+export function LegendKey({
+  tone,
+  label,
+  children,
+}: PropsWithChildren<Omit<Line, 'values'>>): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
       <Dot tone={tone} />
@@ -45,14 +55,22 @@ export function LegendKey({ tone, label, children }: PropsWithChildren<Omit<Line
 }
 
 /** A trend under a legend that reads out the day under the finger, or else the last one. */
-export function LegendChart({ measure, dates, lines, marks, renderNote }: LegendChartProps): ReactNode {
+export function LegendChart({
+  measure,
+  dates,
+  lines,
+  marks,
+  renderNote,
+}: LegendChartProps): ReactNode {
   const { t } = useTranslation('fund');
   const [scrubbed, setScrubbed] = useState<number | null>(null);
   const series = useMemo(
     () =>
       lines.map(({ tone, values }) => ({
         tone,
-        values: values.map((value) => (value === null || value === undefined ? null : Number(value))),
+        values: values.map((value) =>
+          value === null || value === undefined ? null : Number(value),
+        ),
       })),
     [lines],
   );

@@ -27,7 +27,10 @@ export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
           onPress={() => navigation.navigate('MarketIndex', { code: trackedIndex.code })}
         />
       )}
-      <ListRow label={t('rules.title')} onPress={() => navigation.navigate('FundRules', { code })} />
+      <ListRow
+        label={t('rules.title')}
+        onPress={() => navigation.navigate('FundRules', { code })}
+      />
     </RowsCard>
   );
 }

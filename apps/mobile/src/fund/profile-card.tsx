@@ -11,7 +11,10 @@ export function ProfileCard({ fund }: { fund: FundDetail }): ReactNode {
   return (
     <Card title={t('profile.title')}>
       <Fact label={t('profile.company')} value={fund.companyName ?? UNKNOWN} />
-      <Fact label={t('profile.category')} value={fund.category ?? t(`core:fundType.${fund.type}`)} />
+      <Fact
+        label={t('profile.category')}
+        value={fund.category ?? t(`core:fundType.${fund.type}`)}
+      />
       <Fact label={t('profile.size')} value={formatSize(fund.size)} />
       <Fact label={t('profile.inception')} value={fund.inceptionDate ?? UNKNOWN} />
     </Card>

@@ -16,7 +16,9 @@ export function ReturnsCard({ fund }: { fund: FundDetail }): ReactNode {
   const { t } = useTranslation('fund');
   return (
     <Card title={t('returns.title')}>
-      <TableHead titles={[t('returns.period'), t('returns.gain'), t('returns.average'), t('returns.rank')]} />
+      <TableHead
+        titles={[t('returns.period'), t('returns.gain'), t('returns.average'), t('returns.rank')]}
+      />
       {RETURN_PERIODS.map((period) => (
         <TableRow key={period}>
           <Text size="label" tone="secondary">

@@ -22,7 +22,11 @@ export function SubscriptionRates({ fund }: { fund: FundTerms }): ReactNode {
           {formatRate(standardFeeRate)}
         </Text>
       </Fact>
-      <Fact label={t('chargedRate')} value={formatRate(chargedFeeRate({ ...fund, standardFeeRate }))} strong>
+      <Fact
+        label={t('chargedRate')}
+        value={formatRate(chargedFeeRate({ ...fund, standardFeeRate }))}
+        strong
+      >
         <Tag tone="gold" label={t(discounted ? 'discounted' : whyNot)} />
       </Fact>
     </>

@@ -90,7 +90,9 @@ export function SummaryCard({ fund }: { fund: Fund }): ReactNode {
         <Tag label={t(`fundType.${fund.type}`)} />
         <Tag label={t(`productRisk.${fund.riskLevel}`)} />
         <RatingStars rating={fund.rating} />
-        {fund.reasonNotBuyable !== null && <Tag label={t(`fund:status.${fund.status}`)} tone="gold" />}
+        {fund.reasonNotBuyable !== null && (
+          <Tag label={t(`fund:status.${fund.status}`)} tone="gold" />
+        )}
       </View>
       <View className="mt-1 flex-row flex-wrap items-end justify-between gap-x-3 gap-y-2">
         {fund.type === 'money' ? <YieldStats fund={fund} /> : <NavStats fund={fund} />}

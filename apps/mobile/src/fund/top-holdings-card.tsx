@@ -35,7 +35,9 @@ export function TopHoldingsCard({ holdings }: { holdings: TopHolding[] }): React
       ))}
       <View className="mt-2 border-t border-rule pt-2">
         <Fact label={t('holdings.total')} value={formatPercent(total)} strong />
-        {largest.reportDate !== null && <Caption>{t('asOf', { date: largest.reportDate })}</Caption>}
+        {largest.reportDate !== null && (
+          <Caption>{t('asOf', { date: largest.reportDate })}</Caption>
+        )}
       </View>
     </Card>
   );

@@ -1,6 +1,10 @@
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { dayText } from '@hecang/domain/calendar/date-text';
-import { BeyondCalendarError, CUT_OFF, type TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
+import {
+  BeyondCalendarError,
+  CUT_OFF,
+  type TradingCalendar,
+} from '@hecang/domain/calendar/trading-calendar';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import { orderDates, type OrderDates } from '@hecang/domain/order/order-dates.rules';
 import type { ReactNode } from 'react';
@@ -18,7 +22,11 @@ interface TradingDatesProps {
   side: 'buy' | 'sell';
 }
 
-function DateFacts({ fund, side, calendar }: TradingDatesProps & { calendar: TradingCalendar }): ReactNode {
+function DateFacts({
+  fund,
+  side,
+  calendar,
+}: TradingDatesProps & { calendar: TradingCalendar }): ReactNode {
   const { t } = useTranslation('fund', { keyPrefix: 'dates' });
   const now = useNow();
   let dates: OrderDates;

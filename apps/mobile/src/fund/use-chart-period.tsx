@@ -20,7 +20,13 @@ export function useChartPeriod(): PeriodChoice {
   const options = CHART_PERIODS.map((value) => ({ value, label: t(`shortPeriod.${value}`) }));
   const periodChips = (
     <View className="-mb-2 mt-1">
-      <ChipGroup on="chart" label={t('chart.period')} options={options} value={period} onChange={setPeriod} />
+      <ChipGroup
+        on="chart"
+        label={t('chart.period')}
+        options={options}
+        value={period}
+        onChange={setPeriod}
+      />
     </View>
   );
   return { period, periodChips, placeholderData: useOnline() ? keepPreviousData : undefined };

@@ -4,4 +4,6 @@ import type { FundDay } from '@hecang/domain/fund/fund-history.schema';
 import { usePages, type Pages } from '../core/api/use-pages';
 
 export const useFundDays = (code: string): Pages<Page<FundDay>> =>
-  usePages(getListFundDaysQueryKey(code), (cursor, signal) => listFundDays(code, { cursor }, undefined, signal));
+  usePages(getListFundDaysQueryKey(code), (cursor, signal) =>
+    listFundDays(code, { cursor }, undefined, signal),
+  );

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FundSearchLink } from '../catalogue/search-header';
+import { TopRankedCard } from '../catalogue/top-ranked-card';
 import { hasAccount, useUser } from '../core/session/use-user';
+import { IndexStrip } from '../market-index/index-strip';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
 import { HomeShortcuts } from './home-shortcuts';
@@ -10,9 +13,19 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   return (
-    <Screen title={t('tabs.Home')} header={<Logo />}>
+    <Screen
+      title={t('tabs.Home')}
+      header={
+        <>
+          <Logo />
+          <FundSearchLink />
+        </>
+      }
+    >
       {!hasAccount(user) && <WelcomeCard />}
       <HomeShortcuts />
+      <IndexStrip />
+      <TopRankedCard />
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { Caption } from '../ui/Caption';
 export function CodeAndTime({ index: { code, quoteAt, date } }: { index: IndexQuote }): ReactNode {
   const { t } = useTranslation('marketIndex');
   const today = useToday();
-  const time = quoteAt ? formatMoment(quoteAt, today) : date && t('closed', { date: formatPastDay(date, today) });
+  const time = quoteAt
+    ? formatMoment(quoteAt, today)
+    : date && t('closed', { date: formatPastDay(date, today) });
   return <Caption>{[code, time].filter(Boolean).join(' · ')}</Caption>;
 }

@@ -46,7 +46,8 @@ function IndexTrend({ points }: IndexChart): ReactNode {
       lines={[{ label: t('close'), tone: 'primary', values: points.map(({ close }) => close) }]}
       renderNote={(scrubbed) => (
         <Caption>
-          {t('periodChange')} <Return value={points.at(scrubbed ?? -1)?.totalReturn} size="caption" strong />
+          {t('periodChange')}{' '}
+          <Return value={points.at(scrubbed ?? -1)?.totalReturn} size="caption" strong />
         </Caption>
       )}
     />

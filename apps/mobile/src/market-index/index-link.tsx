@@ -5,7 +5,11 @@ import { formatAmount, formatReturn } from '../format/figures';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 /** Opens the index, unless given something else to do. */
-export function IndexLink({ index, onPress, ...props }: Omit<TouchableProps, 'label'> & { index: IndexQuote }): ReactNode {
+export function IndexLink({
+  index,
+  onPress,
+  ...props
+}: Omit<TouchableProps, 'label'> & { index: IndexQuote }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Touchable

@@ -23,7 +23,10 @@ export function IndexScreen({ code }: { code: string }): ReactNode {
             </Text>
           </>
         }
-        empty={{ title: t('noTracking'), action: { label: t('indexFunds'), onPress: openRankings } }}
+        empty={{
+          title: t('noTracking'),
+          action: { label: t('indexFunds'), onPress: openRankings },
+        }}
       />
     </Screen>
   );

@@ -64,9 +64,15 @@ export function IndicesScreen(): ReactNode {
     <SplitView detail={code !== undefined && <IndexScreen key={code} code={code} />}>
       <Screen title={t('title')}>
         <RowsCard>
-          <ListRow icon={Trophy} label={t('indexFunds')} onPress={() => navigation.navigate('Rankings', { type: 'index' })} />
+          <ListRow
+            icon={Trophy}
+            label={t('indexFunds')}
+            onPress={() => navigation.navigate('Rankings', { type: 'index' })}
+          />
         </RowsCard>
-        {query.data?.items.length === 0 && <EmptyState icon={ChartCandlestick} title={t('empty')} />}
+        {query.data?.items.length === 0 && (
+          <EmptyState icon={ChartCandlestick} title={t('empty')} />
+        )}
         <QueryView query={query}>
           {({ items }) =>
             INDEX_REGIONS.map((region) => (

@@ -71,7 +71,10 @@ export function DropdownChip<Value extends string>(props: DropdownChipProps<Valu
       renderItem={renderOption}
       placeholderStyle={HIDDEN}
       selectedTextStyle={HIDDEN}
-      containerStyle={[MENU, { marginLeft, backgroundColor: colors.card, borderColor: colors.rule }]}
+      containerStyle={[
+        MENU,
+        { marginLeft, backgroundColor: colors.card, borderColor: colors.rule },
+      ]}
       activeColor={colors['primary-tint']}
       flatListProps={{ role: 'menu', accessibilityLabel: label }}
       maxHeight={374}

@@ -1,9 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
+import { CatalogueScreen } from '../../catalogue/catalogue-screen';
+import { catalogueRoutes } from '../../catalogue/routes';
+import { fundRoutes } from '../../fund/routes';
 import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
+import { marketIndexRoutes } from '../../market-index/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { signInRoutes } from '../../sign-in/routes';
 import { NotFoundScreen } from './not-found-screen';
@@ -11,12 +16,16 @@ import type { ParamListOf, Routes, TabRoutes } from './route';
 
 export const tabRoutes = {
   Home: { path: '', screen: HomeScreen, icon: House },
+  Funds: { path: 'funds', screen: CatalogueScreen, icon: ChartLine },
   Me: { path: 'me', screen: MeScreen, icon: UserRound },
 } satisfies TabRoutes;
 
 export const stackRoutes = {
   ...signInRoutes,
   ...accountOpeningRoutes,
+  ...catalogueRoutes,
+  ...fundRoutes,
+  ...marketIndexRoutes,
   ...helpRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
