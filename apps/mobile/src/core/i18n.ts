@@ -6,9 +6,11 @@ import { fundTexts } from '../fund/texts';
 import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
 import { marketIndexTexts } from '../market-index/texts';
+import { orderTexts } from '../order/texts';
 import { profileTexts } from '../profile/texts';
 import { signInTexts } from '../sign-in/texts';
 import { tradeProofTexts } from '../trade-proof/texts';
+import { tradeTexts } from '../trade/texts';
 import { coreTexts } from './texts';
 
 const texts = {
@@ -19,8 +21,10 @@ const texts = {
   help: helpTexts,
   home: homeTexts,
   marketIndex: marketIndexTexts,
+  order: orderTexts,
   profile: profileTexts,
   signIn: signInTexts,
+  trade: tradeTexts,
   tradeProof: tradeProofTexts,
 };
 

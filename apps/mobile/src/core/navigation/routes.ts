@@ -9,8 +9,10 @@ import { fundRoutes } from '../../fund/routes';
 import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
 import { marketIndexRoutes } from '../../market-index/routes';
+import { orderRoutes } from '../../order/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { signInRoutes } from '../../sign-in/routes';
+import { tradeRoutes } from '../../trade/routes';
 import { NotFoundScreen } from './not-found-screen';
 import type { ParamListOf, Routes, TabRoutes } from './route';
 
@@ -27,6 +29,8 @@ export const stackRoutes = {
   ...fundRoutes,
   ...marketIndexRoutes,
   ...helpRoutes,
+  ...tradeRoutes,
+  ...orderRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 

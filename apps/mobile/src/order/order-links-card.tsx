@@ -1,0 +1,31 @@
+import type { Order } from '@hecang/domain/order/order.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { RowsCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+
+export function OrderLinksCard({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('order', { keyPrefix: 'links' });
+  const { push } = useAppNavigation();
+  const { id, kind, side, fundCode, linkedOrderId, linkedName } = order;
+  return (
+    <RowsCard>
+      {linkedOrderId !== null && (
+        <ListRow
+          label={t(side === 'sell' ? 'buyLeg' : 'saleLeg')}
+          hint={linkedName ?? undefined}
+          onPress={() => push('Order', { id: linkedOrderId })}
+        />
+      )}
+      {kind === 'term' && <ListRow label={t('deposit')} onPress={() => push('Deposit', { id })} />}
+      {fundCode !== null && (
+        <ListRow label={t('fund')} onPress={() => push('FundDetail', { code: fundCode })} />
+      )}
+      {fundCode !== null && (
+        <ListRow label={t('trades')} onPress={() => push('Orders', { fundCode })} />
+      )}
+      <ListRow label={t('support')} onPress={() => push('Chat', { orderId: id })} />
+    </RowsCard>
+  );
+}

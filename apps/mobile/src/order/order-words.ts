@@ -1,0 +1,35 @@
+import type { Order } from '@hecang/domain/order/order.schema';
+import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
+import { t } from 'i18next';
+import { formatAmount, formatYuan } from '../format/figures';
+import type { orderTexts } from './texts';
+
+/** A status as the investor knows it, which depends on what the order is for. */
+export type Stage = keyof typeof orderTexts.stage;
+
+export function stageOf({ kind, status, bankStatus, destination }: Order): Stage {
+  if (kind === 'term') return status === 'settled' ? 'matured' : 'earning';
+  if (bankStatus === 'debiting') return 'unpaid';
+  const paysOut = destination === 'cash' || destination === 'bank';
+  return status === 'settled' && paysOut ? 'arrived' : status;
+}
+
+export function actionOf({ kind, side, source }: Order): string {
+  if (kind === 'portfolio') return t(`order:action.portfolio${side === 'buy' ? 'Buy' : 'Sell'}`);
+  return t(`order:action.${source === 'fund' ? 'convertIn' : kind}`);
+}
+
+export const unitCount = (units: string | null): string =>
+  t('order:unitCount', { units: formatAmount(units) });
+
+export const estimateOf = (order: Order): string =>
+  t('order:about', { amount: formatYuan(order.estimatedAmount) });
+
+/** The money once it is known, and until then what was asked for. */
+export function sizeOf(order: Order): string {
+  if (order.amount !== null) return formatYuan(order.amount);
+  return order.side === 'sell' ? unitCount(order.units) : estimateOf(order);
+}
+
+/** The card or the cash account that pays, or is paid. */
+export const placeOf = ({ card }: Order): string => (card ? cardLabel(card) : t('order:cash'));

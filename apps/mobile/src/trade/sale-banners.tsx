@@ -1,0 +1,40 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { HoldingDetail } from '@hecang/domain/holding/holding.schema';
+import { sellableFrom, unitsIn } from '@hecang/domain/holding/lot.rules';
+import type { CheaperDay } from '@hecang/domain/order/cheaper-day.rules';
+import Big from 'big.js';
+import Info from 'lucide-react-native/icons/info';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAmount, formatRate, formatYuan } from '../format/figures';
+import { useMask } from '../ui/Amount';
+import { Banner } from '../ui/Banner';
+import { useDayText } from './use-order-dates';
+
+export function CheaperDayBanner({ tradeDate, sale, saving }: CheaperDay): ReactNode {
+  const { t } = useTranslation('trade', { keyPrefix: 'redeem' });
+  const [rate, otherRate] = new Set(sale.soldLots.map((lot) => formatRate(lot.rate)));
+  const words = { day: useDayText()(tradeDate), rate, saving: formatYuan(saving) };
+  return <Banner icon={Lightbulb} text={t(otherRate ? 'cheaperLots' : 'cheaperRate', words)} />;
+}
+
+interface UnsellableBannerProps {
+  holding: HoldingDetail;
+  tradeDate: BusinessDate;
+}
+
+/** Accounts for the units that are held and cannot be sold now. */
+export function UnsellableBanner({ holding, tradeDate }: UnsellableBannerProps): ReactNode {
+  const { t } = useTranslation('trade', { keyPrefix: 'redeem' });
+  const [dayText, mask] = [useDayText(), useMask()];
+  const locked = holding.lots
+    .map((lot) => ({ ...lot, from: sellableFrom(lot, holding.terms.holdingDays) }))
+    .filter((lot) => lot.from > tradeDate);
+  const sentence = (reason: 'frozen' | 'locked', units: Big): string =>
+    units.gt(0)
+      ? t(reason, { units: mask(formatAmount(units.toFixed())), day: dayText(locked[0]?.from) })
+      : '';
+  const text = sentence('frozen', Big(holding.frozenUnits)) + sentence('locked', unitsIn(locked));
+  return text ? <Banner tone="primary" icon={Info} text={text} /> : null;
+}

@@ -1,0 +1,36 @@
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
+import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import type { HoldingDetail } from '@hecang/domain/holding/holding.schema';
+import type { Decimal } from '@hecang/domain/number/decimal';
+import { cheaperDay, type CheaperDay } from '@hecang/domain/order/cheaper-day.rules';
+import { estimateSale, type Sale } from '@hecang/domain/order/sale.rules';
+import type { DatesOf } from './use-order-dates';
+
+interface IntendedSale {
+  holding: HoldingDetail;
+  units?: Decimal;
+  target?: FundTerms;
+}
+
+export interface SalePreview {
+  tradeDate?: BusinessDate;
+  /** At the latest NAV. */
+  sale?: Sale | null;
+  cheaper?: CheaperDay | null;
+}
+
+export function previewSale(
+  { holding, units, target }: IntendedSale,
+  calendar: TradingCalendar,
+  datesOf: DatesOf,
+): SalePreview {
+  const route = { fund: holding.terms, target };
+  const tradeDate = datesOf(route)?.tradeDate;
+  if (!tradeDate || !units) return { tradeDate };
+  const saleOn = (day: BusinessDate): Sale | null => {
+    const confirmDate = datesOf(route, day)?.confirmDate;
+    return confirmDate ? estimateSale(holding, holding.terms, { units, confirmDate }) : null;
+  };
+  return { tradeDate, sale: saleOn(tradeDate), cheaper: cheaperDay(calendar, tradeDate, saleOn) };
+}
