@@ -1,7 +1,9 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
+import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
+import { depositTexts } from '../deposit/texts';
 import { fundTexts } from '../fund/texts';
 import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
@@ -16,7 +18,9 @@ import { coreTexts } from './texts';
 const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
+  cash: cashTexts,
   catalogue: catalogueTexts,
+  deposit: depositTexts,
   fund: fundTexts,
   help: helpTexts,
   home: homeTexts,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeCashCard } from '../cash/home-cash-card';
 import { FundSearchLink } from '../catalogue/search-header';
 import { TopRankedCard } from '../catalogue/top-ranked-card';
 import { hasAccount, useUser } from '../core/session/use-user';
@@ -22,7 +23,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {!hasAccount(user) && <WelcomeCard />}
+      {hasAccount(user) ? <HomeCashCard /> : <WelcomeCard />}
       <HomeShortcuts />
       <IndexStrip />
       <TopRankedCard />

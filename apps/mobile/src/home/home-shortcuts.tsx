@@ -1,5 +1,8 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Headset from 'lucide-react-native/icons/headset';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
@@ -9,6 +12,9 @@ export function HomeShortcuts(): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'shortcuts' });
   const { navigate } = useAppNavigation();
   const shortcuts: Shortcut[] = [
+    { icon: Wallet, label: t('cash'), onPress: () => navigate('Cash') },
+    { icon: CalendarClock, label: t('term'), onPress: () => navigate('Term') },
+    { icon: ShieldCheck, label: t('fixedIncome'), onPress: () => navigate('FixedIncome') },
     { icon: ChartCandlestick, label: t('indices'), onPress: () => navigate('Indices') },
     { icon: Headset, label: t('help'), onPress: () => navigate('Help') },
   ];

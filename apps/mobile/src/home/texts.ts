@@ -1,5 +1,11 @@
 export const homeTexts = {
-  shortcuts: { indices: '指数', help: '客服' },
+  shortcuts: {
+    cash: '活钱仓',
+    term: '短期理财',
+    fixedIncome: '固收',
+    indices: '指数',
+    help: '客服',
+  },
   welcome: {
     guestTitle: '买基金，申购费 1 折起',
     guestHint: '十秒开户，闲钱放进活钱仓天天有收益',

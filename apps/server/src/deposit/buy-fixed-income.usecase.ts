@@ -1,4 +1,4 @@
-import { purchaseFault } from '@hecang/domain/deposit/deposit.rules';
+import { bandsOf, purchaseFault } from '@hecang/domain/deposit/deposit.rules';
 import type { BuyFixedIncomeRequest } from '@hecang/domain/deposit/fixed-income.schema';
 import { Injectable } from '@nestjs/common';
 import { RunTradeUseCase, type TradeCall } from '../account/run-trade.usecase';
@@ -14,14 +14,14 @@ export class BuyFixedIncomeUseCase {
   ) {}
 
   execute(productId: string, call: TradeCall<BuyFixedIncomeRequest>): Promise<string> {
-    const { amount, termDays } = call.body;
+    const { amount } = call.body;
     return this.runTrade.execute(`buyFixedIncome:${productId}`, call, async (trader) => {
       const product = orNotFound(await lockProduct(trader.tx, productId), '产品');
       const fault = purchaseFault(product, amount);
       if (fault) throw new Refusal(fault.code, fault.reason);
       await addToSold(trader.tx, productId, amount);
-      const rate = product.terms.find((term) => term.termDays === termDays)?.rate;
-      const offer = { productId, productName: product.name, riskLevel: product.riskLevel, rate };
+      const bands = bandsOf(product.terms);
+      const offer = { productId, productName: product.name, riskLevel: product.riskLevel, bands };
       return this.openDeposit.execute(trader, offer, call.body);
     });
   }

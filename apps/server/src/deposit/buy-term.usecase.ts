@@ -1,4 +1,4 @@
-import { TERM_PRODUCT, termRateFor } from '@hecang/domain/deposit/deposit.rules';
+import { TERM_PRODUCT } from '@hecang/domain/deposit/deposit.rules';
 import type { BuyTermRequest } from '@hecang/domain/deposit/deposit.schema';
 import { Injectable } from '@nestjs/common';
 import { RunTradeUseCase, type TradeCall } from '../account/run-trade.usecase';
@@ -15,8 +15,8 @@ export class BuyTermUseCase {
   execute(call: TradeCall<BuyTermRequest>): Promise<string> {
     const { name: productName, riskLevel } = TERM_PRODUCT;
     return this.runTrade.execute('buyTerm', call, async (trader) => {
-      const rate = termRateFor(await listTermRates(trader.tx), call.body.termDays);
-      const offer = { productId: null, productName, riskLevel, rate };
+      const bands = await listTermRates(trader.tx);
+      const offer = { productId: null, productName, riskLevel, bands };
       return this.openDeposit.execute(trader, offer, call.body);
     });
   }

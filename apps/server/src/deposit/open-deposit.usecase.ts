@@ -1,7 +1,7 @@
 import type { RiskLevel } from '@hecang/domain/account/risk.rules';
-import { interestOf, maturityOf } from '@hecang/domain/deposit/deposit.rules';
+import { interestOf, maturityOf, rateFor } from '@hecang/domain/deposit/deposit.rules';
 import type { BuyFixedIncomeRequest } from '@hecang/domain/deposit/fixed-income.schema';
-import type { Decimal } from '@hecang/domain/number/decimal';
+import type { TermRate } from '@hecang/domain/deposit/term-rate.schema';
 import { Injectable } from '@nestjs/common';
 import { requireRiskMatch } from '../account/account.rules';
 import type { Trader, TradeResult } from '../account/run-trade.usecase';
@@ -16,8 +16,7 @@ export interface Offer {
   productId: string | null;
   productName: string;
   riskLevel: RiskLevel;
-  /** Missing when the product has no such term. */
-  rate: Decimal | undefined;
+  bands: readonly TermRate[];
 }
 
 /** What buying the term product and a fixed-income product have in common. */
@@ -33,7 +32,7 @@ export class OpenDepositUseCase {
     const { tx, account, now, today } = trader;
     const { productId, productName, riskLevel } = offer;
     const { amount, termDays } = request;
-    const rate = requireRate(offer.rate, request.quotedRate);
+    const rate = requireRate(rateFor(offer.bands, termDays), request.quotedRate);
     requireCash(trader.balances, amount);
     const riskConfirmed = requireRiskMatch(account, { ...request, riskLevel, today });
 

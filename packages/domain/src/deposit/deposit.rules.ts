@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { addDays, type BusinessDate } from '../calendar/business-date';
 import { toMoney, yuan, type Decimal } from '../number/decimal';
+import type { TermRate } from './term-rate.schema';
 
 export const TERM_PRODUCT = { name: '短期理财', riskLevel: 'R1', minDays: 7, maxDays: 60 } as const;
 
@@ -20,11 +21,12 @@ export const interestOf = (terms: Omit<DepositTerms, 'startDate'>): Decimal =>
 export const maturityOf = (terms: Pick<DepositTerms, 'startDate' | 'termDays'>): BusinessDate =>
   addDays(terms.startDate, terms.termDays);
 
-/** `bands` run from the shortest term to the longest. */
-export const termRateFor = (
-  bands: readonly { fromDays: number; rate: Decimal }[],
-  termDays: number,
-): Decimal | undefined => bands.findLast((band) => band.fromDays <= termDays)?.rate;
+export const rateFor = (bands: readonly TermRate[], termDays: number): Decimal | undefined =>
+  bands.find((band) => band.fromDays <= termDays && termDays <= band.toDays)?.rate;
+
+/** Each term of a fixed-income product is a band of one length. */
+export const bandsOf = (terms: readonly { termDays: number; rate: Decimal }[]): TermRate[] =>
+  terms.map(({ termDays, rate }) => ({ fromDays: termDays, toDays: termDays, rate }));
 
 /** `0.0365` → `3.65%` */
 export const rateText = (rate: Decimal): string => `${Big(rate).times(100).toFixed(2)}%`;

@@ -3,8 +3,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
+import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
+import { depositRoutes } from '../../deposit/routes';
 import { fundRoutes } from '../../fund/routes';
 import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
@@ -25,6 +27,8 @@ export const tabRoutes = {
 export const stackRoutes = {
   ...signInRoutes,
   ...accountOpeningRoutes,
+  ...cashRoutes,
+  ...depositRoutes,
   ...catalogueRoutes,
   ...fundRoutes,
   ...marketIndexRoutes,

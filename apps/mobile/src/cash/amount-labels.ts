@@ -1,0 +1,16 @@
+import { withThousands, type Decimal } from '@hecang/domain/number/decimal';
+import Big from 'big.js';
+import { t } from 'i18next';
+import { formatYuan } from '../format/figures';
+
+const ROUND_AMOUNTS = ['1000', '5000', '10000'];
+
+/** Round amounts, and all of a balance that has anything in it. */
+export function amountPresets(balance: Decimal = '0'): { label: string; value: string }[] {
+  const round = ROUND_AMOUNTS.map((value) => ({ value, label: withThousands(value, 0) }));
+  return Big(balance).gt(0) ? [...round, { value: balance, label: t('cash:all') }] : round;
+}
+
+/** `确认充值 ¥100.00`, once there is an amount. */
+export const withAmount = (label: string, amount?: Decimal): string =>
+  amount ? `${label} ${formatYuan(amount)}` : label;

@@ -1,0 +1,44 @@
+import { useGetCash } from '@hecang/api-client/cash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { formatAmount, formatPercent, formatProfit } from '../format/figures';
+import { useTradingBlock } from '../trade-proof/use-trading-block';
+import { Button } from '../ui/Button';
+import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
+import { QueryView } from '../ui/QueryView';
+import { Skeleton } from '../ui/Skeleton';
+
+export function HomeCashCard(): ReactNode {
+  const { t } = useTranslation('cash');
+  const navigation = useAppNavigation();
+  const block = useTradingBlock();
+  const query = useGetCash();
+  return (
+    <QueryView query={query} skeleton={<Skeleton rows={2} />}>
+      {(cash) => (
+        <HeroCard>
+          <HeroTotal label={t('homeBalance')} value={formatAmount(cash.balance)}>
+            <Button
+              label={t('topUp.title')}
+              variant="hero"
+              compact
+              disabled={block !== null}
+              onPress={() => navigation.navigate('TopUp')}
+            />
+          </HeroTotal>
+          <HeroStats
+            stats={[
+              { label: t('yesterdayIncome'), value: formatProfit(cash.yesterdayIncome) },
+              {
+                label: t('sevenDayYield'),
+                value: formatPercent(cash.sevenDayYield, 3),
+                isPublic: true,
+              },
+            ]}
+          />
+        </HeroCard>
+      )}
+    </QueryView>
+  );
+}

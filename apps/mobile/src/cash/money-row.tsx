@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMask } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
+import { ROW, RowLabel, type RowWords } from '../ui/ListRow';
+import { Text, type Tone } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface MoneyRowProps extends RowWords {
+  amount: string;
+  tone?: Tone;
+  /** Under the amount. */
+  note: string;
+  onPress?: () => void;
+}
+
+export function MoneyRow({ amount, tone, note, onPress, ...words }: MoneyRowProps): ReactNode {
+  const figure = useMask()(amount);
+  const row = (
+    <View className={ROW}>
+      <RowLabel {...words} />
+      <View className="items-end">
+        <Text tone={tone} strong>
+          {figure}
+        </Text>
+        <Caption>{note}</Caption>
+      </View>
+    </View>
+  );
+  if (!onPress) return row;
+  return (
+    <Touchable label={[words.label, figure, note, words.hint].join(' ')} onPress={onPress}>
+      {row}
+    </Touchable>
+  );
+}
