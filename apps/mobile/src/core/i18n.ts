@@ -8,6 +8,7 @@ import { fundTexts } from '../fund/texts';
 import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
 import { marketIndexTexts } from '../market-index/texts';
+import { newsTexts } from '../news/texts';
 import { orderTexts } from '../order/texts';
 import { profileTexts } from '../profile/texts';
 import { signInTexts } from '../sign-in/texts';
@@ -25,6 +26,7 @@ const texts = {
   help: helpTexts,
   home: homeTexts,
   marketIndex: marketIndexTexts,
+  news: newsTexts,
   order: orderTexts,
   profile: profileTexts,
   signIn: signInTexts,

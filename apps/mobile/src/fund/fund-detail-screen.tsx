@@ -4,6 +4,7 @@ import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { FundNewsCard } from '../news/fund-news-card';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -33,6 +34,7 @@ function FundCards({ fund }: { fund: FundDetail }): ReactNode {
       {hasHistory && <HistoryCard fund={fund} />}
       <TopHoldingsCard holdings={fund.topHoldings} />
       <ProfileCard fund={fund} />
+      <FundNewsCard code={fund.code} />
       <PastReturnsNote />
     </>
   );

@@ -5,6 +5,7 @@ import { FundSearchLink } from '../catalogue/search-header';
 import { TopRankedCard } from '../catalogue/top-ranked-card';
 import { hasAccount, useUser } from '../core/session/use-user';
 import { IndexStrip } from '../market-index/index-strip';
+import { HeadlinesCard } from '../news/headlines-card';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
 import { HomeShortcuts } from './home-shortcuts';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
       <HomeShortcuts />
       <IndexStrip />
       <TopRankedCard />
+      <HeadlinesCard />
     </Screen>
   );
 }

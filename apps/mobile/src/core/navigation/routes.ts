@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
@@ -7,10 +8,12 @@ import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
 import { depositRoutes } from '../../deposit/routes';
+import { DiscoverScreen } from '../../discover/discover-screen';
 import { fundRoutes } from '../../fund/routes';
 import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
 import { marketIndexRoutes } from '../../market-index/routes';
+import { newsRoutes } from '../../news/routes';
 import { orderRoutes } from '../../order/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { signInRoutes } from '../../sign-in/routes';
@@ -21,6 +24,7 @@ import type { ParamListOf, Routes, TabRoutes } from './route';
 export const tabRoutes = {
   Home: { path: '', screen: HomeScreen, icon: House },
   Funds: { path: 'funds', screen: CatalogueScreen, icon: ChartLine },
+  Discover: { path: 'discover', screen: DiscoverScreen, icon: Compass },
   Me: { path: 'me', screen: MeScreen, icon: UserRound },
 } satisfies TabRoutes;
 
@@ -35,6 +39,7 @@ export const stackRoutes = {
   ...helpRoutes,
   ...tradeRoutes,
   ...orderRoutes,
+  ...newsRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 
