@@ -24,9 +24,11 @@ CREATE TABLE devices (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   user_id bigint NOT NULL REFERENCES users,
   name text,
-  signed_in_at timestamptz NOT NULL DEFAULT now()
+  signed_in_at timestamptz NOT NULL,
+  -- When its tokens were last renewed.
+  last_seen_at timestamptz NOT NULL
 );
-CREATE INDEX devices_user ON devices (user_id);
+CREATE INDEX devices_user ON devices (user_id, id);
 
 CREATE TABLE device_tokens (
   access_hash bytea PRIMARY KEY,

@@ -8,6 +8,7 @@ CREATE TABLE accounts (
   frozen_reason text,
   risk_level text NOT NULL,
   risk_assessed_at date NOT NULL,
+  assessment_reminded boolean NOT NULL DEFAULT false,
   hnw_status text NOT NULL DEFAULT 'none'
     CHECK (hnw_status IN ('none', 'pending', 'approved', 'rejected')),
   withdrawals_held_until timestamptz,
@@ -15,6 +16,8 @@ CREATE TABLE accounts (
 );
 CREATE UNIQUE INDEX accounts_id_number ON accounts (id_number_hash) WHERE status <> 'closed';
 CREATE INDEX accounts_real_name ON accounts (real_name);
+CREATE INDEX accounts_to_remind ON accounts (risk_assessed_at)
+  WHERE status = 'open' AND NOT assessment_reminded;
 
 CREATE TABLE risk_assessments (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -23,6 +26,7 @@ CREATE TABLE risk_assessments (
   risk_level text NOT NULL,
   assessed_at timestamptz NOT NULL
 );
+CREATE INDEX risk_assessments_user ON risk_assessments (user_id, assessed_at);
 
 CREATE TABLE trade_passwords (
   user_id bigint PRIMARY KEY REFERENCES accounts,

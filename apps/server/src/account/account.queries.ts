@@ -2,6 +2,7 @@ import type { User } from '@hecang/domain/account/account.schema';
 import type { RiskLevel } from '@hecang/domain/account/risk.rules';
 import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Sql } from '../platform/database/sql';
+import type { Assessment } from './assessment.queries';
 
 export interface Account {
   userId: string;
@@ -10,13 +11,6 @@ export interface Account {
   riskAssessedAt: BusinessDate;
   hnwStatus: User['hnwStatus'];
   withdrawalsHeldUntil: string | null;
-}
-
-interface Assessment {
-  userId: string;
-  answers: readonly number[];
-  riskLevel: RiskLevel;
-  at: Date;
 }
 
 interface NewAccount extends Assessment {
@@ -49,10 +43,14 @@ export async function insertAccount(sql: Sql, account: NewAccount): Promise<void
   );
 }
 
-export async function insertAssessment(sql: Sql, assessment: Assessment): Promise<void> {
-  await sql.run(
-    `INSERT INTO risk_assessments (user_id, answers, risk_level, assessed_at)
-     VALUES ($1, $2, $3, $4)`,
-    [assessment.userId, assessment.answers, assessment.riskLevel, assessment.at],
-  );
+export function readHolder(
+  sql: Sql,
+  userId: string,
+): Promise<{ realName: string; idNumberSealed: Buffer }> {
+  return sql.one('SELECT real_name, id_number_sealed FROM accounts WHERE user_id = $1', [userId]);
+}
+
+/** Its records are kept, and its ID number is free for a new account. */
+export async function markAccountClosed(sql: Sql, userId: string): Promise<void> {
+  await sql.run("UPDATE accounts SET status = 'closed' WHERE user_id = $1", [userId]);
 }

@@ -8,10 +8,14 @@ import { monthDay } from '@hecang/domain/calendar/date-text';
 import { Refusal } from '../platform/http/refusal';
 import type { Account } from './account.queries';
 
-export function requireOpen(account: Account | undefined): Account {
+export function refuseFrozen(account: Account | undefined): void {
   if (account?.status === 'frozen') {
     throw new Refusal('ACCOUNT_FROZEN', '账户已冻结，暂时只能查看，请联系客服', 403);
   }
+}
+
+export function requireOpen(account: Account | undefined): Account {
+  refuseFrozen(account);
   if (account?.status !== 'open') throw new Refusal('ACCOUNT_REQUIRED', '请先完成开户', 403);
   return account;
 }

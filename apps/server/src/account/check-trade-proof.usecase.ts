@@ -5,8 +5,15 @@ import { Database } from '../platform/database/database';
 import { Refusal } from '../platform/http/refusal';
 import { Vault } from '../platform/vault';
 import { matchDeviceSecret } from './device-secret.queries';
+import { SecurityChanges } from './security-changes';
 import { lockTradePassword, saveAttempts } from './trade-password.queries';
-import { afterFailure, NO_FAILURES, requireUnlocked, wrongPassword } from './trade-password.rules';
+import {
+  afterFailure,
+  lockReason,
+  NO_FAILURES,
+  requireUnlocked,
+  wrongPassword,
+} from './trade-password.rules';
 
 /** Checks the trade password or device secret of an investor who has an account. */
 @Injectable()
@@ -15,6 +22,7 @@ export class CheckTradeProofUseCase {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly vault: Vault,
+    private readonly changes: SecurityChanges,
   ) {}
 
   async execute(userId: string, { tradePassword, deviceSecret }: TradeProof): Promise<void> {
@@ -35,6 +43,10 @@ export class CheckTradeProofUseCase {
       }
       const attempts = afterFailure(stored, now);
       await saveAttempts(tx, userId, attempts);
+      if (attempts.lockedUntil) {
+        const what = lockReason(attempts.lockedUntil);
+        await this.changes.tell(tx, userId, { title: '交易已锁定', what });
+      }
       return attempts;
     });
     if (!failure) return;

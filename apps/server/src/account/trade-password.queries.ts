@@ -5,8 +5,14 @@ export interface Attempts {
   lockedUntil: string | null;
 }
 
-export async function saveTradePassword(sql: Sql, userId: string, hash: string): Promise<void> {
-  await sql.run(
+/** A new password lifts the lock and revokes every device secret. */
+export async function saveTradePassword(
+  tx: Transaction,
+  userId: string,
+  hash: string,
+): Promise<void> {
+  await tx.run('DELETE FROM device_secrets WHERE user_id = $1', [userId]);
+  await tx.run(
     `INSERT INTO trade_passwords (user_id, hash) VALUES ($1, $2)
      ON CONFLICT (user_id) DO UPDATE SET hash = excluded.hash, failures = 0, locked_until = NULL`,
     [userId, hash],

@@ -13,10 +13,12 @@ export function afterFailure({ failures }: Attempts, now: Date): Attempts {
   return { failures: 0, lockedUntil: new Date(now.getTime() + LOCK_MS).toISOString() };
 }
 
+export const lockReason = (until: string): string =>
+  `交易密码已连续输错 ${MAX_FAILURES} 次，交易锁定至 ${monthDay(dateOf(until))} ${timeOf(until)}`;
+
 export function requireUnlocked({ lockedUntil: until }: Attempts, now: Date): void {
   if (until && now < new Date(until)) {
-    const reason = `交易密码已连续输错 ${MAX_FAILURES} 次，交易锁定至 ${monthDay(dateOf(until))} ${timeOf(until)}`;
-    throw new Refusal('TRADING_LOCKED', reason, 423);
+    throw new Refusal('TRADING_LOCKED', lockReason(until), 423);
   }
 }
 

@@ -32,3 +32,7 @@ export function tryCode(
     [key.address, key.purpose, codeHash, MAX_TRIES],
   );
 }
+
+export async function deleteExpiredCodes(sql: Sql): Promise<void> {
+  await sql.run('DELETE FROM one_time_codes WHERE expires_at < now()');
+}

@@ -1,13 +1,17 @@
 import type { Tokens } from '@hecang/domain/auth/auth.schema';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
-import { deleteDevice } from './device.queries';
+import { deleteDevice, touchDevice } from './device.queries';
 import { signInAgain } from './session.guard';
 import { issueTokens, lockRefreshToken, retireTokens } from './token.queries';
 
 @Injectable()
 export class RefreshTokensUseCase {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   async execute(refreshToken: string): Promise<Tokens & { userId: string }> {
     const renewed = await this.db.transaction(async (tx) => {
@@ -18,7 +22,8 @@ export class RefreshTokensUseCase {
         await deleteDevice(tx, found.userId, found.deviceId);
         return undefined;
       }
-      await retireTokens(tx, found.deviceId);
+      await retireTokens(tx, found.deviceId, refreshToken);
+      await touchDevice(tx, found.deviceId, this.clock.now());
       return { userId: found.userId, ...(await issueTokens(tx, found.deviceId)) };
     });
     if (!renewed) throw signInAgain();

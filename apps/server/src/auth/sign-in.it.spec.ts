@@ -48,6 +48,14 @@ describe('tokens', () => {
     expect(await Promise.all(renewed.map(me))).toEqual([session.user, session.user]);
   });
 
+  it('go on from the first of two renewals, should the app have kept that one', async () => {
+    const { session } = await newUser();
+    const kept = await refresh(session);
+    await refresh(session);
+    await db.run(`UPDATE device_tokens SET replaced_at = replaced_at - interval '1 minute'`);
+    expect(await outcomeOf(refresh(kept))).toBe('accepted');
+  });
+
   it('end for the whole device when an old refresh token comes back', async () => {
     const { session } = await newUser();
     const renewed = await refresh(session);

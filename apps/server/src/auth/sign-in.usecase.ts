@@ -21,8 +21,9 @@ export class SignInUseCase {
     await this.codes.spend({ address: mobile, purpose: 'signIn' }, code);
     return this.db.transaction(async (tx) => {
       const nickname = `禾友${randomInt(10_000, 100_000)}`;
-      const userId = await findOrCreateUser(tx, { mobile, nickname, createdAt: this.clock.now() });
-      const deviceId = await insertDevice(tx, userId, deviceName);
+      const now = this.clock.now();
+      const userId = await findOrCreateUser(tx, { mobile, nickname, createdAt: now });
+      const deviceId = await insertDevice(tx, userId, now, deviceName);
       return { userId, ...(await issueTokens(tx, deviceId)) };
     });
   }

@@ -48,13 +48,25 @@ export function lockRefreshToken(
   );
 }
 
-export async function retireTokens(sql: Sql, deviceId: string): Promise<void> {
+/** A second use within the grace retires nothing, since the app may keep either reply. */
+export async function retireTokens(sql: Sql, deviceId: string, usedToken: string): Promise<void> {
   await sql.run(
     'DELETE FROM device_tokens WHERE device_id = $1 AND issued_at < now() - $2::interval',
     [deviceId, REFRESH_LIFE],
   );
   await sql.run(
-    'UPDATE device_tokens SET replaced_at = now() WHERE device_id = $1 AND replaced_at IS NULL',
-    [deviceId],
+    `UPDATE device_tokens SET replaced_at = now()
+     WHERE device_id = $1 AND replaced_at IS NULL
+       AND EXISTS (SELECT FROM device_tokens WHERE refresh_hash = $2 AND replaced_at IS NULL)`,
+    [deviceId, digest(usedToken)],
+  );
+}
+
+export async function deleteLapsedDevices(sql: Sql): Promise<void> {
+  await sql.run(
+    `DELETE FROM devices WHERE NOT EXISTS (
+       SELECT FROM device_tokens WHERE device_id = devices.id AND issued_at > now() - $1::interval
+     )`,
+    [REFRESH_LIFE],
   );
 }

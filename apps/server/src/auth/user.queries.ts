@@ -1,4 +1,4 @@
-import type { Sql } from '../platform/database/sql';
+import type { Sql, Transaction } from '../platform/database/sql';
 
 export async function findOrCreateUser(
   sql: Sql,
@@ -11,4 +11,24 @@ export async function findOrCreateUser(
     [user.mobile, user.nickname, user.createdAt],
   );
   return id;
+}
+
+/** Makes opening an account and retiring its user take turns. False once they are retired. */
+export async function lockUser(tx: Transaction, userId: string): Promise<boolean> {
+  const locked = await tx.run(
+    'SELECT FROM users WHERE id = $1 AND retired_at IS NULL FOR NO KEY UPDATE',
+    [userId],
+  );
+  return locked === 1;
+}
+
+export async function readMobile(sql: Sql, userId: string): Promise<string> {
+  const user = await sql.one<{ mobile: string }>('SELECT mobile FROM users WHERE id = $1', [
+    userId,
+  ]);
+  return user.mobile;
+}
+
+export async function setNickname(sql: Sql, userId: string, nickname: string): Promise<void> {
+  await sql.run('UPDATE users SET nickname = $2 WHERE id = $1', [userId, nickname]);
 }

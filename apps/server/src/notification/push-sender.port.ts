@@ -1,4 +1,5 @@
 export interface PushMessage {
+  noticeId: string;
   title: string;
   body: string;
   /** The app's URL to open when the notification is tapped. */

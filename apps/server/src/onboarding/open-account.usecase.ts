@@ -3,8 +3,13 @@ import { isAdult, maskIdNumber } from '@hecang/domain/account/identity.rules';
 import { riskLevelOf } from '@hecang/domain/account/risk.rules';
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
-import { findAccount, insertAccount, insertAssessment } from '../account/account.queries';
+import { acceptAgreements } from '../account/accept-agreements';
+import { findAccount, insertAccount } from '../account/account.queries';
+import { insertAssessment } from '../account/assessment.queries';
+import { OPENING_FAILURES } from '../account/failure-limits';
 import { saveTradePassword } from '../account/trade-password.queries';
+import { signInAgain } from '../auth/session.guard';
+import { lockUser } from '../auth/user.queries';
 import { openBalances } from '../ledger/ledger.queries';
 import { insertCard } from '../payment/bank-card.queries';
 import { VerifyCardUseCase } from '../payment/verify-card.usecase';
@@ -12,15 +17,8 @@ import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import { violatesUnique } from '../platform/database/database-errors';
 import { Refusal } from '../platform/http/refusal';
-import { DAY_SECONDS, RateLimiter, type RateLimit } from '../platform/rate-limiter';
+import { RateLimiter } from '../platform/rate-limiter';
 import { Vault } from '../platform/vault';
-
-const FAILURES: RateLimit = {
-  name: 'opening-failures',
-  times: 5,
-  seconds: DAY_SECONDS,
-  reason: '开户失败的次数已达今日上限，请明天再试',
-};
 
 const alreadyOpen = (): Refusal => new Refusal('ALREADY_OPEN', '您已开户，无需重复办理', 409);
 
@@ -36,7 +34,7 @@ export class OpenAccountUseCase {
 
   async execute(userId: string, request: OpenAccountRequest): Promise<void> {
     if (await findAccount(this.db, userId)) throw alreadyOpen();
-    await this.limiter.limitFailures(FAILURES, userId, async () => {
+    await this.limiter.limitFailures(OPENING_FAILURES, userId, async () => {
       try {
         await this.open(userId, request);
       } catch (error) {
@@ -48,7 +46,7 @@ export class OpenAccountUseCase {
   }
 
   private async open(userId: string, request: OpenAccountRequest): Promise<void> {
-    const { answers, tradePassword, ...identity } = request;
+    const { answers, tradePassword, agreements, ...identity } = request;
     const at = this.clock.now();
     if (!isAdult(identity.idNumber, dateOf(at))) {
       throw new Refusal('UNDER_AGE', '年满 18 周岁才能开户');
@@ -64,8 +62,10 @@ export class OpenAccountUseCase {
       masked: maskIdNumber(identity.idNumber),
     };
     await this.db.transaction(async (tx) => {
+      if (!(await lockUser(tx, userId))) throw signInAgain();
       await insertAccount(tx, { ...assessment, realName: identity.realName, idNumber });
       await insertAssessment(tx, assessment);
+      await acceptAgreements(tx, userId, at, agreements);
       await saveTradePassword(tx, userId, passwordHash);
       await insertCard(tx, userId, card);
       await openBalances(tx, userId);

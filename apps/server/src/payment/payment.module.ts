@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
 import { BankCardController } from './bank-card.controller';
+import { CardRemovingEvent } from './card-removing.event';
 import { ChaseTransfersUseCase } from './chase-transfers.usecase';
 import { SendTransfersUseCase } from './send-transfers.usecase';
 import { TransfersResolvedEvent } from './transfers-resolved.event';
@@ -11,6 +12,7 @@ const providers = [
   SendTransfersUseCase,
   ChaseTransfersUseCase,
   TransfersResolvedEvent,
+  CardRemovingEvent,
 ];
 
 @Module({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { tokensSchema } from '../auth/auth.schema';
 import { dateSchema, instantSchema } from '../calendar/calendar.schema';
+import { agreementVersionSchema } from './agreement.schema';
 import { identitySchema } from './identity.schema';
 import { QUESTION_COUNT, RISK_LEVELS } from './risk.rules';
 import { tradePasswordSchema } from './trade-proof.schema';
@@ -34,5 +35,10 @@ export const answersSchema = z
 export const openAccountSchema = identitySchema.extend({
   answers: answersSchema,
   tradePassword: tradePasswordSchema,
+  /** The versions that were shown. Opening without them accepts those in force. */
+  agreements: z.array(agreementVersionSchema).max(20).optional(),
 });
 export type OpenAccountRequest = z.infer<typeof openAccountSchema>;
+
+export const assessmentRequestSchema = z.object({ answers: answersSchema });
+export type AssessmentRequest = z.infer<typeof assessmentRequestSchema>;

@@ -1,10 +1,11 @@
-import { daysBetween, type BusinessDate } from '../calendar/business-date';
+import { addDays, type BusinessDate } from '../calendar/business-date';
 
 export const RISK_LEVELS = ['R1', 'R2', 'R3', 'R4', 'R5'] as const;
 export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 export const QUESTION_COUNT = 10;
 export const ASSESSMENT_VALID_DAYS = 365;
+const REMINDER_DAYS = 30;
 const POINTS_PER_LEVEL = 8;
 
 export function riskLevelOf(answers: readonly number[]): RiskLevel {
@@ -14,5 +15,12 @@ export function riskLevelOf(answers: readonly number[]): RiskLevel {
 
 export const exceedsRisk = (product: RiskLevel, investor: RiskLevel): boolean => product > investor;
 
+export const assessmentValidThrough = (assessedOn: BusinessDate): BusinessDate =>
+  addDays(assessedOn, ASSESSMENT_VALID_DAYS);
+
+/** An assessment made on or before this day is in its last month, or over. */
+export const reminderCutOff = (today: BusinessDate): BusinessDate =>
+  addDays(today, REMINDER_DAYS - ASSESSMENT_VALID_DAYS);
+
 export const isAssessmentExpired = (assessedOn: BusinessDate, today: BusinessDate): boolean =>
-  daysBetween(assessedOn, today) > ASSESSMENT_VALID_DAYS;
+  today > assessmentValidThrough(assessedOn);

@@ -16,3 +16,7 @@ export const tradeProofSchema = z.object({
   deviceSecret: z.string().max(200).optional(),
 });
 export type TradeProof = z.infer<typeof tradeProofSchema>;
+
+/** A change to the account itself takes the password, and no device secret. */
+export const passwordProofSchema = tradeProofSchema.pick({ tradePassword: true });
+export type PasswordProof = z.infer<typeof passwordProofSchema>;

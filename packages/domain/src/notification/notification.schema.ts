@@ -1,15 +1,17 @@
 import { z } from 'zod';
+import { optionalParam, pageQuerySchema } from '../api/page.schema';
 import { instantSchema } from '../calendar/calendar.schema';
 
-export const NOTICE_TOPICS = [
+/** The topics whose push and SMS an investor can turn off. */
+export const OPTIONAL_TOPICS = [
   'trade',
   'plan',
   'portfolio',
   'alert',
   'community',
   'support',
-  'account',
 ] as const;
+export const NOTICE_TOPICS = [...OPTIONAL_TOPICS, 'account'] as const;
 export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
 
 export const noticeSchema = z
@@ -25,3 +27,14 @@ export const noticeSchema = z
   })
   .meta({ id: 'Notice' });
 export type Notice = z.infer<typeof noticeSchema>;
+
+export const noticeQuerySchema = pageQuerySchema.extend({
+  topic: optionalParam(z.enum(NOTICE_TOPICS)),
+});
+export type NoticeQuery = z.infer<typeof noticeQuerySchema>;
+
+/** Counting stops here. */
+export const MAX_UNREAD_COUNT = 100;
+
+export const unreadCountSchema = z.object({ count: z.number() }).meta({ id: 'UnreadCount' });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { identitySchema } from '../account/identity.schema';
+import { passwordProofSchema } from '../account/trade-proof.schema';
 import { decimalSchema } from '../number/decimal.schema';
+
+export const MAX_CARDS = 5;
 
 export const bankCardSchema = z
   .object({
@@ -18,3 +22,8 @@ export type BankCard = z.infer<typeof bankCardSchema>;
 /** `招商银行（6621）` */
 export const cardLabel = (card: Pick<BankCard, 'bankName' | 'last4'>): string =>
   `${card.bankName}（${card.last4}）`;
+
+export const newCardSchema = identitySchema.pick({ cardNumber: true, bankMobile: true });
+
+export const addCardSchema = newCardSchema.extend(passwordProofSchema.shape);
+export type AddCardRequest = z.infer<typeof addCardSchema>;
