@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from '../account/account.module';
+import { AuthModule } from '../auth/auth.module';
 import { CalendarModule } from '../calendar/calendar.module';
 import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
@@ -14,7 +16,9 @@ import { RunDueUseCase } from './run-due.usecase';
 @Module({
   imports: [
     CalendarModule,
+    AuthModule,
     PaymentModule,
+    AccountModule,
     MarketModule,
     CashModule,
     SettlementModule,

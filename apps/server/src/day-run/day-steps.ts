@@ -1,5 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
+import { RemindOfAssessmentsUseCase } from '../account/remind-of-assessments.usecase';
+import { ForgetLapsedSignInsUseCase } from '../auth/forget-lapsed-sign-ins.usecase';
 import { Calendar } from '../calendar/calendar';
 import { CreditCashIncomeUseCase } from '../cash/credit-cash-income.usecase';
 import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
@@ -35,6 +37,8 @@ export class DaySteps {
     private readonly payRedemptions: PayRedemptionsUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
+    private readonly remindOfAssessments: RemindOfAssessmentsUseCase,
+    private readonly forgetLapsedSignIns: ForgetLapsedSignInsUseCase,
   ) {}
 
   morning(day: RunDay): Steps {
@@ -46,6 +50,8 @@ export class DaySteps {
       orders: () => this.settleDay.execute(day.date),
       redemptions: () => this.payRedemptions.execute(day.date),
       ...(day.isLatest && {
+        assessments: () => this.remindOfAssessments.execute(day.date),
+        signIns: () => this.forgetLapsedSignIns.execute(),
         calendar: () => warnOfCalendarEnd(this.calendar),
         reconciliation: () => this.recordReconciliation.scheduleDaily(),
       }),
