@@ -1,6 +1,7 @@
 import { useGetCash } from '@hecang/api-client/cash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAssets } from '../assets/use-assets';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatAmount, formatPercent, formatProfit } from '../format/figures';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
@@ -10,10 +11,11 @@ import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 
 export function HomeCashCard(): ReactNode {
-  const { t } = useTranslation('cash');
+  const { t } = useTranslation(['cash', 'assets']);
   const navigation = useAppNavigation();
   const block = useTradingBlock();
   const query = useGetCash();
+  const assets = useAssets().data;
   return (
     <QueryView query={query} skeleton={<Skeleton rows={2} />}>
       {(cash) => (
@@ -34,6 +36,11 @@ export function HomeCashCard(): ReactNode {
                 label: t('sevenDayYield'),
                 value: formatPercent(cash.sevenDayYield, 3),
                 isPublic: true,
+              },
+              {
+                label: t('assets:totalShort'),
+                value: formatAmount(assets?.total),
+                onPress: () => navigation.navigate('Assets'),
               },
             ]}
           />

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
+import { assetsTexts } from '../assets/texts';
 import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
 import { depositTexts } from '../deposit/texts';
@@ -19,6 +20,7 @@ import { coreTexts } from './texts';
 const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
+  assets: assetsTexts,
   cash: cashTexts,
   catalogue: catalogueTexts,
   deposit: depositTexts,

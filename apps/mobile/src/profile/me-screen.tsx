@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssetsEntry } from '../assets/assets-entry';
 import { hasAccount, useUser } from '../core/session/use-user';
 import { HelpCard } from '../help/help-card';
 import { WelcomeCard } from '../home/welcome-card';
@@ -14,7 +15,7 @@ export function MeScreen(): ReactNode {
   return (
     <Screen title={title} header={<TabHeader title={title} />}>
       {user && <UserCard user={user} />}
-      {!hasAccount(user) && <WelcomeCard />}
+      {hasAccount(user) ? <AssetsEntry /> : <WelcomeCard />}
       <HelpCard />
       {user && <SignOutButton />}
     </Screen>

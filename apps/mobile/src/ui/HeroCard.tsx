@@ -1,9 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme/use-colors';
-import { Amount, AmountsEye } from './Amount';
+import { Amount, AmountsEye, useMask } from './Amount';
+import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function HeroCard({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
@@ -46,24 +49,42 @@ export interface HeroStat {
   value: string;
   /** A figure that is not the investor's own, such as a yield, ignores the eye. */
   isPublic?: boolean;
+  /** Makes it a link. */
+  onPress?: () => void;
+}
+
+const STAT = 'min-w-[26%] grow';
+
+function Stat({ label, value, isPublic, onPress }: HeroStat): ReactNode {
+  const mask = useMask();
+  const shown = isPublic ? value : mask(value);
+  const lines = (
+    <>
+      <View className="flex-row items-center">
+        <Text size="caption" tone="on-hero-soft">
+          {label}
+        </Text>
+        {onPress && <Icon glyph={ChevronRight} tone="on-hero-soft" size={14} />}
+      </View>
+      <Text size="heading" tone="on-hero" strong>
+        {shown}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View className={STAT}>{lines}</View>;
+  return (
+    <Touchable label={`${label} ${shown}`} onPress={onPress} className={`-my-px py-px ${STAT}`}>
+      {lines}
+    </Touchable>
+  );
 }
 
 export function HeroStats({ stats }: { stats: readonly HeroStat[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      {stats.map(({ label, value, isPublic }) => {
-        const Value = isPublic ? Text : Amount;
-        return (
-          <View key={label} className="min-w-[26%] grow">
-            <Text size="caption" tone="on-hero-soft">
-              {label}
-            </Text>
-            <Value size="heading" tone="on-hero" strong>
-              {value}
-            </Value>
-          </View>
-        );
-      })}
+      {stats.map((stat) => (
+        <Stat key={stat.label} {...stat} />
+      ))}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
+import { assetsRoutes } from '../../assets/routes';
 import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
@@ -40,6 +41,7 @@ export const stackRoutes = {
   ...tradeRoutes,
   ...orderRoutes,
   ...newsRoutes,
+  ...assetsRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 

@@ -1,0 +1,59 @@
+import { ASSET_PARTS, type Assets } from '@hecang/domain/insight/assets.schema';
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { Card } from '../ui/Card';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { TextButton } from '../ui/TextButton';
+import { AllocationBar } from './allocation-bar';
+import { AssetsHero } from './assets-hero';
+import { HoldingList } from './holding-list';
+import { SavingsCard } from './savings-card';
+import { UnderWayCard } from './under-way-card';
+import { useAssets } from './use-assets';
+
+const TONES = {
+  funds: 'primary',
+  cash: 'chart-blue',
+  deposits: 'chart-gold',
+  transit: 'chart-grey',
+} as const;
+
+function PartsCard({ parts }: Pick<Assets, 'parts'>): ReactNode {
+  const { t } = useTranslation('assets');
+  const slices = ASSET_PARTS.map((part) => ({
+    label: t(`part.${part}`),
+    tone: TONES[part],
+    amount: parts[part],
+  }));
+  return (
+    <Card>
+      <AllocationBar slices={slices} />
+    </Card>
+  );
+}
+
+export function AssetsScreen(): ReactNode {
+  const { t } = useTranslation('assets');
+  const { navigate } = useAppNavigation();
+  const toOrders = (
+    <TextButton label={t('orders')} tone="secondary" onPress={() => navigate('Orders')} />
+  );
+  return (
+    <Screen title={t('title')} headerAction={toOrders}>
+      <QueryView query={useAssets()}>
+        {(assets) => (
+          <>
+            <AssetsHero assets={assets} />
+            {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
+            {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
+            <HoldingList holdings={assets.holdings} />
+            <SavingsCard parts={assets.parts} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

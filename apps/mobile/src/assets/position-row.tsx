@@ -1,0 +1,65 @@
+import type { Holding } from '@hecang/domain/holding/holding.schema';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatAmount, formatProfit, type Figure } from '../format/figures';
+import { Amount, useMask } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
+import { Profit, Return } from '../ui/Change';
+import { FundName } from '../ui/FundTitle';
+import { Touchable } from '../ui/Touchable';
+
+const PROFIT_COLUMN = 'min-w-[26%] items-end';
+
+export function PositionColumns(titles: {
+  name: string;
+  value?: string;
+  profit: string;
+}): ReactNode {
+  return (
+    <View className="flex-row gap-1.5 pt-3">
+      <Caption className="flex-1">{titles.name}</Caption>
+      <Caption>{titles.value}</Caption>
+      <View className={PROFIT_COLUMN}>
+        <Caption>{titles.profit}</Caption>
+      </View>
+    </View>
+  );
+}
+
+interface PositionRowProps {
+  name: string;
+  profit: Figure;
+  /** Absent for something that was sold. */
+  held?: Pick<Holding, 'cost' | 'marketValue' | 'holdingReturn'>;
+  onPress: () => void;
+}
+
+export function PositionRow({ name, profit, held, onPress }: PositionRowProps): ReactNode {
+  const mask = useMask();
+  const spoken = [name, held && mask(formatAmount(held.marketValue)), mask(formatProfit(profit))];
+  return (
+    <Touchable
+      label={spoken.filter(Boolean).join(' ')}
+      onPress={onPress}
+      className="flex-row items-center gap-1.5 py-3"
+    >
+      <View className="flex-1">
+        <FundName name={name} />
+        {held && (
+          <Amount size="caption" tone="muted">
+            {formatAmount(held.cost)}
+          </Amount>
+        )}
+      </View>
+      {held && (
+        <Amount size="label" strong>
+          {formatAmount(held.marketValue)}
+        </Amount>
+      )}
+      <View className={PROFIT_COLUMN}>
+        <Profit value={profit} size="label" strong />
+        {held && <Return value={held.holdingReturn} size="caption" />}
+      </View>
+    </Touchable>
+  );
+}

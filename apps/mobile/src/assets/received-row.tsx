@@ -1,0 +1,36 @@
+import type { ReceivedDistribution } from '@hecang/domain/holding/holding.schema';
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MoneyRow } from '../cash/money-row';
+import { formatAmount, formatProfit } from '../format/figures';
+import { useMask } from '../ui/Amount';
+
+export function ReceivedRow({ kind, date, rate, amount, units }: ReceivedDistribution): ReactNode {
+  const { t } = useTranslation('assets');
+  const mask = useMask();
+  const hint = `${date} · ${t(`received.rate.${kind}`, { rate })}`;
+  if (kind === 'split') {
+    const added = t('holding.unitCount', { units: formatProfit(units) });
+    return (
+      <MoneyRow
+        label={t('received.split')}
+        hint={hint}
+        amount={added}
+        note={t('received.sameCost')}
+      />
+    );
+  }
+  const inCash = Big(units).eq(0);
+  const dividend = t(inCash ? 'dividendMode.cash' : 'dividendMode.reinvest');
+  return (
+    <MoneyRow
+      label={kind === 'income' ? t('received.income') : dividend}
+      hint={hint}
+      amount={formatProfit(amount)}
+      note={
+        inCash ? t('received.toCash') : t('received.toUnits', { units: mask(formatAmount(units)) })
+      }
+    />
+  );
+}
