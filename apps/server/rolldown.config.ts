@@ -1,6 +1,6 @@
 import { defineConfig } from 'rolldown';
 
-// The workspaces are TypeScript source, so they go into the bundle. Libraries stay outside it.
+// The workspaces are TypeScript source, so they and the decorator helpers are bundled.
 export default defineConfig({
   input: 'src/main.ts',
   platform: 'node',
