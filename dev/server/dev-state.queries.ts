@@ -39,9 +39,13 @@ export async function readSeedStatus(
   return (await sql.first('SELECT 1 FROM dev.state')) ? 'seeded' : 'interrupted';
 }
 
-/** Empties the database. */
+const alterDatabase = (change: string): string =>
+  `DO $$ BEGIN EXECUTE format('ALTER DATABASE %I ${change}', current_database()); END $$`;
+
+/** Empties the database. A seed need not wait for the disk, since a broken one starts over. */
 export async function beginSeed(sql: Sql): Promise<void> {
   await sql.connection.query(`
+    ${alterDatabase('SET synchronous_commit = off')};
     DROP SCHEMA IF EXISTS public, graphile_worker, dev CASCADE;
     CREATE SCHEMA public;
     CREATE SCHEMA dev;
@@ -55,6 +59,7 @@ export async function analyseTables(sql: Sql): Promise<void> {
 export async function finishSeed(sql: Sql, now: Date, market: MarketDescription): Promise<void> {
   // Or a year of text messages would arrive when the server starts.
   await sql.run('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
+  await sql.run(alterDatabase('RESET synchronous_commit'));
   await sql.run('INSERT INTO dev.state VALUES ($1, $2)', [now, market]);
 }
 

@@ -34,7 +34,7 @@ export const hybrid = (title: string, theme: Theme): Product => ({
   riskLevel: 'R4',
   fees: ACTIVE_FEES,
   motion: { yearlyDrift: 0.06, factors: scaled([STOCK_MARKET, theme.factor], 0.8) },
-  ownVolatility: 0.004,
+  ownVolatility: 0.006,
   theme,
 });
 

@@ -87,7 +87,7 @@ export const indexReview: Writer = (desk) => {
     category: overseas ? 'global' : 'market',
     title: `${index.name}${period}${moved(desk.change(index, days))}，机构称${desk.dice.pick(OUTLOOKS)}`,
     blocks: [
-      `${index.name}${dayOf(desk.close)}收于${desk.market.indexLevel(index, desk.close).toFixed(2)}点，当日${moved(desk.change(index, 1))}，近一周${moved(desk.change(index, 7))}，近一年${moved(desk.change(index, 365))}。`,
+      `${dayOf(desk.close)}，${index.name}收于${desk.market.indexLevel(index, desk.close).toFixed(2)}点，当日${moved(desk.change(index, 1))}，近一周${moved(desk.change(index, 7))}，近一年${moved(desk.change(index, 365))}。`,
       comment(desk),
       ...desk.returnsTable(funds),
       overseas
