@@ -1,7 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
+import { listFundCodes } from '../market/return-series.queries';
 import type { Transaction } from '../platform/database/sql';
 import { fundCodeCell } from './cell/text-cell.rules';
-import { listKnownCodes } from './kind/fund.queries';
 import type { CellParser } from './sheet/column';
 import { FundCodeFault } from './sheet/file-fault';
 import type { Batch } from './sheet/open-table';
@@ -36,15 +36,15 @@ export class ImportRun {
 
   /** The rows about funds that we list. The others are skipped. */
   async *fundBatches(): AsyncGenerator<{ code: string; row: Row }[]> {
-    const known = new Set<string>();
+    const known = new Set(await listFundCodes(this.tx));
     for await (const rows of this.batches()) {
-      const coded = rows.map((row) => ({ code: this.codeOf(row, fundCodeCell), row }));
-      const unmet = new Set(coded.map(({ code }) => code).filter((code) => !known.has(code)));
-      if (unmet.size > 0) {
-        for (const code of await listKnownCodes(this.tx, [...unmet])) known.add(code);
+      const listed = [];
+      for (const row of rows) {
+        const code = this.codeOf(row, fundCodeCell);
+        if (known.has(code)) listed.push({ code, row });
+        else this.skipUnlisted(code, row);
       }
-      for (const { code, row } of coded) if (!known.has(code)) this.skipUnlisted(code, row);
-      yield coded.filter(({ code }) => known.has(code));
+      yield listed;
     }
   }
 

@@ -42,13 +42,6 @@ export async function findFundRecords(
   return new Map(funds.map((fund) => [fund.code, fund]));
 }
 
-export async function listKnownCodes(sql: Sql, codes: readonly string[]): Promise<string[]> {
-  const funds = await sql.rows<{ code: string }>('SELECT code FROM funds WHERE code = ANY($1)', [
-    codes,
-  ]);
-  return funds.map((fund) => fund.code);
-}
-
 export async function saveFundRecords(tx: Transaction, funds: FundRecord[]): Promise<void> {
   await tx.run(
     `INSERT INTO companies (name)

@@ -24,6 +24,7 @@ export async function importDistributions(run: ImportRun): Promise<void> {
   const writer = new SeriesWriter(run.tx, 'distributions', run.tally);
   for await (const rows of run.fundBatches()) {
     const written = await writer.write(rows.map(readPoint));
+    await writer.finish();
     const codes = written.map(({ code }) => code);
     await clearExplainedFlags(run.tx, codes);
   }

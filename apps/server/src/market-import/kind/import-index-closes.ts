@@ -52,4 +52,5 @@ export async function importIndexCloses(run: ImportRun): Promise<void> {
     }
     await writer.write(points);
   }
+  await writer.finish();
 }

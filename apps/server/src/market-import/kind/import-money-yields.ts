@@ -15,4 +15,5 @@ export async function importMoneyYields(run: ImportRun): Promise<void> {
     }
     await writer.write(points);
   }
+  await writer.finish();
 }

@@ -36,6 +36,7 @@ export async function importNavs(run: ImportRun, navsChanged: NavsChangedEvent):
   for await (const rows of run.fundBatches()) {
     const [navs, distributions] = readPoints(run, rows);
     for (const { code } of await distributionWriter.write(distributions)) distributing.add(code);
+    await distributionWriter.finish();
     const points = await navWriter.write(navs);
     const priced = points.filter(({ figures, before }) => figures[0] !== before?.[0]);
     for (const { code, date } of priced) written.add(code, date);
@@ -43,6 +44,7 @@ export async function importNavs(run: ImportRun, navsChanged: NavsChangedEvent):
     const days = changed.map(({ code, date }) => ({ fundCode: code, date }));
     if (days.length > 0) await navsChanged.emit(tx, days);
   }
+  await navWriter.finish();
   tally.includeDistributions(distributionTally);
   await clearExplainedFlags(tx, [...distributing, ...written.spans().map(({ code }) => code)]);
   tally.flag(await flagJumps(tx, written));

@@ -39,10 +39,14 @@ const contradicts = (stated: Figures, stored: Figures): boolean =>
     (figure, at) => figure && figure !== stored[at] && !Big(figure).eq(stored[at] ?? figure),
   );
 
-/** Merges a file's points into a table, batch by batch. */
+/**
+ * Merges a file's points into a table. PostgreSQL stores one batch while the next is parsed, so
+ * `finish` must follow the last.
+ */
 export class SeriesWriter {
   private readonly seen = new DaySet();
   private readonly latestStored = new Map<string, BusinessDate>();
+  private storing?: Promise<void>;
 
   constructor(
     private readonly tx: Transaction,
@@ -52,6 +56,7 @@ export class SeriesWriter {
 
   /** Answers with the points that added or changed something. */
   async write(points: RowPoint[]): Promise<RowPoint[]> {
+    await this.finish();
     await this.learnLatestDates(points);
     // Most points are later than anything stored, and go in with no look-up.
     const [later, others]: [RowPoint[], RowPoint[]] = [[], []];
@@ -62,10 +67,21 @@ export class SeriesWriter {
       const isLater = isFirst && point.date > (this.latestStored.get(point.code) ?? '');
       (isLater ? later : others).push(point);
     }
-    await copyPoints(this.tx, this.series, later);
+    await this.send(later);
     const written = others.length > 0 ? later.concat(await this.merge(others, repeats)) : later;
     for (const point of written) this.count(point);
     return written;
+  }
+
+  async finish(): Promise<void> {
+    await this.storing;
+  }
+
+  private async send(points: Point[]): Promise<void> {
+    if (points.length === 0) return;
+    const { sent, stored } = copyPoints(this.tx, this.series, points);
+    this.storing = stored;
+    await sent;
   }
 
   private async learnLatestDates(points: Point[]): Promise<void> {
@@ -78,6 +94,7 @@ export class SeriesWriter {
   }
 
   private async merge(points: RowPoint[], repeats: Set<RowPoint>): Promise<RowPoint[]> {
+    await this.finish();
     const found = await findPoints(this.tx, this.series, points);
     const stored = new Map(found.map((point) => [keyOf(point), point.figures]));
     const [added, changed]: [RowPoint[], RowPoint[]] = [[], []];
@@ -97,7 +114,8 @@ export class SeriesWriter {
       changed.push({ ...point, figures, before });
       stored.set(key, figures);
     }
-    await copyPoints(this.tx, this.series, added);
+    await this.send(added);
+    await this.finish();
     await updatePoints(this.tx, this.series, changed);
     return added.concat(changed);
   }

@@ -1,4 +1,4 @@
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -55,8 +55,11 @@ export function findPoints(tx: Transaction, series: Series, days: Point[]): Prom
 }
 
 /** For days that the table does not have. Codes, dates and figures need no escaping. */
-export async function copyPoints(tx: Transaction, series: Series, points: Point[]): Promise<void> {
-  if (points.length === 0) return;
+export function copyPoints(
+  tx: Transaction,
+  series: Series,
+  points: Point[],
+): { sent: Promise<unknown>; stored: Promise<void> } {
   const table = TABLES[series];
   const blanks = Object.values(table.columns).map((blank) => blank ?? '\\N');
   let text = '';
@@ -66,7 +69,11 @@ export async function copyPoints(tx: Transaction, series: Series, points: Point[
     text += '\n';
   }
   const copy = `COPY ${series} (${table.code}, date, ${Object.keys(table.columns)}) FROM STDIN`;
-  await pipeline([text], tx.connection.query(copyFrom(copy)));
+  const stream = tx.connection.query(copyFrom(copy));
+  const stored = finished(stream);
+  const sent = new Promise((resolve) => stream.write(text, resolve));
+  stream.end();
+  return { sent: Promise.race([sent, stored]), stored };
 }
 
 /** A figure that is not stated keeps its stored value. */

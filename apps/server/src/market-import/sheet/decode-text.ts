@@ -2,12 +2,16 @@ import { isAscii } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'];
+const DETECTION = {
+  detectEncodings: ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'],
+  // UTF-8 shows in a single character. GBK may have too few to tell.
+  noMatchEncoding: 'GB18030',
+};
 const LINE_END = /\r{1,2}\n|\r/g;
 const UNFINISHED_LINE_END = /\r{0,2}$/;
 
 function decoderFor(block: Buffer): ReturnType<typeof iconv.getDecoder> {
-  return iconv.getDecoder(detect(block, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8');
+  return iconv.getDecoder(detect(block, DETECTION).encoding ?? 'UTF-8');
 }
 
 /** Yields text whose lines all end in `\n`. */
