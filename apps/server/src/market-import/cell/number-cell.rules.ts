@@ -1,7 +1,7 @@
 import { MAX_FEE_PERCENT } from '@hecang/domain/market-import/fund-settings.rules';
 import { fractionOf, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
-import type { CellParser, Column } from '../sheet/column';
+import type { CellParser } from '../sheet/column';
 import { FileFault } from '../sheet/file-fault';
 
 const PLAIN = /^-?(\d{1,20}(\.\d{0,24})?|\.\d{1,24})(e[-+]?\d{1,2})?$/i;
