@@ -18,6 +18,7 @@ import { useLiveEvents } from './core/api/use-live-events';
 import { AppNavigator } from './core/navigation/app-navigator';
 import type { PushGateway } from './core/push-gateway.port';
 import { startUp } from './core/start-up';
+import { PushListener } from './notification/push-listener';
 import { ToastHost } from './ui/Toast';
 
 export interface AppParts {
@@ -38,7 +39,7 @@ function RunningApp(): ReactNode {
 }
 
 /** The app's children are drawn over it, with its providers. */
-export function createApp({ apiUrl }: AppParts): ComponentType<PropsWithChildren> {
+export function createApp({ apiUrl, push }: AppParts): ComponentType<PropsWithChildren> {
   void SplashScreen.preventAutoHideAsync();
   const started = startUp(apiUrl);
 
@@ -51,6 +52,7 @@ export function createApp({ apiUrl }: AppParts): ComponentType<PropsWithChildren
           <KeyboardProvider>
             <QueryClientProvider client={queryClient}>
               {ready && <RunningApp />}
+              {ready && push && <PushListener gateway={push} />}
               {ready && children}
             </QueryClientProvider>
           </KeyboardProvider>

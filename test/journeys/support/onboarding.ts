@@ -13,6 +13,7 @@ export async function fillOpening(phone, { realName, idNumber, cardNumber }) {
   await phone.field('姓名').fill(realName);
   await phone.field('身份证号').fill(idNumber);
   await phone.field('银行卡号').fill(cardNumber);
+  await phone.role('checkbox', '我已阅读并同意以下协议').click();
   await phone.tap('下一步');
   for (let number = 1; number <= 10; number += 1) {
     await phone.text(`第 ${number} 题`).waitFor();

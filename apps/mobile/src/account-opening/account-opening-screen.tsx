@@ -2,9 +2,13 @@ import type { User } from '@hecang/domain/account/account.schema';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsentCard } from '../agreement/consent-card';
+import { QuestionCard } from '../assessment/question-card';
+import { RiskLevelCard } from '../assessment/risk-level-card';
 import { refresh } from '../core/api/query-client';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { showUser } from '../core/session/use-user';
+import { NewPasswordCard } from '../trade-proof/new-password-card';
 import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Footnote } from '../ui/Footnote';
@@ -13,9 +17,6 @@ import { Outcome } from '../ui/Outcome';
 import { Screen } from '../ui/Screen';
 import { StepBar } from '../ui/StepBar';
 import { IdentityCard } from './identity-card';
-import { NewPasswordCard } from './new-password-card';
-import { QuestionCard } from './question-card';
-import { RiskLevelCard } from './risk-level-card';
 import { STEPS, useAccountOpening, type Opening } from './use-account-opening';
 
 function Opened({ user }: { user: User }): ReactNode {
@@ -32,16 +33,26 @@ function Opened({ user }: { user: User }): ReactNode {
 }
 
 function StepButton({ opening }: { opening: Opening }): ReactNode {
-  const { t } = useTranslation('accountOpening');
-  const { step, busy, questionnaire } = opening;
+  const { t } = useTranslation(['accountOpening', 'assessment']);
+  const { step, busy, questionnaire, consent } = opening;
   if (step === 'identity') {
     const label = t(opening.isRetry ? 'identity.resubmit' : 'next');
-    return <Button label={label} busy={busy} onPress={opening.submitIdentity} />;
+    return (
+      <>
+        {!consent.given && <Footnote text={t('agreeFirst')} />}
+        <Button
+          label={label}
+          busy={busy}
+          disabled={!consent.given}
+          onPress={opening.submitIdentity}
+        />
+      </>
+    );
   }
   if (step === 'assessment' && questionnaire.previous) {
     return (
       <Button
-        label={t('assessment.previous')}
+        label={t('assessment:previous')}
         variant="secondary"
         onPress={questionnaire.previous}
       />
@@ -68,6 +79,7 @@ export function AccountOpening({ user }: { user: User }): ReactNode {
       <StepBar labels={STEPS.map((each) => t(`steps.${each}`))} current={STEPS.indexOf(step)} />
       <FailureBanner error={opening.error} />
       {step === 'identity' && <IdentityCard form={form} onSubmit={opening.submitIdentity} />}
+      {step === 'identity' && <ConsentCard {...opening.consent} />}
       {step === 'assessment' && <QuestionCard {...opening.questionnaire} />}
       {step === 'password' && <NewPasswordCard onChosen={opening.submitPassword} busy={busy} />}
       {busy && <Footnote text={t('verifying')} />}

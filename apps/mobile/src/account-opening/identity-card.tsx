@@ -5,7 +5,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
-import { TextField } from '../ui/TextField';
+import { IdentityField } from './identity-field';
 
 interface IdentityCardProps {
   form: UseFormReturn<Identity>;
@@ -16,48 +16,14 @@ export function IdentityCard({
   form: { control, setFocus },
   onSubmit,
 }: IdentityCardProps): ReactNode {
-  const { t } = useTranslation('accountOpening', { keyPrefix: 'identity' });
+  const { t } = useTranslation('accountOpening');
   return (
-    <>
-      <Card className="gap-3">
-        <TextField
-          control={control}
-          name="realName"
-          label={t('realName')}
-          placeholder={t('realNamePlaceholder')}
-          autoComplete="name"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('idNumber')}
-        />
-        <TextField
-          control={control}
-          name="idNumber"
-          label={t('idNumber')}
-          placeholder={t('idNumberPlaceholder')}
-          // A number pad has no X.
-          keyboardType="numbers-and-punctuation"
-          autoComplete="off"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('cardNumber')}
-        />
-        <TextField
-          control={control}
-          name="cardNumber"
-          label={t('cardNumber')}
-          placeholder={t('cardNumberPlaceholder')}
-          inputMode="numeric"
-          autoComplete="off"
-          onSubmitEditing={() => setFocus('bankMobile')}
-        />
-        <TextField
-          control={control}
-          name="bankMobile"
-          label={t('bankMobile')}
-          inputMode="tel"
-          onSubmitEditing={onSubmit}
-        />
-      </Card>
-      <Footnote icon={Lock} text={t('privacy')} />
-    </>
+    <Card className="gap-3">
+      <IdentityField control={control} name="realName" onSubmit={() => setFocus('idNumber')} />
+      <IdentityField control={control} name="idNumber" onSubmit={() => setFocus('cardNumber')} />
+      <IdentityField control={control} name="cardNumber" onSubmit={() => setFocus('bankMobile')} />
+      <IdentityField control={control} name="bankMobile" onSubmit={onSubmit} />
+      <Footnote icon={Lock} text={t('identity.privacy')} />
+    </Card>
   );
 }

@@ -6,8 +6,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useConsent, type Consent } from '../agreement/use-consent';
+import { useQuestionnaire, type Questionnaire } from '../assessment/use-questionnaire';
 import { hashTradePassword } from '../trade-proof/hash-trade-password';
-import { useQuestionnaire, type Questionnaire } from './use-questionnaire';
 
 export const STEPS = ['identity', 'assessment', 'password'] as const;
 type Step = (typeof STEPS)[number];
@@ -15,6 +16,7 @@ type Step = (typeof STEPS)[number];
 export interface Opening {
   step: Step;
   form: UseFormReturn<Identity>;
+  consent: Consent;
   questionnaire: Questionnaire;
   submitIdentity: () => void;
   submitPassword: (digits: string) => void;
@@ -43,25 +45,33 @@ export function useAccountOpening(user: User): Opening {
     mode: 'onTouched',
     defaultValues: { realName: '', idNumber: '', cardNumber: '', bankMobile: user.mobile },
   });
+  const consent = useConsent();
   const questionnaire = useQuestionnaire(() => setStep('password'));
   const attempt = useMutation({
     mutationFn: async (digits: string) =>
       open({
         ...form.getValues(),
+        agreements: consent.given,
         answers: questionnaire.answers,
-        tradePassword: await hashTradePassword(user.id, digits),
+        tradePassword: await hashTradePassword(digits),
       }),
-    onError: () => setStep('identity'),
+    onError: () => {
+      setStep('identity');
+      consent.agreements.refetch();
+    },
   });
   const chosenDigits = attempt.variables;
 
   return {
     step,
     form,
+    consent,
     questionnaire,
-    submitIdentity: form.handleSubmit(() =>
-      chosenDigits ? attempt.mutate(chosenDigits) : setStep('assessment'),
-    ),
+    submitIdentity: form.handleSubmit(() => {
+      if (!consent.given) return;
+      if (chosenDigits) attempt.mutate(chosenDigits);
+      else setStep('assessment');
+    }),
     submitPassword: attempt.mutate,
     goBack: () => setStep(step === 'password' ? 'assessment' : 'identity'),
     busy: attempt.isPending,

@@ -1,7 +1,10 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
+import { agreementTexts } from '../agreement/texts';
+import { assessmentTexts } from '../assessment/texts';
 import { assetsTexts } from '../assets/texts';
+import { bankCardTexts } from '../bank-card/texts';
 import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
 import { depositTexts } from '../deposit/texts';
@@ -10,8 +13,10 @@ import { helpTexts } from '../help/texts';
 import { homeTexts } from '../home/texts';
 import { marketIndexTexts } from '../market-index/texts';
 import { newsTexts } from '../news/texts';
+import { notificationTexts } from '../notification/texts';
 import { orderTexts } from '../order/texts';
 import { profileTexts } from '../profile/texts';
+import { securityTexts } from '../security/texts';
 import { signInTexts } from '../sign-in/texts';
 import { tradeProofTexts } from '../trade-proof/texts';
 import { tradeTexts } from '../trade/texts';
@@ -20,7 +25,10 @@ import { coreTexts } from './texts';
 const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
+  agreement: agreementTexts,
+  assessment: assessmentTexts,
   assets: assetsTexts,
+  bankCard: bankCardTexts,
   cash: cashTexts,
   catalogue: catalogueTexts,
   deposit: depositTexts,
@@ -29,8 +37,10 @@ const texts = {
   home: homeTexts,
   marketIndex: marketIndexTexts,
   news: newsTexts,
+  notification: notificationTexts,
   order: orderTexts,
   profile: profileTexts,
+  security: securityTexts,
   signIn: signInTexts,
   trade: tradeTexts,
   tradeProof: tradeProofTexts,

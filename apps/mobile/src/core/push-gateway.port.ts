@@ -1,4 +1,5 @@
 export interface PushNotification {
+  noticeId: string;
   title: string;
   body: string;
   /** The app's URL of the thing that the notification is about. */
@@ -9,7 +10,7 @@ export interface PushNotification {
 
 /** The operator's push service, as the app sees it. */
 export interface PushGateway {
-  /** Binds this device to a token, which is the address that the server pushes to. */
+  /** Binds this device to the token that the server pushes to, in place of any earlier one. */
   register(token: string): Promise<void>;
   /** Answers with a function that stops listening. */
   onNotification(handler: (notification: PushNotification) => void): () => void;

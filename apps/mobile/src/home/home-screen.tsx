@@ -6,6 +6,7 @@ import { TopRankedCard } from '../catalogue/top-ranked-card';
 import { hasAccount, useUser } from '../core/session/use-user';
 import { IndexStrip } from '../market-index/index-strip';
 import { HeadlinesCard } from '../news/headlines-card';
+import { InboxBell } from '../notification/inbox-bell';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
 import { HomeShortcuts } from './home-shortcuts';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
         <>
           <Logo />
           <FundSearchLink />
+          <InboxBell />
         </>
       }
     >

@@ -2,6 +2,7 @@ import { maskMobile } from '@hecang/domain/auth/auth.schema';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AgreementLink } from '../agreement/agreement-link';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { hasAccount, useUser } from '../core/session/use-user';
 import { FailureBanner } from '../ui/Banner';
@@ -58,6 +59,12 @@ export function SignIn(): ReactNode {
           <Button label={t('sendCode')} busy={form.busy} onPress={form.sendCode} />
         </Card>
       )}
+      <View className="flex-row flex-wrap items-center justify-center">
+        <Text size="label" tone="muted">
+          {t('privacyLead')}
+        </Text>
+        <AgreementLink slug="privacy" title={t('privacy')} />
+      </View>
     </Screen>
   );
 }

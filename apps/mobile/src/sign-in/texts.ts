@@ -12,5 +12,9 @@ export const signInTexts = {
   resend: '重新获取',
   resendIn: '{{seconds}} 秒后可重新获取',
   changeMobile: '更换手机号',
-  device: { ios: 'iPhone 或 iPad', android: '安卓设备', web: '网页版' },
+  codePlaceholder: '6 位数字',
+  privacyLead: '登录即表示同意',
+  privacy: '隐私政策',
+  ended: '登录已失效，请重新登录',
+  device: { ios: '苹果版', android: '安卓版', web: '网页版' },
 };

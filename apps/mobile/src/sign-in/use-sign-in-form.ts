@@ -4,9 +4,8 @@ import { codeRequestSchema, type CodeRequest } from '@hecang/domain/auth/auth.sc
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { setSession } from '../core/session/session-store';
+import { deviceName } from './device-name';
 import { useCountdown } from './use-countdown';
 
 interface SignInForm {
@@ -22,7 +21,6 @@ interface SignInForm {
 }
 
 export function useSignInForm(): SignInForm {
-  const { t } = useTranslation('signIn');
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { mobile: '' } });
   const [sentTo, setSentTo] = useState('');
   const [editing, setEditing] = useState(true);
@@ -38,9 +36,6 @@ export function useSignInForm(): SignInForm {
       },
     },
   });
-  const deviceName = t(
-    `device.${Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const)}`,
-  );
 
   return {
     control: form.control,
@@ -53,7 +48,8 @@ export function useSignInForm(): SignInForm {
       if (data.mobile === sentTo && resendIn > 0) setEditing(false);
       else send.mutate({ data });
     }),
-    verify: (code) => signIn.mutateAsync({ data: { mobile: sentTo, code, deviceName } }),
+    verify: (code) =>
+      signIn.mutateAsync({ data: { mobile: sentTo, code, deviceName: deviceName() } }),
     changeMobile: () => {
       signIn.reset();
       setEditing(true);

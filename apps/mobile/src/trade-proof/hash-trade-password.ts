@@ -1,5 +1,9 @@
 import { tradePasswordText } from '@hecang/domain/account/trade-proof.schema';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { currentSession } from '../core/session/session-store';
 
-export const hashTradePassword = (userId: string, digits: string): Promise<string> =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, tradePasswordText(userId, digits));
+/** For whoever is signed in. */
+export function hashTradePassword(digits: string): Promise<string> {
+  const text = tradePasswordText(currentSession()?.user.id ?? '', digits);
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+}

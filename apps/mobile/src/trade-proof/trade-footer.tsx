@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FailureBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { Footnote } from '../ui/Footnote';
 import type { Action } from '../ui/Touchable';
 import { TradePasswordSheet } from './trade-password-sheet';
 import type { Trade } from './use-trade';
 import { useTradingBlock } from './use-trading-block';
 
-interface TradeFooterProps extends Action, PropsWithChildren {
+interface TradeFooterProps extends Action, PropsWithChildren, Pick<ButtonProps, 'variant'> {
   trade: Trade;
   /** Why the form cannot be sent yet. It disables the button and is shown above it. */
   blockedBy?: string | null;

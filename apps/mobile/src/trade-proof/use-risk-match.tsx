@@ -6,6 +6,7 @@ import {
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssessmentReminder } from '../assessment/assessment-reminder';
 import { useUser } from '../core/session/use-user';
 import { useToday } from '../core/time/business-time';
 import { Banner } from '../ui/Banner';
@@ -31,7 +32,7 @@ export function useRiskMatch(product: RiskLevel | undefined): RiskMatch {
   if (!product || !user?.riskLevel || !user.riskAssessedAt) return MATCHED;
 
   if (isAssessmentExpired(user.riskAssessedAt, today)) {
-    const warning = <Banner icon={TriangleAlert} text={t('risk.expired')} />;
+    const warning = <AssessmentReminder />;
     return { riskConfirmed: false, blockedBy: t('risk.expiredShort'), warning };
   }
   if (!exceedsRisk(product, user.riskLevel)) return MATCHED;

@@ -12,6 +12,8 @@ export interface TradeRequest<Reply> {
   /** What the password sheet says is being confirmed: `买入 青岚成长混合A`, and `¥10,000.00`. */
   summary: string;
   figure?: string;
+  /** For a change to the account itself, which biometrics cannot confirm. */
+  passwordOnly?: boolean;
   /** Spread `proof` into the body, and pass `options` on: it holds the idempotency key. */
   send(proof: TradeProof, options: AxiosRequestConfig): Promise<Reply>;
   onDone(reply: Reply): void;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const SMS_CODE_LENGTH = 6;
 export const SMS_RESEND_SECONDS = 60;
+export const MAX_DEVICE_NAME_LENGTH = 60;
 
 /** Drops the spaces, hyphens, invisible marks and full-width forms that pasted numbers carry. */
 export const compactNumber = (typed: string): string =>
@@ -29,7 +30,7 @@ export type CodeSent = z.infer<typeof codeSentSchema>;
 export const signInRequestSchema = z.object({
   mobile: mobileSchema,
   code: smsCodeSchema,
-  deviceName: z.string().trim().min(1).max(60).optional(),
+  deviceName: z.string().trim().min(1).max(MAX_DEVICE_NAME_LENGTH).optional(),
 });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 

@@ -2,8 +2,8 @@ import { http } from '@hecang/api-client/http';
 import type { SignInReply } from '@hecang/domain/account/account.schema';
 import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
 import { isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import { renewSession } from '../session/renew-session';
-import { currentSession, setSession } from '../session/session-store';
+import { endSession, renewSession } from '../session/renew-session';
+import { currentSession } from '../session/session-store';
 import { learnBusinessTime } from '../time/business-time';
 import { recheckConnectivity } from './connectivity';
 
@@ -32,7 +32,7 @@ async function recover(error: unknown): Promise<AxiosResponse> {
   if (status !== 401 || !sentAs) throw error;
 
   if (!repeated) await renewSession(sentAs.token);
-  else if (currentSession()?.token === sentAs.token) setSession(null);
+  else if (currentSession()?.token === sentAs.token) endSession();
   // One person's call is never repeated in the name of the next.
   if (repeated || currentSession()?.user.id !== sentAs.user.id) throw error;
   const again: Call = { ...call, repeated: true };

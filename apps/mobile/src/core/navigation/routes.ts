@@ -4,7 +4,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
+import { agreementRoutes } from '../../agreement/routes';
+import { assessmentRoutes } from '../../assessment/routes';
 import { assetsRoutes } from '../../assets/routes';
+import { bankCardRoutes } from '../../bank-card/routes';
 import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
@@ -15,8 +18,11 @@ import { helpRoutes } from '../../help/routes';
 import { HomeScreen } from '../../home/home-screen';
 import { marketIndexRoutes } from '../../market-index/routes';
 import { newsRoutes } from '../../news/routes';
+import { notificationRoutes } from '../../notification/routes';
 import { orderRoutes } from '../../order/routes';
 import { MeScreen } from '../../profile/me-screen';
+import { profileRoutes } from '../../profile/routes';
+import { securityRoutes } from '../../security/routes';
 import { signInRoutes } from '../../sign-in/routes';
 import { tradeRoutes } from '../../trade/routes';
 import { NotFoundScreen } from './not-found-screen';
@@ -42,6 +48,12 @@ export const stackRoutes = {
   ...orderRoutes,
   ...newsRoutes,
   ...assetsRoutes,
+  ...profileRoutes,
+  ...agreementRoutes,
+  ...assessmentRoutes,
+  ...bankCardRoutes,
+  ...notificationRoutes,
+  ...securityRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 

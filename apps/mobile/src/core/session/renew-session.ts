@@ -1,8 +1,16 @@
 import { isRefusal } from '@hecang/api-client/problem';
 import { refreshTokens } from '@hecang/api-client/sign-in';
+import { t } from 'i18next';
+import { toast } from '../../ui/Toast';
 import { currentSession, setSession } from './session-store';
 
 let renewal: Promise<void> | undefined;
+
+/** For a sign-in that the server has ended, which the person would not otherwise notice. */
+export function endSession(): void {
+  setSession(null);
+  toast(t('ended', { ns: 'signIn' }));
+}
 
 async function renew(refreshToken: string): Promise<void> {
   const renewed = await refreshTokens({ refreshToken }).catch((error: unknown) => {
@@ -10,7 +18,9 @@ async function renew(refreshToken: string): Promise<void> {
     if (isRefusal(error)) return null;
     throw error;
   });
-  if (currentSession()?.refreshToken === refreshToken) setSession(renewed);
+  if (currentSession()?.refreshToken !== refreshToken) return;
+  if (renewed) setSession(renewed);
+  else endSession();
 }
 
 /** All the calls that were refused with one token share one refresh. */

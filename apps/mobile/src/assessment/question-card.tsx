@@ -8,15 +8,15 @@ import { Text } from '../ui/Text';
 import type { Questionnaire } from './use-questionnaire';
 
 export function QuestionCard({ index, answers, answer }: Questionnaire): ReactNode {
-  const { t } = useTranslation('accountOpening');
-  const questions = t('assessment.questions', { returnObjects: true });
+  const { t } = useTranslation('assessment');
+  const questions = t('questions', { returnObjects: true });
   const question = questions[index];
   if (!question) return null;
   return (
     <>
       <Card className="gap-1 pb-1">
         <Text size="caption" tone="muted">
-          {t('assessment.progress', { number: index + 1, total: questions.length })}
+          {t('progress', { number: index + 1, total: questions.length })}
         </Text>
         <Text role="heading" aria-level={2} aria-live="polite" size="title" strong>
           {question.text}
@@ -28,7 +28,7 @@ export function QuestionCard({ index, answers, answer }: Questionnaire): ReactNo
           onChange={answer}
         />
       </Card>
-      <Footnote icon={Lock} text={t('assessment.privacy')} />
+      <Footnote icon={Lock} text={t('privacy')} />
     </>
   );
 }

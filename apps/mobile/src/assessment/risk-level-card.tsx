@@ -6,7 +6,7 @@ import { StepBar } from '../ui/StepBar';
 import { Text } from '../ui/Text';
 
 export function RiskLevelCard({ level }: { level: RiskLevel }): ReactNode {
-  const { t } = useTranslation(['accountOpening', 'core']);
+  const { t } = useTranslation(['assessment', 'core']);
   return (
     <Card className="gap-2">
       <Text size="title" tone="primary" strong>

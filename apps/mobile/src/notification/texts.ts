@@ -1,0 +1,33 @@
+export const notificationTexts = {
+  title: '消息',
+  bellUnread: '消息，{{shown}} 条未读',
+  unread: '未读',
+  readAll: '全部已读',
+  filter: '消息类型',
+  all: '全部',
+  topics: {
+    trade: '交易',
+    plan: '定投',
+    portfolio: '组合',
+    alert: '提醒',
+    community: '社区',
+    support: '客服',
+    account: '账户',
+  },
+  empty: '暂无消息',
+  emptyHint: '交易确认、资金到账和账户变动都会在这里告诉您',
+  settings: {
+    title: '通知设置',
+    channels: { push: '推送', sms: '短信' },
+    hints: {
+      trade: '交易确认、资金到账和分红',
+      plan: '扣款失败、暂停和恢复',
+      portfolio: '关注的组合调仓',
+      alert: '您设置的基金提醒',
+      community: '帖子收到回复',
+      support: '客服回复了您',
+    },
+    security: '账户安全通知始终通过推送和短信发送，不能关闭。',
+    note: '关闭后，仍可在“消息”里看到这些通知',
+  },
+};
