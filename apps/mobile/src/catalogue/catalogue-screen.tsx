@@ -1,18 +1,18 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { useSetParams } from '../core/navigation/use-set-params';
 import { FundDetailScreen } from '../fund/fund-detail-screen';
 import { FundList } from '../fund/fund-list';
 import { useFundPages } from '../fund/use-fund-pages';
 import { useWide } from '../theme/use-wide';
 import { Screen } from '../ui/Screen';
 import { SplitView } from '../ui/SplitView';
-import { useSearchWords } from '../ui/use-search-words';
 import { FilterBar } from './filter-bar';
 import { filtersIn, NO_FILTERS, type FilterParams } from './fund-filters';
 import { RecentSearches, rememberSearch } from './recent-searches';
 import { SearchHeader } from './search-header';
-import { useSetParams } from '../core/navigation/use-set-params';
+import { useSearchParam } from './use-search-param';
 
 type CatalogueParams = FilterParams & {
   q?: string;
@@ -26,9 +26,7 @@ export function CatalogueScreen(params: CatalogueParams): ReactNode {
   const navigation = useAppNavigation();
   const setParams = useSetParams<CatalogueParams>();
   const wide = useWide();
-  const [text, setText] = useState(params.q ?? '');
-  const q = useSearchWords(text);
-  useEffect(() => setParams({ q }), [q, setParams]);
+  const { text, setText, q } = useSearchParam(params.q);
 
   const filters = filtersIn(params);
   const query = { ...filters, q };

@@ -4,9 +4,11 @@ import { MAX_COMPARED } from '@hecang/domain/fund/fund-query.schema';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSetParams } from '../core/navigation/use-set-params';
 import { FundPickerSheet } from '../fund/fund-picker-sheet';
 import { LegendChart } from '../fund/legend-chart';
 import { useChartPeriod } from '../fund/use-chart-period';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { PastReturnsNote } from '../ui/Footnote';
@@ -15,7 +17,6 @@ import { Screen } from '../ui/Screen';
 import { ComparedFundsCard } from './compared-funds-card';
 import { toneOfCompared } from './compared-tones';
 import { ComparisonTables } from './comparison-tables';
-import { useSetParams } from '../core/navigation/use-set-params';
 
 interface CompareParams {
   /** Joined by commas. */
@@ -23,12 +24,20 @@ interface CompareParams {
 }
 
 function ComparisonChart({ funds, points }: FundComparison): ReactNode {
+  const { t } = useTranslation('catalogue', { keyPrefix: 'compare' });
   const lines = funds.map(({ code }, place) => ({
     label: code,
     tone: toneOfCompared(place),
     values: points.map(({ returns }) => returns[place]),
   }));
-  return <LegendChart measure="totalReturn" dates={points.map(({ date }) => date)} lines={lines} />;
+  return (
+    <LegendChart
+      measure="totalReturn"
+      dates={points.map(({ date }) => date)}
+      lines={lines}
+      renderNote={() => <Caption>{t('since', { date: points[0]?.date })}</Caption>}
+    />
+  );
 }
 
 export function CompareScreen({ codes = '' }: CompareParams): ReactNode {

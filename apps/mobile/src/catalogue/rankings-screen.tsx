@@ -2,6 +2,7 @@ import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSetParams } from '../core/navigation/use-set-params';
 import { UNKNOWN } from '../format/figures';
 import { FundList } from '../fund/fund-list';
 import { useFundPages } from '../fund/use-fund-pages';
@@ -10,7 +11,6 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { filtersIn, type FilterParams } from './fund-filters';
 import { TypeChips } from './type-chips';
-import { useSetParams } from '../core/navigation/use-set-params';
 
 const PODIUM = 3;
 

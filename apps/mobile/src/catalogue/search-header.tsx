@@ -3,10 +3,10 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { useSetParams } from '../core/navigation/use-set-params';
 import { IconButton } from '../ui/IconButton';
 import { SearchBar, SearchLink } from '../ui/SearchBar';
 import { rememberSearch } from './recent-searches';
-import { useSetParams } from '../core/navigation/use-set-params';
 
 interface SearchHeaderProps {
   text: string;

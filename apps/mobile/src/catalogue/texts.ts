@@ -24,6 +24,7 @@ export const catalogueTexts = {
     limit: '最多同时对比 {{most}} 只基金',
     empty: '还没有要对比的基金',
     trend: '业绩走势',
+    since: '均自 {{date}} 起算',
     returns: '区间涨跌',
     risk: '近1年风险与评级',
     costs: '费率与规模',

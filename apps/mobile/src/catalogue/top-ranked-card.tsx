@@ -14,7 +14,7 @@ const FUNDS_SHOWN = 3;
 export function TopRankedCard(): ReactNode {
   const { t } = useTranslation(['catalogue', 'fund']);
   const navigation = useAppNavigation();
-  const query = useListFunds({ period: 'year' });
+  const query = useListFunds({ period: 'year', buyable: 'true' });
   const leaders = query.data?.items.slice(0, FUNDS_SHOWN).filter(({ rank }) => rank !== null);
   if (leaders?.length === 0) return null;
   return (

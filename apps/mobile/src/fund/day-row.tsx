@@ -3,27 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNav } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Caption } from '../ui/Caption';
 import { describeDistribution, formatYield } from './fund-formats';
 import { TableHead, TableRow } from './table-row';
 
+const SHARES = [10, 7, 7, 8];
 const NAV_COLUMNS = ['nav', 'accumulatedNav', 'dayChange'] as const;
 const MONEY_COLUMNS = ['incomePer10k', 'sevenDayYield'] as const;
 
 export function DayColumns({ isMoney }: { isMoney: boolean }): ReactNode {
   const { t } = useTranslation('fund');
   const figures = (isMoney ? MONEY_COLUMNS : NAV_COLUMNS).map((column) => t(`figure.${column}`));
-  return <TableHead titles={[t('history.date'), ...figures]} />;
+  return <TableHead shares={SHARES} titles={[t('history.date'), ...figures]} />;
 }
 
 export function DayRow({ day }: { day: FundDay }): ReactNode {
   const isMoney = day.incomePer10k !== null;
   return (
     <View>
-      <TableRow>
+      <TableRow shares={SHARES}>
         <Caption tone="secondary">{day.date}</Caption>
         <Text size="label">{formatNav(day.incomePer10k ?? day.nav)}</Text>
         <Text size="label">

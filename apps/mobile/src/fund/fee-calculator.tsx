@@ -6,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatYuan } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { FieldError, Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { Caption } from '../ui/Caption';
 
 const EXAMPLE_AMOUNT = '1000';
 
@@ -32,7 +32,7 @@ export function FeeCalculator({ terms }: { terms: FeeTerms }): ReactNode {
           inputMode="decimal"
           maxLength={20}
           selectTextOnFocus
-          className="h-11 w-24 rounded-xl border-[1.5px] border-page bg-page px-2.5 font-strong text-body focus:border-primary min-[360px]:w-32"
+          className="h-11 w-28 rounded-xl border-[1.5px] border-page bg-page px-2.5 font-strong text-body focus:border-primary"
         />
         <Text aria-live="polite" size="label" tone="secondary" className="grow text-right">
           {t('fee')} <Text strong>{formatYuan(fees?.fee)}</Text>

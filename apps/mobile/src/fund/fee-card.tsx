@@ -1,4 +1,5 @@
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
@@ -16,7 +17,9 @@ export function FeeCard({ fund }: { fund: FundTerms }): ReactNode {
       more={{ label: t('more'), onPress: () => navigation.navigate('FundRules', { code }) }}
     >
       <SubscriptionRates fund={fund} />
-      {standardFeeRate !== null && <FeeCalculator terms={{ standardFeeRate, discountExcluded }} />}
+      {standardFeeRate !== null && Big(standardFeeRate).gt(0) && (
+        <FeeCalculator terms={{ standardFeeRate, discountExcluded }} />
+      )}
     </Card>
   );
 }

@@ -7,10 +7,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Pages } from '../core/api/use-pages';
+import { Caption } from '../ui/Caption';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { PastReturnsNote } from '../ui/Footnote';
 import { PagedList } from '../ui/PagedList';
-import { Caption } from '../ui/Caption';
 import { FundRow, RETURN_COLUMN, type FundRowProps } from './fund-row';
 import { useLiveEstimate } from './use-live-estimate';
 
@@ -33,7 +33,7 @@ function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): Re
   const priced = page.items.filter((fund) => fund.type !== 'money');
   const sample = priced.find((fund) => fund.estimateAt) ?? priced[0];
   return (
-    <View className="flex-row items-center gap-1 pb-1 pt-3">
+    <View className="flex-row items-center gap-1.5 pb-1 pt-3">
       <Caption className="flex-1">
         {t('list.total', { total: withThousands(page.total, 0) })}
       </Caption>

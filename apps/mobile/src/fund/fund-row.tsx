@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatReturn } from '../format/figures';
+import { useNarrow } from '../theme/use-narrow';
+import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { FundTitle } from '../ui/FundTitle';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { LatestValue } from './latest-value';
 
 /** Column titles take the same width, so that they stand over their figures. */
-export const RETURN_COLUMN = 'min-w-16 items-end min-[360px]:min-w-20';
+export const RETURN_COLUMN = 'min-w-[76px] items-end';
 
 export interface FundRowProps {
   fund: Fund;
@@ -33,6 +34,7 @@ export function FundRow(props: FundRowProps): ReactNode {
   const { middle = <LatestValue fund={fund} /> } = props;
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
+  const narrow = useNarrow();
   const status = fund.reasonNotBuyable === null ? null : t(`status.${fund.status}`);
   const gain = `${t(`period.${period}`)} ${formatReturn(fund.returns[period])}`;
   const look = `${selected ? 'bg-primary-tint' : ''} ${disabled ? 'opacity-50' : ''}`;
@@ -41,17 +43,19 @@ export function FundRow(props: FundRowProps): ReactNode {
       label={[fund.name, fund.code, status, gain].filter(Boolean).join(' ')}
       disabled={disabled}
       onPress={onPress ?? (() => navigation.push('FundDetail', { code: fund.code }))}
-      className={`-mx-2 min-h-16 flex-row items-center gap-1 rounded-xl px-2 py-3 ${look}`}
+      className={`-mx-2 min-h-16 flex-row items-center gap-1.5 rounded-xl px-2 py-3 ${look}`}
     >
       {leading}
-      <FundTitle fund={fund}>{status !== null && <Tag label={status} tone="gold" />}</FundTitle>
+      <FundTitle fund={fund} brief={narrow || status !== null || leading !== undefined}>
+        {status !== null && <Tag label={status} tone="gold" />}
+      </FundTitle>
       {middle}
       <View className={RETURN_COLUMN}>
         <Return value={fund.returns[period]} strong />
         {period !== 'year' && (
-          <Text size="caption" tone="muted">
+          <Caption>
             {t('shortPeriod.year')} {formatReturn(fund.returns.year)}
-          </Text>
+          </Caption>
         )}
       </View>
     </Touchable>

@@ -11,9 +11,9 @@ import {
   type Figure,
 } from '../format/figures';
 import type { ColorName } from '../theme/tokens';
+import { Caption } from '../ui/Caption';
 import { Dot } from '../ui/chart/Dot';
 import { TrendChart, type Mark } from '../ui/chart/TrendChart';
-import { Caption } from '../ui/Caption';
 import { formatYield } from './fund-formats';
 
 const roundPercent = (fraction: number): string => `${Big(fraction).times(100).toFixed()}%`;

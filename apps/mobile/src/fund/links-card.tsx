@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { useOwnTrades } from './use-own-trades';
 
 export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
   const { code, managers, trackedIndex } = fund;
   const companyId = fund.companyId ?? undefined;
+  const hasHeld = useOwnTrades(code).some((order) => order.portfolioId === null);
   return (
     <RowsCard>
+      {hasHeld && (
+        <ListRow label={t('myHolding')} onPress={() => navigation.navigate('Holding', { code })} />
+      )}
       {managers.map((name) => (
         <ListRow
           key={name}

@@ -4,23 +4,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPercent } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { Fact } from '../ui/Fact';
 import { Text } from '../ui/Text';
-import { Caption } from '../ui/Caption';
 import { formatRank } from './fund-formats';
 import { TableHead, TableRow } from './table-row';
+
+const SHARES = [7, 8, 8, 9];
 
 export function ReturnsCard({ fund }: { fund: FundDetail }): ReactNode {
   const { t } = useTranslation('fund');
   return (
     <Card title={t('returns.title')}>
       <TableHead
+        shares={SHARES}
         titles={[t('returns.period'), t('returns.gain'), t('returns.average'), t('returns.rank')]}
       />
       {RETURN_PERIODS.map((period) => (
-        <TableRow key={period}>
+        <TableRow key={period} shares={SHARES}>
           <Text size="label" tone="secondary">
             {t(`period.${period}`)}
           </Text>

@@ -4,14 +4,17 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNav } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Caption } from '../ui/Caption';
 import { formatNavDate, formatRank, formatYield } from './fund-formats';
 import { RatingStars } from './rating-stars';
 import { useLiveEstimate } from './use-live-estimate';
+
+/** They go under the main figure together when it leaves them no room. */
+const LESSER_STATS = 'flex-row gap-5';
 
 function Stat({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
@@ -31,14 +34,16 @@ function NavStats({ fund }: { fund: Fund }): ReactNode {
       <Stat label={fund.rank === null ? t('period.year') : t('summary.ranked', { rank })}>
         <Return value={fund.returns.year} size="display" strong />
       </Stat>
-      <Stat label={t(fund.currency === 'USD' ? 'summary.usdNav' : 'summary.nav', { date })}>
-        <Text size="heading" strong>
-          {formatNav(fund.nav)}
-        </Text>
-      </Stat>
-      <Stat label={t('figure.dayChange')}>
-        <Return value={fund.dayChange} size="heading" strong />
-      </Stat>
+      <View className={LESSER_STATS}>
+        <Stat label={t(fund.currency === 'USD' ? 'summary.usdNav' : 'summary.nav', { date })}>
+          <Text size="heading" strong>
+            {formatNav(fund.nav)}
+          </Text>
+        </Stat>
+        <Stat label={t('figure.dayChange')}>
+          <Return value={fund.dayChange} size="heading" strong />
+        </Stat>
+      </View>
     </>
   );
 }
@@ -52,14 +57,16 @@ function YieldStats({ fund }: { fund: Fund }): ReactNode {
           {formatYield(fund.sevenDayYield)}
         </Text>
       </Stat>
-      <Stat label={t('figure.incomePer10k')}>
-        <Text size="heading" strong>
-          {formatNav(fund.incomePer10k)}
-        </Text>
-      </Stat>
-      <Stat label={t('period.year')}>
-        <Return value={fund.returns.year} size="heading" strong />
-      </Stat>
+      <View className={LESSER_STATS}>
+        <Stat label={t('figure.incomePer10k')}>
+          <Text size="heading" strong>
+            {formatNav(fund.incomePer10k)}
+          </Text>
+        </Stat>
+        <Stat label={t('period.year')}>
+          <Return value={fund.returns.year} size="heading" strong />
+        </Stat>
+      </View>
     </>
   );
 }
@@ -69,7 +76,7 @@ function EstimateLine({ fund }: { fund: Fund }): ReactNode {
   const live = useLiveEstimate(fund);
   if (!live) return null;
   return (
-    <View className="mt-2 flex-row flex-wrap items-center gap-x-2 rounded-lg bg-page px-2.5 py-1.5">
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-1.5 rounded-lg bg-page px-2 py-1.5">
       <Caption tone="secondary">{t('estimate', { time: timeOf(live.estimateAt) })}</Caption>
       <Text size="label">{formatNav(live.estimate)}</Text>
       <Return value={live.estimateChange} size="label" strong className="grow" />

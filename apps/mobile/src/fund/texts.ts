@@ -104,7 +104,7 @@ export const fundTexts = {
     under: '持有少于 {{to}} 天',
     between: '持有 {{from}}–{{last}} 天',
     from: '持有满 {{from}} 天',
-    note: '持有天数从买入确认日算到卖出确认日，先买入的份额先卖出。',
+    note: '持有天数从买入确认日算到卖出确认日，先买先卖。',
   },
   yearly: {
     title: '运作费率（每年）',

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPercent } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Text } from '../ui/Text';
-import { Caption } from '../ui/Caption';
 
 /** Takes the largest first. */
 export function TopHoldingsCard({ holdings }: { holdings: TopHolding[] }): ReactNode {

@@ -1,17 +1,9 @@
-import { dateOf } from '@hecang/domain/calendar/business-date';
-import { dayText } from '@hecang/domain/calendar/date-text';
-import {
-  BeyondCalendarError,
-  CUT_OFF,
-  type TradingCalendar,
-} from '@hecang/domain/calendar/trading-calendar';
+import { CUT_OFF, type TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
-import { orderDates, type OrderDates } from '@hecang/domain/order/order-dates.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../core/time/business-time';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
-import { Banner } from '../ui/Banner';
+import { useDayText, useOrderDates } from '../trade/use-order-dates';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { QueryView } from '../ui/QueryView';
@@ -28,21 +20,14 @@ function DateFacts({
   calendar,
 }: TradingDatesProps & { calendar: TradingCalendar }): ReactNode {
   const { t } = useTranslation('fund', { keyPrefix: 'dates' });
-  const now = useNow();
-  let dates: OrderDates;
-  try {
-    dates = orderDates(calendar, calendar.tradeDateAt(now), { fund, toBank: side === 'sell' });
-  } catch (error) {
-    if (error instanceof BeyondCalendarError) return <Banner text={error.message} />;
-    throw error;
-  }
-  const day = (step: keyof OrderDates): string => dayText(dates[step], dateOf(now));
+  const day = useDayText();
+  const dates = useOrderDates(calendar)({ fund, toBank: side === 'sell' });
   return (
     <>
-      <Fact label={t('cutOff')} value={day('tradeDate') + CUT_OFF} />
-      <Fact label={t('priced')} value={day('tradeDate')} />
-      <Fact label={t(side === 'buy' ? 'confirmed' : 'toCash')} value={day('confirmDate')} />
-      {side === 'sell' && <Fact label={t('toBank')} value={day('settleDate')} />}
+      {dates && <Fact label={t('cutOff')} value={day(dates.tradeDate) + CUT_OFF} />}
+      <Fact label={t('priced')} value={day(dates?.tradeDate)} />
+      <Fact label={t(side === 'buy' ? 'confirmed' : 'toCash')} value={day(dates?.confirmDate)} />
+      {side === 'sell' && <Fact label={t('toBank')} value={day(dates?.settleDate)} />}
     </>
   );
 }

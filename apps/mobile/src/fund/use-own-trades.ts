@@ -6,7 +6,7 @@ import { usePages } from '../core/api/use-pages';
 import { hasAccount, useUser } from '../core/session/use-user';
 
 /** The investor's priced orders in a fund, reaching back at least to `since`. */
-export function useOwnTrades(fundCode: string, since: BusinessDate | undefined): Order[] {
+export function useOwnTrades(fundCode: string, since?: BusinessDate): Order[] {
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = usePages(
     getListOrdersQueryKey({ fundCode }),
     (cursor, signal) => listOrders({ fundCode, cursor }, undefined, signal),

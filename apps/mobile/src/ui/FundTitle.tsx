@@ -22,10 +22,12 @@ export function FundName({ name, ...look }: TextProps & { name: string }): React
 
 type FundTitleProps = PropsWithChildren<{
   fund: Pick<FundTerms, 'code' | 'name' | 'type' | 'riskLevel'>;
+  /** Leaves out the type, which the name mostly gives too. */
+  brief?: boolean;
 }>;
 
 /** A fund's name over its code, type and risk level. Children are further tags. */
-export function FundTitle({ fund, children }: FundTitleProps): ReactNode {
+export function FundTitle({ fund, brief, children }: FundTitleProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="shrink grow gap-0.5">
@@ -34,7 +36,7 @@ export function FundTitle({ fund, children }: FundTitleProps): ReactNode {
         <Text size="caption" tone="muted">
           {fund.code}
         </Text>
-        <Tag label={t(`fundType.${fund.type}`)} />
+        {!brief && <Tag label={t(`fundType.${fund.type}`)} />}
         <Tag label={fund.riskLevel} />
         {children}
       </View>

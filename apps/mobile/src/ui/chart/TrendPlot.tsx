@@ -40,7 +40,9 @@ export default function TrendPlot({
         <VictoryArea
           {...frame}
           data={pointsOf(main)}
-          style={{ data: { fill: colors[main.tone], fillOpacity: 0.08 } }}
+          style={{
+            data: { fill: colors[main.tone], fillOpacity: 0.08, stroke: 'none', strokeWidth: 0 },
+          }}
         />
       )}
       {series.map((line, index) => (
