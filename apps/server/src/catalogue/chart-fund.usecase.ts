@@ -11,7 +11,7 @@ import { indexReturnsSince } from './index.rules';
 import type { Listing } from './load-listings';
 import { readPeriodDays } from './period-days';
 
-const CSI_300 = '000300';
+export const CSI_300 = '000300';
 
 @Injectable()
 export class ChartFundUseCase {

@@ -2,22 +2,24 @@ import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
 import { AssetsController } from './assets.controller';
 import { ChartAssetsUseCase } from './chart-assets.usecase';
+import { FeeController } from './fee.controller';
 import { ListProfitSourcesUseCase } from './list-profit-sources.usecase';
 import { ListProfitsUseCase } from './list-profits.usecase';
 import { ProfitController } from './profit.controller';
 import { ReadAssetsUseCase } from './read-assets.usecase';
+import { ReadRealReturnUseCase } from './read-real-return.usecase';
 import { SpanReader } from './span-reader';
 
 @Module({
   imports: [CalendarModule],
-  controllers: [AssetsController, ProfitController],
+  controllers: [AssetsController, ProfitController, FeeController],
   providers: [
     SpanReader,
     ReadAssetsUseCase,
     ChartAssetsUseCase,
     ListProfitsUseCase,
     ListProfitSourcesUseCase,
+    ReadRealReturnUseCase,
   ],
-  exports: [SpanReader],
 })
 export class InsightModule {}

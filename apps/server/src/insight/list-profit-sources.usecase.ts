@@ -2,20 +2,22 @@ import type { ProfitSource, SpanQuery } from '@hecang/domain/insight/profit.sche
 import { isEmptySpan } from '@hecang/domain/insight/span.rules';
 import { Injectable } from '@nestjs/common';
 import { fromFen } from './fen';
-import { loadStandings } from './load-standings';
-import { holdingProfits, type Standing } from './profit.rules';
+import { loadEnds } from './load-standings';
+import { holdingProfits, type Ends } from './profit.rules';
 import { SpanReader } from './span-reader';
 
 const NO_FUND = { fundCode: null, fundName: null, portfolioId: null };
 
-function sourcesBetween(opening: Standing, closing: Standing): ProfitSource[] {
-  const funds = holdingProfits(opening, closing).map(({ history: { holding, fund }, profit }) => ({
-    kind: 'fund' as const,
-    fundCode: fund.code,
-    fundName: fund.name,
-    portfolioId: holding.portfolioId,
-    profit,
-  }));
+function sourcesBetween({ opening, closing }: Ends): ProfitSource[] {
+  const funds = holdingProfits({ opening, closing }).map(
+    ({ history: { holding, fund }, profit }) => ({
+      kind: 'fund' as const,
+      fundCode: fund.code,
+      fundName: fund.name,
+      portfolioId: holding.portfolioId,
+      profit,
+    }),
+  );
   const savings = [
     { ...NO_FUND, kind: 'cash', profit: closing.cashIncome - opening.cashIncome },
     { ...NO_FUND, kind: 'deposits', profit: closing.depositInterest - opening.depositInterest },
@@ -31,10 +33,8 @@ export class ListProfitSourcesUseCase {
   constructor(private readonly reader: SpanReader) {}
 
   execute(userId: string, wanted: SpanQuery): Promise<ProfitSource[]> {
-    return this.reader.over(userId, wanted, async (tx, span) => {
-      if (isEmptySpan(span)) return [];
-      const { opening, advanceTo } = await loadStandings(tx, { userId }, span);
-      return sourcesBetween(opening, advanceTo(span.to));
-    });
+    return this.reader.over(userId, wanted, async (tx, span) =>
+      isEmptySpan(span) ? [] : sourcesBetween(await loadEnds(tx, userId, span)),
+    );
   }
 }

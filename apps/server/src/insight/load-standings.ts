@@ -10,7 +10,7 @@ import { groupBy } from '../platform/group-by';
 import { orNotFound } from '../platform/http/refusal';
 import type { History, NavSeries } from './history';
 import { findNavSeries, listMoneyDays, listUnitDays } from './history.queries';
-import { replay, type Standing } from './profit.rules';
+import { replay, type Ends, type Standing } from './profit.rules';
 
 const UNPRICED: NavSeries = { dates: [], navs: [] };
 
@@ -55,4 +55,11 @@ export async function loadStandings(tx: Transaction, scope: Scope, span: Span): 
   const eve = addDays(span.from, -1);
   const advanceTo = replay(await loadHistory(tx, scope, { from: eve, to: span.to }));
   return { opening: advanceTo(eve), advanceTo };
+}
+
+/** It reads two days, however long the span is. */
+export async function loadEnds(tx: Transaction, userId: string, span: Span): Promise<Ends> {
+  const standingOn = async (date: BusinessDate): Promise<Standing> =>
+    replay(await loadHistory(tx, { userId }, { from: date, to: date }))(date);
+  return { opening: await standingOn(addDays(span.from, -1)), closing: await standingOn(span.to) };
 }

@@ -1,15 +1,18 @@
 import { pageSchema, type Page } from '@hecang/domain/api/page.schema';
 import {
+  periodQuerySchema,
   profitSourceSchema,
   profitsQuerySchema,
   profitsSchema,
   spanQuerySchema,
   spanUnitSchema,
+  type PeriodQuery,
   type Profits,
   type ProfitSource,
   type ProfitsQuery,
   type SpanQuery,
 } from '@hecang/domain/insight/profit.schema';
+import { realReturnSchema, type RealReturn } from '@hecang/domain/insight/real-return.schema';
 import type { SpanUnit } from '@hecang/domain/insight/span.rules';
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { SignedIn, UserId } from '../auth/session.decorators';
@@ -17,13 +20,25 @@ import { wholePage } from '../platform/database/page';
 import { Replies } from '../platform/http/route.decorators';
 import { ListProfitSourcesUseCase } from './list-profit-sources.usecase';
 import { ListProfitsUseCase } from './list-profits.usecase';
+import { ReadRealReturnUseCase } from './read-real-return.usecase';
 
 @Controller('profits')
 export class ProfitController {
   constructor(
     private readonly profits: ListProfitsUseCase,
     private readonly sources: ListProfitSourcesUseCase,
+    private readonly realReturn: ReadRealReturnUseCase,
   ) {}
+
+  @Get('real-return')
+  @SignedIn()
+  @Replies(realReturnSchema)
+  getRealReturn(
+    @UserId() userId: string,
+    @Query({ schema: periodQuerySchema }) { period = 'year' }: PeriodQuery,
+  ): Promise<RealReturn> {
+    return this.realReturn.execute(userId, period);
+  }
 
   @Get('sources')
   @SignedIn()

@@ -23,6 +23,12 @@ export interface Standing extends Record<MoneyFigure, Fen> {
   profit: Fen;
 }
 
+/** The end of the day before a span, and the end of its last day. */
+export interface Ends {
+  opening: Standing;
+  closing: Standing;
+}
+
 /** A dividend or split that has left the NAV, and is still to be paid, counts as the holder's. */
 function valueAt(history: HoldingHistory, units: Fen, priceIndex: number): Fen {
   const { holding, fund, prices, due } = history;
@@ -82,10 +88,7 @@ export const investedAt = ({ putIn, takenOut }: Standing): Fen => putIn - takenO
 export const assetsAt = (standing: Standing): Fen => investedAt(standing) + standing.profit;
 
 /** The holdings that were held or traded between two standings, as they closed. */
-export function holdingProfits(
-  opening: Standing,
-  closing: Standing,
-): (HoldingStanding & { profit: Fen })[] {
+export function holdingProfits({ opening, closing }: Ends): (HoldingStanding & { profit: Fen })[] {
   return closing.holdings.flatMap((held, index) => {
     const { value = 0n, cashFlow = 0n } = opening.holdings[index] ?? {};
     if (value === 0n && held.value === 0n && held.cashFlow === cashFlow) return [];

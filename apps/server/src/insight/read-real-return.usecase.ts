@@ -1,0 +1,67 @@
+import { daysBetween } from '@hecang/domain/calendar/business-date';
+import type { ChartPeriod } from '@hecang/domain/fund/period.rules';
+import { growthSeries, type Point } from '@hecang/domain/fund/total-return.rules';
+import type { RealReturn } from '@hecang/domain/insight/real-return.schema';
+import { spansOver, type Span } from '@hecang/domain/insight/span.rules';
+import { Injectable } from '@nestjs/common';
+import { CSI_300 } from '../catalogue/chart-fund.usecase';
+import { listDistributions, listPublishedDays } from '../catalogue/history.queries';
+import { listIndexCloses } from '../catalogue/index.queries';
+import type { Sql } from '../platform/database/sql';
+import { groupBy } from '../platform/group-by';
+import { findDailyFees } from './fee.queries';
+import type { HoldingHistory } from './history';
+import { loadStandings } from './load-standings';
+import { compareReturns } from './real-return.rules';
+import { SpanReader } from './span-reader';
+
+/** A fund's NAVs, or a money fund's incomes, from the day before the span. */
+async function publishedPoints(
+  sql: Sql,
+  { fund, prices }: HoldingHistory,
+  span: Span,
+): Promise<Point[]> {
+  if (fund.type !== 'money') {
+    return prices.dates.map((date, position) => ({ date, value: Number(prices.navs[position]) }));
+  }
+  const count = daysBetween(span.from, span.to) + 2;
+  const incomes = await listPublishedDays(sql, fund, { upTo: span.to, count });
+  return incomes.map(({ date, value }) => ({ date, value: Number(value) }));
+}
+
+async function loadGrowths(
+  sql: Sql,
+  held: readonly HoldingHistory[],
+  span: Span,
+): Promise<Point[][]> {
+  const codes = held.map(({ fund }) => fund.code);
+  const distributions = groupBy(await listDistributions(sql, codes), (each) => each.fundCode);
+  const growths: Point[][] = [];
+  for (const history of held) {
+    const { code, type } = history.fund;
+    const points = await publishedPoints(sql, history, span);
+    growths.push(growthSeries(type, points, distributions.get(code) ?? []));
+  }
+  return growths;
+}
+
+/** What the investor's money earned in funds, beside what those funds and the index did. */
+@Injectable()
+export class ReadRealReturnUseCase {
+  constructor(private readonly reader: SpanReader) {}
+
+  execute(userId: string, period: ChartPeriod): Promise<RealReturn> {
+    return this.reader.overLast(userId, period, async (tx, span) => {
+      const { opening, advanceTo } = await loadStandings(tx, { userId }, span);
+      const held = opening.holdings.map(({ history }) => history);
+      const closes = await listIndexCloses(tx, CSI_300, opening.date, span.to);
+      const comparison = compareReturns({
+        growths: await loadGrowths(tx, held, span),
+        fees: await findDailyFees(tx, userId, span),
+        index: closes.map(({ date, close }) => ({ date, value: Number(close) })),
+        days: [opening, ...spansOver(span, 'daily').map((day) => advanceTo(day.to))],
+      });
+      return { comparison };
+    });
+  }
+}
