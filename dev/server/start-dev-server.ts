@@ -1,8 +1,10 @@
 import { Outbox } from '@hecang/server/platform/outbox';
 import { SETTINGS, type Settings } from '@hecang/server/platform/settings';
 import type { Sandbox, SandboxOptions } from '../sandbox/sandbox';
+import { startMailCatcher } from '../stand-ins/mail-catcher';
 import { addDevRoutes } from './dev-routes';
 import { readDevState, withDatabase } from './dev-state.queries';
+import { addMailRoutes } from './mail-routes';
 import { openMarket } from './open-market';
 import { Timekeeper } from './timekeeper';
 
@@ -26,18 +28,22 @@ export interface DevServer {
 
 /** Carries on from the clock and the market that the database remembers. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, port, env, live = true } = options;
+  const { databaseUrl, port, live = true } = options;
   const { now, market } = await withDatabase(databaseUrl, readDevState);
+  const mail = await startMailCatcher();
+  const env = { ...options.env, ...mail.env };
   const { sandbox, feed } = await openMarket(market, { databaseUrl, now: new Date(now), env });
   const { app } = sandbox;
   const timekeeper = new Timekeeper(sandbox, feed, live);
   const close = async (): Promise<void> => {
     await timekeeper.stop();
     await sandbox.close();
+    await mail.close();
   };
 
   try {
-    addDevRoutes(sandbox, timekeeper, env?.OFFICE_URL);
+    addDevRoutes(sandbox, timekeeper, options.env?.OFFICE_URL);
+    addMailRoutes(sandbox, mail);
     options.addRoutes?.(app);
     await app.get(Outbox).start();
     timekeeper.start();

@@ -23,6 +23,7 @@ import { PlatformModule } from './platform/platform.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
 import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
+import { StatementModule } from './statement/statement.module';
 import { SupportModule } from './support/support.module';
 
 @Module({
@@ -51,6 +52,7 @@ import { SupportModule } from './support/support.module';
     ReconciliationModule,
     DayRunModule,
     InsightModule,
+    StatementModule,
     OverviewModule,
   ],
 })

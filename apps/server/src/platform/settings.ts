@@ -27,6 +27,8 @@ const settingsSchema = databaseSchema.extend({
     .regex(/^\d{6}$/, 'must be a six-digit fund code')
     .default('000198'),
   FEED_TOKEN: secret.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   HOTLINE: required.regex(/^\+?[\d-]{5,20}$/, 'must be a phone number'),
 });
 

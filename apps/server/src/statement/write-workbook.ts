@@ -1,0 +1,43 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import ExcelJS from 'exceljs';
+import type { Cell, Table } from './table';
+
+/** By decimal places. Cells share these objects, since exceljs looks a style up by its identity. */
+const FIGURE_STYLES: Record<number, Partial<ExcelJS.Style>> = {
+  2: { numFmt: '#,##0.00' },
+  4: { numFmt: '0.0000' },
+};
+const TEXT_STYLE = { numFmt: '@' };
+
+function fill(target: ExcelJS.Cell, cell: Cell): void {
+  if (cell === null || typeof cell === 'string') {
+    target.value = cell;
+    target.style = TEXT_STYLE;
+  } else {
+    target.value = Number(cell.figure);
+    target.style = FIGURE_STYLES[cell.figure.length - cell.figure.indexOf('.') - 1] ?? {};
+  }
+}
+
+function addSheet(workbook: ExcelJS.Workbook, { title, columns, rows }: Table): void {
+  const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = Object.entries(columns).map(([header, width]) => ({ header, width }));
+  sheet.getRow(1).font = { bold: true };
+  for (const cells of rows) {
+    const row = sheet.addRow([]);
+    cells.forEach((cell, index) => fill(row.getCell(index + 1), cell));
+    row.commit();
+  }
+  sheet.commit();
+}
+
+/** One sheet for each table. */
+export async function writeWorkbook(tables: readonly Table[]): Promise<Buffer> {
+  const stream = new PassThrough();
+  const options = { stream, useStyles: true, useSharedStrings: true };
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter(options);
+  for (const table of tables) addSheet(workbook, table);
+  const [content] = await Promise.all([buffer(stream), workbook.commit()]);
+  return content;
+}
