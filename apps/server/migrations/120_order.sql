@@ -1,5 +1,5 @@
 CREATE TABLE orders (
-  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  id bigint GENERATED ALWAYS AS IDENTITY (START WITH 10000001) PRIMARY KEY,
   user_id bigint NOT NULL,
   kind text NOT NULL CHECK (kind IN ('buy', 'redeem', 'convert', 'plan', 'term', 'portfolio')),
   side text NOT NULL CHECK (side IN ('buy', 'sell')),

@@ -19,6 +19,8 @@ function emptiedLots({ lots, storedLots }: Position): HeldLot[] {
 
 /** The holdings that one transaction works on. Their investors must be locked. */
 export class Positions {
+  private readonly unstored = new Set<Position>();
+
   private constructor(private readonly byKey: Map<string, Position>) {}
 
   /** Without their lots, which can be thousands and which a buy does not need. */
@@ -50,11 +52,12 @@ export class Positions {
     if (known) return known;
     const position = new Position(emptyHolding(order, order.tradeDate));
     this.byKey.set(keyText(order), position);
+    this.unstored.add(position);
     return position;
   }
 
   async save(tx: Transaction): Promise<void> {
-    const changed = this.all().filter((position) => position.holding !== position.storedHolding);
+    const changed = this.all().filter((position) => this.needsSaving(position));
     const holdings = changed.map((position) => position.holding);
     const entries = changed.flatMap((position) => position.entries);
     const lots = groupBy(changed.flatMap(changedLots), (lot) => (lot.id ? 'stored' : 'new'));
@@ -63,5 +66,11 @@ export class Positions {
     await updateLots(tx, lots.get('stored') ?? []);
     await insertLots(tx, lots.get('new') ?? []);
     await insertUnitEntries(tx, entries);
+  }
+
+  /** A holding comes to exist with its first units. */
+  private needsSaving(position: Position): boolean {
+    const { holding, storedHolding, entries } = position;
+    return this.unstored.has(position) ? entries.length > 0 : holding !== storedHolding;
   }
 }

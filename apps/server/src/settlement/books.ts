@@ -16,13 +16,14 @@ import { keyText, type StoredHolding } from '../holding/holding.rules';
 import type { Position } from '../holding/position';
 import { Positions } from '../holding/positions';
 import { findTradesSince } from '../holding/unit-entry.queries';
+import type { NavKey } from '../market-import/nav-flag.queries';
 import { findFundTerms } from '../market/fund-terms.queries';
 import type { FundOrder } from '../order/fund-order';
 import { findSubmittedOrders } from '../order/order.queries';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { orNotFound } from '../platform/http/refusal';
-import { findHoldingsDue, findNavs, type NavKey } from './settlement.queries';
+import { findHoldingsDue, findNavs } from './settlement.queries';
 
 export interface RunDate {
   day: BusinessDate;
@@ -67,8 +68,12 @@ async function readUnitHistory(
   tx: Transaction,
   calendar: TradingCalendar,
   holdings: readonly StoredHolding[],
+  dueTo: Due<NavKey>,
 ): Promise<Books['unitsBefore']> {
-  const [earliest] = holdings.map((holding) => holding.distributedThrough).sort();
+  const [earliest] = holdings
+    .flatMap(dueTo)
+    .map(({ date }) => date)
+    .sort();
   const trades = earliest ? await findTradesSince(tx, holdings, calendar.onOrBefore(earliest)) : [];
   const byHolding = groupBy(trades, keyText);
   return ({ holding }, date) => {
@@ -91,15 +96,14 @@ export async function readBooks(
   const holdings = positions.all().map((position) => position.holding);
   const distributionsDue = await findDueDistributions(tx, holdings, run.day);
   const incomesDue = await findDueIncomes(tx, holdings, run.day);
-  const receiving = holdings.filter(
-    (holding) => distributionsDue(holding).length + incomesDue(holding).length > 0,
-  );
+  const dueTo: Due<NavKey> = (holding) => [...distributionsDue(holding), ...incomesDue(holding)];
+  const receiving = holdings.filter((holding) => dueTo(holding).length > 0);
   await positions.loadLots(tx, [...receiving, ...orders.filter(({ side }) => side === 'sell')]);
 
   const prices = await readPrices(tx, run.day, holdings, [
     ...orders.map(({ fundCode, tradeDate }) => ({ fundCode, date: tradeDate })),
     ...receiving.flatMap(distributionsDue),
   ]);
-  const unitsBefore = await readUnitHistory(tx, run.calendar, receiving);
+  const unitsBefore = await readUnitHistory(tx, run.calendar, receiving, dueTo);
   return { ...run, ...prices, orders, positions, distributionsDue, incomesDue, unitsBefore };
 }

@@ -2,15 +2,11 @@ import { Readable } from 'node:stream';
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable, Logger } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
+import type { NavKey } from '../market-import/nav-flag.queries';
 import { Database } from '../platform/database/database';
 import type { RunDate } from './books';
 import { SettleInvestorsUseCase } from './settle-investors.usecase';
-import {
-  findInvestorsDue,
-  findInvestorIdRange,
-  type IdRange,
-  type NavKey,
-} from './settlement.queries';
+import { findInvestorsDue, findInvestorIdRange, type IdRange } from './settlement.queries';
 
 const INVESTORS_PER_CHUNK = 200;
 const CHUNKS_AT_ONCE = 3;

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { lockInvestors, postEntries } from '../ledger/ledger.queries';
+import type { NavKey } from '../market-import/nav-flag.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
 import { ChangeOrdersUseCase } from '../order/change-orders.usecase';
 import { TradingScreens } from '../order/trading-screens';
@@ -8,7 +9,6 @@ import type { Transaction } from '../platform/database/sql';
 import { readBooks, type Books, type RunDate } from './books';
 import { cashEntryFor, noticesFor } from './distribution-outcome.rules';
 import { Settlement } from './settlement';
-import type { NavKey } from './settlement.queries';
 
 /** One chunk of the morning run: it reads in bulk, decides in memory and writes in bulk. */
 @Injectable()

@@ -1,12 +1,8 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { HoldingKey } from '../holding/holding.rules';
+import type { NavKey } from '../market-import/nav-flag.queries';
 import { columnsOf, type Sql } from '../platform/database/sql';
-
-export interface NavKey {
-  fundCode: string;
-  date: BusinessDate;
-}
 
 /** Investors by id, with both ends included. */
 export interface IdRange {

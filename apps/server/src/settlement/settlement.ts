@@ -3,13 +3,13 @@ import { monthDay } from '@hecang/domain/calendar/date-text';
 import Big from 'big.js';
 import type { DailyIncome, Distribution } from '../holding/due-distribution.queries';
 import type { Position } from '../holding/position';
+import type { NavKey } from '../market-import/nav-flag.queries';
 import type { FundOrder } from '../order/fund-order';
 import { known, type OrderChange } from '../order/order-change.rules';
 import { groupBy } from '../platform/group-by';
 import type { Books } from './books';
 import { confirmBuy, confirmSale, divertToCash, failOrder } from './confirm-order.rules';
 import { earnIncome, payDividend, reinvests, splitLots, splitSales } from './distribution.rules';
-import type { NavKey } from './settlement.queries';
 import { takeTurns, type Turn } from './turns.rules';
 
 /** Trading days for which something that is due waits for its NAV. */
