@@ -52,7 +52,8 @@ test('a conversion cannot pick a suspended fund, and cancels as one', async ({ p
   await phone.tap('确认撤单');
   await expect(phone.text('份额已解冻')).toBeVisible();
   await phone.open('/orders');
-  await phone.role('radio', '已撤单').click();
+  await phone.tap('状态');
+  await phone.role('menuitem', '已撤单').click();
   await expect(phone.role('button', `转换 ${hybrid.name} 1,000.00 份 已撤单`)).toBeVisible();
   await expect(phone.role('button', new RegExp(`^转入 ${bond.name}.*已撤单`))).toBeVisible();
   await expect(phone.role('button', /待确认$/)).toBeHidden();

@@ -1,51 +1,83 @@
 import { useGetFund } from '@hecang/api-client/fund';
 import { ORDER_KINDS, ORDER_STATUSES, type OrdersQuery } from '@hecang/domain/order/order.schema';
+import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipGroup } from '../ui/Chip';
+import { FundPickerSheet } from '../fund/fund-picker-sheet';
+import { Chip } from '../ui/Chip';
+import { DropdownChip } from '../ui/DropdownChip';
+import type { ChoiceProps } from '../ui/RadioList';
+
+const ANY = 'any';
 
 export type OrderFilter = Pick<OrdersQuery, 'kind' | 'status' | 'fundCode'>;
+
+interface Narrowing<Value> {
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+type MenuFilterProps<Value> = Narrowing<Value> & Pick<ChoiceProps<Value>, 'label' | 'options'>;
+
+function MenuFilter<Value extends string>(props: MenuFilterProps<Value>): ReactNode {
+  const { label, options, value, onChange } = props;
+  const { t } = useTranslation('order');
+  return (
+    <DropdownChip<Value | typeof ANY>
+      label={label}
+      text={options.find((option) => option.value === value)?.label ?? label}
+      active={value !== undefined}
+      options={[{ value: ANY, label: t('filter.any') }, ...options]}
+      value={value ?? ANY}
+      onChange={(chosen) => onChange(chosen === ANY ? undefined : chosen)}
+    />
+  );
+}
+
+function FundFilter({ value: code, onChange }: Narrowing<string>): ReactNode {
+  const { t } = useTranslation('order', { keyPrefix: 'filter' });
+  const [picking, setPicking] = useState(false);
+  const name = useGetFund(code ?? '').data?.name;
+  if (code)
+    return <Chip label={name ?? code} icon={X} selected onPress={() => onChange(undefined)} />;
+  return (
+    <>
+      <Chip label={t('fund')} icon={Search} onPress={() => setPicking(true)} />
+      {picking && (
+        <FundPickerSheet
+          title={t('chooseFund')}
+          anyFund
+          onPick={(fund) => onChange(fund.code)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
 
 interface OrderFiltersProps extends OrderFilter {
   onChange: (changes: OrderFilter) => void;
 }
 
-function FundChip({ code, onClear }: { code: string; onClear: () => void }): ReactNode {
+export function OrderFilters({ onChange, ...filter }: OrderFiltersProps): ReactNode {
   const { t } = useTranslation('order');
-  const name = useGetFund(code).data?.name ?? code;
   return (
-    <View className="items-start">
-      <Chip label={t('filter.fund', { name })} icon={X} selected onPress={onClear} />
-    </View>
-  );
-}
-
-export function OrderFilters({ kind, status, fundCode, onChange }: OrderFiltersProps): ReactNode {
-  const { t } = useTranslation('order');
-  const kinds = ORDER_KINDS.map((value) => ({ value, label: t(`action.${value}`) }));
-  const statuses = ORDER_STATUSES.map((value) => ({
-    value,
-    label: t(value === 'confirmed' ? 'filter.underWay' : `stage.${value}`),
-  }));
-  return (
-    <View>
-      <ChipGroup
+    <View className="flex-row flex-wrap gap-x-2">
+      <MenuFilter
         label={t('filter.kind')}
-        options={[{ value: undefined, label: t('filter.anyKind') }, ...kinds]}
-        value={kind}
-        onChange={(value) => onChange({ kind: value })}
+        options={ORDER_KINDS.map((value) => ({ value, label: t(`action.${value}`) }))}
+        value={filter.kind}
+        onChange={(kind) => onChange({ kind })}
       />
-      <ChipGroup
+      <MenuFilter
         label={t('filter.status')}
-        options={[{ value: undefined, label: t('filter.anyStatus') }, ...statuses]}
-        value={status}
-        onChange={(value) => onChange({ status: value })}
+        options={ORDER_STATUSES.map((value) => ({ value, label: t(`stage.${value}`) }))}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
       />
-      {fundCode !== undefined && (
-        <FundChip code={fundCode} onClear={() => onChange({ fundCode: undefined })} />
-      )}
+      <FundFilter value={filter.fundCode} onChange={(fundCode) => onChange({ fundCode })} />
     </View>
   );
 }

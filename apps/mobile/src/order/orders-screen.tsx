@@ -3,7 +3,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../core/api/use-pages';
-import { openTab, useAppNavigation } from '../core/navigation/use-app-navigation';
+import { openTab } from '../core/navigation/use-app-navigation';
+import { useSetParams } from '../core/navigation/use-set-params';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { OrderFilters, type OrderFilter } from './order-filters';
@@ -14,7 +15,7 @@ const NO_FILTER = { kind: undefined, status: undefined, fundCode: undefined };
 /** The filter lives in the URL, so that it survives a reload. */
 export function OrdersScreen(filter: OrderFilter): ReactNode {
   const { t } = useTranslation('order');
-  const { setParams } = useAppNavigation();
+  const setParams = useSetParams<OrderFilter>();
   const pages = usePages(getListOrdersQueryKey(filter), (cursor, signal) =>
     listOrders({ ...filter, cursor }, undefined, signal),
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Amount } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { receiptLines, type ConfirmedOrder, type ReceiptLine } from './receipt-lines';
@@ -43,9 +44,7 @@ export function ReceiptCard({ order }: { order: ConfirmedOrder }): ReactNode {
         {lines.map((line, index) => (
           <Line key={index} line={line} strong={index === lines.length - 1} />
         ))}
-        <Text size="caption" tone="muted" className="pt-2.5">
-          {t('rounding')}
-        </Text>
+        <Caption className="pt-2.5">{t('rounding')}</Caption>
       </Divided>
     </Card>
   );

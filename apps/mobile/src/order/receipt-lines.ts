@@ -26,7 +26,7 @@ export const isConfirmed = (order: Order): order is ConfirmedOrder => order.nav 
 function worked(formula: string, exact: Big): string {
   if (exact.round(2).eq(exact)) return formula;
   const shown = exact.round(SHOWN_PLACES, Big.roundDown);
-  return `${formula} = ${withThousands(shown, SHOWN_PLACES)}${shown.eq(exact) ? '' : '…'}`;
+  return `${formula} =\u00a0${withThousands(shown, SHOWN_PLACES)}${shown.eq(exact) ? '' : '…'}`;
 }
 
 function purchaseLines({ amount, fee, feeRate, nav, units }: ConfirmedOrder): ReceiptLine[] {

@@ -19,7 +19,7 @@ export const orderTexts = {
   stage: {
     unpaid: '待付款',
     submitted: '待确认',
-    confirmed: '已确认',
+    confirmed: '待到账',
     settled: '已完成',
     arrived: '已到账',
     earning: '计息中',
@@ -39,14 +39,7 @@ export const orderTexts = {
     cancelled: '{{action}}已撤单',
   },
   awaitingBank: '银行尚未返回扣款结果。我们会持续查询，请勿重复下单。',
-  filter: {
-    kind: '交易类型',
-    anyKind: '全部类型',
-    status: '交易状态',
-    anyStatus: '全部状态',
-    underWay: '待到账',
-    fund: '只看 {{name}}',
-  },
+  filter: { kind: '类型', status: '状态', any: '全部', fund: '基金', chooseFund: '按基金筛选' },
   empty: {
     title: '还没有交易记录',
     hint: '买入、卖出和转换都会记在这里',

@@ -50,6 +50,7 @@ export function BuyAmountCard({ fund, balance, form, dates }: BuyAmountCardProps
         placeholder={t('minimum', { amount: formatYuan(fund.minAmount) })}
         hint={fund.dailyCap ? t('dailyCap', { amount: formatYuan(fund.dailyCap) }) : undefined}
         presets={[...ROUND_AMOUNTS, ...allCash]}
+        onChange={form.trade.clearError}
         onSubmitEditing={form.submit}
       />
       <FeeFact fund={fund} amount={form.amount.value} />

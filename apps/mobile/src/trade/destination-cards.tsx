@@ -23,11 +23,13 @@ function useOptions({
   const arrival = (toBank: boolean): string =>
     t('redeem.arrives', { day: dayText(datesOf({ fund, toBank })?.settleDate) });
   const converted = dayText(datesOf({ fund, target: destination.target })?.confirmDate);
-  return [
+  const payouts = [
     { value: 'cash', label: t('cash'), tag: t('redeem.fast'), hint: arrival(false) },
     ...cards.map((card) => ({ value: card.id, label: cardLabel(card), hint: arrival(true) })),
-    { value: 'fund', label: t('convert.option'), hint: t('redeem.confirms', { day: converted }) },
   ];
+  const hint = t('redeem.confirms', { day: converted });
+  const conversion = { value: 'fund', label: t('convert.option'), hint };
+  return fund.type === 'private' ? payouts : [...payouts, conversion];
 }
 
 export function DestinationCards(props: DestinationProps): ReactNode {

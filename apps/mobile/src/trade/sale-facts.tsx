@@ -7,12 +7,14 @@ import type { Sale } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { formatAmount, formatRate, formatYuan, UNKNOWN } from '../format/figures';
+import { formatAmount, formatRate, formatYuan } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Fact } from '../ui/Fact';
-import { Text } from '../ui/Text';
 
 const about = (amount: Decimal | undefined): string =>
-  amount ? t('trade:about', { amount: formatYuan(amount) }) : UNKNOWN;
+  amount && Big(amount).gt(0)
+    ? t('trade:about', { amount: formatYuan(amount) })
+    : formatYuan(amount);
 
 /** Lots that pay the same rate are one line, since a plan makes hundreds. */
 function bandsOf(lots: readonly SoldLot[]): Record<'rate' | 'units' | 'days', string>[] {
@@ -36,9 +38,9 @@ export function RedemptionFeeFacts({ sale }: { sale?: Sale | null }): ReactNode 
     <>
       <Fact label={t('trade:redeem.fee')} value={about(sale?.fee)} />
       {bands.map((band) => (
-        <Text key={band.rate} size="caption" tone="muted" className="pb-1">
+        <Caption key={band.rate} className="pb-1">
           {t('trade:redeem.unitsAtRate', band)}
-        </Text>
+        </Caption>
       ))}
     </>
   );

@@ -35,6 +35,7 @@ export function SaleUnitsCard({ holding, form }: SaleUnitsCardProps): ReactNode 
         placeholder={t('enterUnits')}
         hint={t('sellable', { units: sellable })}
         presets={Big(holding.sellableUnits).gt(0) ? presets : []}
+        onChange={form.trade.clearError}
         onSubmitEditing={form.submit}
       />
       <NavDateFact fund={holding.terms} tradeDate={tradeDate} />

@@ -55,7 +55,7 @@ function useDestination({ cards, initial }: RedeemFacts): Destination {
   const linked = { cash: 'cash', fund: 'fund', bank: cards[0]?.id }[initial.destination ?? 'cash'];
   const [value, choose] = useState(initial.target ? 'fund' : (linked ?? 'cash'));
   const [picked, chooseTarget] = useState<Fund>();
-  const named = useGetFund(initial.target ?? '', { query: { enabled: Boolean(initial.target) } });
+  const named = useGetFund(initial.target ?? '');
   const target = value === 'fund' ? (picked ?? named.data) : undefined;
   return { value, choose, card: cards.find(({ id }) => id === value), target, chooseTarget };
 }

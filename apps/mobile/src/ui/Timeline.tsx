@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TimelineList from 'react-native-timeline-flatlist';
 import { useColors } from '../theme/use-colors';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -27,11 +28,7 @@ const renderDot = ({ done }: TimelineStep): ReactNode => (
 const renderStep = ({ title, hint, done }: TimelineStep): ReactNode => (
   <View className="-top-[11px] pb-4">
     <Text tone={done ? 'ink' : 'secondary'}>{title}</Text>
-    {hint !== undefined && (
-      <Text size="caption" tone="muted">
-        {hint}
-      </Text>
-    )}
+    {hint !== undefined && <Caption>{hint}</Caption>}
   </View>
 );
 
