@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="/logo.svg" />
+    <link rel="icon" href="/icon.png" />
     <title>禾仓基金运营后台</title>
   </head>
   <body>

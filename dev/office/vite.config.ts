@@ -1,4 +1,4 @@
-import office from '../../apps/backoffice/vite.config';
+import office from '../../apps/backoffice/vite.config.ts';
 
 export default {
   ...office,

@@ -5,6 +5,9 @@ import { Button, Flex, Input, Typography } from 'antd';
 import { useState, useTransition, type KeyboardEvent, type ReactNode } from 'react';
 import { failureText } from '../ui/format';
 
+// Browsers have no `randomUUID` on plain HTTP.
+const newClientId = (): string => crypto.getRandomValues(new Uint32Array(4)).join('-');
+
 /** In the query cache a draft outlives a switch of chats, and ends at sign-out. */
 function useDraft(userId: string): [Reply, (text: string) => void] {
   const queryKey = ['draft', userId];
@@ -13,7 +16,7 @@ function useDraft(userId: string): [Reply, (text: string) => void] {
     useQuery<Reply>({ queryKey, queryFn: skipToken, gcTime: Infinity }).data ?? { text: '' },
   );
   function edit(text: string): void {
-    const edited = { text, clientId: crypto.randomUUID() };
+    const edited = { text, clientId: newClientId() };
     setDraft(edited);
     queryClient.setQueryData(queryKey, edited);
   }

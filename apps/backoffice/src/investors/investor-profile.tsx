@@ -47,7 +47,10 @@ export function InvestorProfile(investor: InvestorDetail): ReactNode {
   return (
     <Card>
       <Descriptions
-        column={3}
+        column={4}
+        layout="vertical"
+        size="small"
+        colon={false}
         items={Object.entries(facts).map(([label, fact]) => ({ label, children: fact || UNKNOWN }))}
       />
       <Divider size="middle" />

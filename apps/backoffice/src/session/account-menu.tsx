@@ -3,7 +3,6 @@ import { ROLE_NAMES } from '@hecang/domain/staff/role.rules';
 import { passwordChangeSchema } from '@hecang/domain/staff/staff.schema';
 import { Flex, Form, Input, Tag, Typography } from 'antd';
 import type { ReactNode } from 'react';
-import { forgetSession } from '../shell/query-client';
 import { ActionButton } from '../ui/action-button';
 import { FormModal } from '../ui/form-modal';
 import { NewPasswordFields } from './credential-fields';
@@ -27,7 +26,10 @@ export function AccountMenu(): ReactNode {
         </Form.Item>
         <NewPasswordFields name="newPassword" />
       </FormModal>
-      <ActionButton type="text" action={() => signOutStaff().then(forgetSession)}>
+      <ActionButton
+        type="text"
+        action={() => signOutStaff().then(() => location.assign(import.meta.env.BASE_URL))}
+      >
         退出登录
       </ActionButton>
     </Flex>

@@ -32,7 +32,9 @@ function AwaitedNavsCard({ navs }: { navs: AwaitedNav[] }): ReactNode {
         rowKey={(nav) => nav.fundCode + nav.date}
         size="middle"
         pagination={{ hideOnSinglePage: true }}
-        locale={{ emptyText: '没有订单在等待净值' }}
+        locale={{
+          emptyText: <Typography.Text type="secondary">没有订单在等待净值</Typography.Text>,
+        }}
         columns={navColumns}
         dataSource={navs}
       />

@@ -37,6 +37,11 @@ function placeFaults(form: FormInstance, faults: Faults): string | undefined {
   return faults.find((fault) => fields.every(({ path }) => path !== fault.path))?.message;
 }
 
+function clearFaultsOf(form: FormInstance, changed: object): void {
+  const edited = form.getFieldsError().filter(({ name }) => String(name[0]) in changed);
+  form.setFields(edited.map(({ name }) => ({ name, errors: [] })));
+}
+
 /** A form whose rules are a domain schema. A refusal is shown in place and nothing typed is lost. */
 export function SchemaForm<Body, Fields extends object = Record<string, unknown>>(
   props: SchemaFormProps<Body, Fields>,
@@ -68,6 +73,7 @@ export function SchemaForm<Body, Fields extends object = Record<string, unknown>
       form={form}
       layout="vertical"
       initialValues={props.initialValues}
+      onValuesChange={(changed) => clearFaultsOf(form, changed)}
       onFinish={submit}
     >
       {props.children}
