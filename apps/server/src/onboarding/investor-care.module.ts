@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from '../account/account.module';
 import { NotificationModule } from '../notification/notification.module';
 import { PaymentModule } from '../payment/payment.module';
 import { FreezeAccountUseCase } from './freeze-account.usecase';
@@ -9,7 +10,7 @@ import { SearchInvestorsUseCase } from './search-investors.usecase';
 
 /** What staff can see of an investor's account, and do to it. */
 @Module({
-  imports: [NotificationModule, PaymentModule],
+  imports: [NotificationModule, PaymentModule, AccountModule],
   controllers: [InvestorRecordController, InvestorCareController],
   providers: [SearchInvestorsUseCase, FreezeAccountUseCase, RebindMobileUseCase],
 })

@@ -1,24 +1,21 @@
 import type { Identity } from '@hecang/domain/account/identity.schema';
 import { maskMobile } from '@hecang/domain/auth/auth.schema';
 import type { Rebinding } from '@hecang/domain/staff/investor.schema';
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import {
   findHolderName,
   holdWithdrawals,
   WITHDRAWAL_HOLD_HOURS,
 } from '../account/account-safety.queries';
+import { SecurityChanges } from '../account/security-changes';
 import { signOutEverywhere } from '../auth/mobile.queries';
-import { SmsGateway } from '../auth/sms-gateway.port';
 import { lockInvestor } from '../ledger/ledger.queries';
-import { NotifyUseCase } from '../notification/notify.usecase';
 import { VerifyCardUseCase } from '../payment/verify-card.usecase';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { Refusal } from '../platform/http/refusal';
-import { Outbox, type Enqueue } from '../platform/outbox';
 import { DAY_SECONDS, RateLimiter, type RateLimit } from '../platform/rate-limiter';
-import { SETTINGS, type Settings } from '../platform/settings';
 import { Vault } from '../platform/vault';
 import type { StaffActor } from '../staff/staff-actor';
 import { moveMobile } from './move-mobile';
@@ -34,21 +31,14 @@ const FAILURES: RateLimit = {
 /** For an investor who has lost their number. The bank must already know them by the new one. */
 @Injectable()
 export class RebindMobileUseCase {
-  private readonly sendTexts: Enqueue<{ mobile: string; text: string }>;
-
   constructor(
-    @Inject(SETTINGS) private readonly settings: Settings,
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly vault: Vault,
     private readonly limiter: RateLimiter,
     private readonly verifyCard: VerifyCardUseCase,
-    private readonly notify: NotifyUseCase,
-    outbox: Outbox,
-    sms: SmsGateway,
-  ) {
-    this.sendTexts = outbox.define('rebinding-sms', ({ mobile, text }) => sms.send(mobile, text));
-  }
+    private readonly securityChanges: SecurityChanges,
+  ) {}
 
   async execute(
     staff: StaffActor,
@@ -76,16 +66,11 @@ export class RebindMobileUseCase {
   private async rebind(tx: Transaction, userId: string, newMobile: string): Promise<void> {
     const now = this.clock.now();
     await lockInvestor(tx, userId);
-    const { mobile: oldMobile } = await readUser(tx, userId);
+    const { mobile: formerMobile } = await readUser(tx, userId);
     await moveMobile(tx, userId, newMobile, now);
     await signOutEverywhere(tx, userId);
     await holdWithdrawals(tx, userId, now);
-
-    const body = `您的登录手机号已换绑为 ${maskMobile(newMobile)}，${WITHDRAWAL_HOLD_HOURS} 小时内不能转出到银行卡。如非本人申请，请立即致电 ${this.settings.HOTLINE}。`;
-    const link = '/profile/security';
-    await this.notify.execute(tx, [
-      { userId, topic: 'account', title: '手机号已换绑', body, link },
-    ]);
-    await this.sendTexts(tx, [{ mobile: oldMobile, text: `【禾仓基金】${body}` }]);
+    const what = `您的登录手机号已换绑为 ${maskMobile(newMobile)}，${WITHDRAWAL_HOLD_HOURS} 小时内不能转出到银行卡`;
+    await this.securityChanges.tell(tx, userId, { title: '手机号已换绑', what, formerMobile });
   }
 }
