@@ -23,6 +23,10 @@ export const supportSteps: DemoStep[] = [
     await seasoned.get('/support/messages');
     await agent.post(`${chat}/close`);
   }),
+  atLast(async ({ sandbox }) => {
+    const operator = await StaffMember.signIn(sandbox, 'operations');
+    await operator.post('/staff/overview/reconciliation');
+  }),
   atLast(async ({ newInvestor }) => {
     for (const text of WAITING_QUESTIONS) {
       const investor = await newInvestor();

@@ -1,9 +1,9 @@
 import { useGetOrder } from '@hecang/api-client/order';
-import { useLinkTo } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatAmount, formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Icon } from '../ui/Icon';
@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 
 export function AttachedOrder({ id, className }: { id: string; className: string }): ReactNode {
   const { t } = useTranslation('help', { keyPrefix: 'chat' });
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   const mask = useMask();
   const order = useGetOrder(id).data;
   const size = order?.amount
@@ -21,7 +21,7 @@ export function AttachedOrder({ id, className }: { id: string; className: string
   return (
     <Touchable
       label={t('openOrder', { id })}
-      onPress={() => linkTo(`/orders/${id}`)}
+      onPress={() => navigation.navigate('Order', { id })}
       className={`min-h-11 flex-row items-center gap-2.5 px-3 py-2 ${className}`}
     >
       <Icon glyph={ReceiptText} tone="primary" />

@@ -34,6 +34,17 @@ function OwnBubble({ line }: { line: ChatLine }): ReactNode {
   );
 }
 
+/** An answer from the FAQ has its question on the first line. */
+function AutomaticAnswer({ text }: { text: string }): ReactNode {
+  const answerAt = text.indexOf('\n') + 1;
+  return (
+    <Text selectable>
+      <Text strong>{text.slice(0, answerAt)}</Text>
+      {text.slice(answerAt)}
+    </Text>
+  );
+}
+
 export function MessageBubble({ line }: { line: ChatLine }): ReactNode {
   const { t } = useTranslation('help', { keyPrefix: 'chat' });
   if (line.sender === 'investor') return <OwnBubble line={line} />;
@@ -52,7 +63,11 @@ export function MessageBubble({ line }: { line: ChatLine }): ReactNode {
         {line.sender === 'auto' ? t('auto') : t('agent', { name: line.agentName })}
       </Text>
       <View className={`${BUBBLE} rounded-tl bg-card`}>
-        <Text selectable>{line.text}</Text>
+        {line.sender === 'auto' ? (
+          <AutomaticAnswer text={line.text} />
+        ) : (
+          <Text selectable>{line.text}</Text>
+        )}
       </View>
     </View>
   );

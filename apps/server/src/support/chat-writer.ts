@@ -33,7 +33,7 @@ export class ChatWriter {
   }
 
   enqueue(tx: Transaction, chat: Chat): Promise<void> {
-    const text = '已为您排队转接人工客服，可以先描述问题';
+    const text = '正在转接人工，可以先描述问题';
     return this.move(tx, chat, { status: 'waiting', agentId: null }, text);
   }
 
