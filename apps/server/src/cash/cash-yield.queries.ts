@@ -4,14 +4,17 @@ import type { Sql } from '../platform/database/sql';
 
 const YIELDS = 'SELECT date, income_per_10k, seven_day_yield FROM money_yields';
 
-export function findLatestYield(
+/** Newest first. */
+export function listLatestYields(
   sql: Sql,
   fundCode: string,
   today: BusinessDate,
-): Promise<CashYield | undefined> {
-  return sql.first(`${YIELDS} WHERE fund_code = $1 AND date <= $2 ORDER BY date DESC LIMIT 1`, [
+  limit: number,
+): Promise<CashYield[]> {
+  return sql.rows(`${YIELDS} WHERE fund_code = $1 AND date <= $2 ORDER BY date DESC LIMIT $3`, [
     fundCode,
     today,
+    limit,
   ]);
 }
 

@@ -1,5 +1,4 @@
 import { pageSchema, type Page } from '@hecang/domain/api/page.schema';
-import { addMonths } from '@hecang/domain/calendar/business-date';
 import {
   statementLineSchema,
   statementQuerySchema,
@@ -13,19 +12,18 @@ import {
   type CashYieldQuery,
 } from '@hecang/domain/cash/cash-yield.schema';
 import { cashAccountSchema, type CashAccount } from '@hecang/domain/cash/cash.schema';
-import { Controller, Get, Inject, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { SignedIn, UserId } from '../auth/session.decorators';
 import { Calendar } from '../calendar/calendar';
 import { Database } from '../platform/database/database';
 import { pageById, wholePage } from '../platform/database/page';
 import { Public } from '../platform/http/access';
 import { Replies } from '../platform/http/route.decorators';
-import { SETTINGS, type Settings } from '../platform/settings';
 import { listStatementLines } from './cash-statement.queries';
-import { listYields } from './cash-yield.queries';
+import { CashYields } from './cash-yields';
 import { ReadCashAccountUseCase } from './read-cash-account.usecase';
 
-const MONTHS = { month: 1, year: 12 };
+const DAYS = { month: 31, year: 365 };
 
 @Controller('cash')
 export class CashController {
@@ -33,7 +31,7 @@ export class CashController {
     private readonly db: Database,
     private readonly calendar: Calendar,
     private readonly readCashAccount: ReadCashAccountUseCase,
-    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly yields: CashYields,
   ) {}
 
   @Get()
@@ -59,8 +57,6 @@ export class CashController {
   async listCashYields(
     @Query({ schema: cashYieldQuerySchema }) { period }: CashYieldQuery,
   ): Promise<Page<CashYield>> {
-    const today = this.calendar.today();
-    const from = addMonths(today, -MONTHS[period]);
-    return wholePage(await listYields(this.db, this.settings.CASH_FUND_CODE, from, today));
+    return wholePage(await this.yields.latest(DAYS[period], this.calendar.today()));
   }
 }

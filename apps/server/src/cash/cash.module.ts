@@ -4,6 +4,7 @@ import { CalendarModule } from '../calendar/calendar.module';
 import { NotificationModule } from '../notification/notification.module';
 import { PaymentModule } from '../payment/payment.module';
 import { CashMoveController } from './cash-move.controller';
+import { CashYields } from './cash-yields';
 import { CashController } from './cash.controller';
 import { CreditCashIncomeUseCase } from './credit-cash-income.usecase';
 import { FinishCashMovesUseCase } from './finish-cash-moves.usecase';
@@ -16,6 +17,7 @@ import { WithdrawUseCase } from './withdraw.usecase';
   imports: [CalendarModule, NotificationModule, PaymentModule, AccountModule],
   controllers: [CashController, CashMoveController],
   providers: [
+    CashYields,
     ReadCashAccountUseCase,
     TopUpUseCase,
     WithdrawUseCase,

@@ -58,6 +58,15 @@ it('shows a guest the yields, and none from the future', async () => {
   expect(items.map(({ date }) => date.slice(8))).toEqual(['02', '03', '04', '05', '06', '07']);
 });
 
+it('works out a seven-day yield of 5.425% when the feed gives only the incomes', async () => {
+  const incomes = ['1.5787', '1.5461', '1.4670', '1.4223', '1.3845', '1.3674', '1.3671'];
+  await publish(Object.fromEntries(incomes.map((income, day) => [`2026-02-1${day}`, income])));
+  const { items } = await server.guest.get('/cash/yields');
+  expect(items.slice(5, 8).map((day) => day.sevenDayYield)).toEqual([null, '0.05425', null]);
+  await publish({ '2026-03-01': '1' });
+  expect(await cash()).toMatchObject({ sevenDayYield: '0.08698', incomePer10k: '1.0000' });
+});
+
 it('reconciles an accrual with the ledger', async () => {
   await server.db.run('UPDATE cash_accruals SET earning = earning + 1');
   expect(await findAccrualDifferences(server.db)).toMatchObject([

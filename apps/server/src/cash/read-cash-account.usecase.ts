@@ -1,26 +1,25 @@
 import type { CashAccount } from '@hecang/domain/cash/cash.schema';
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
 import { Database } from '../platform/database/database';
-import { SETTINGS, type Settings } from '../platform/settings';
 import { findCashFigures } from './cash-account.queries';
 import { findInstantRemaining } from './cash-move.queries';
-import { findLatestYield } from './cash-yield.queries';
+import { CashYields } from './cash-yields';
 
 @Injectable()
 export class ReadCashAccountUseCase {
   constructor(
     private readonly db: Database,
     private readonly calendar: Calendar,
-    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly yields: CashYields,
   ) {}
 
   async execute(userId: string): Promise<CashAccount> {
     const today = this.calendar.today();
-    const [figures, instantRemaining, latest] = await Promise.all([
+    const [figures, instantRemaining, [latest]] = await Promise.all([
       findCashFigures(this.db, userId, today),
       findInstantRemaining(this.db, userId, today),
-      findLatestYield(this.db, this.settings.CASH_FUND_CODE, today),
+      this.yields.latest(1, today),
     ]);
     return {
       userId,
