@@ -134,6 +134,16 @@ describe('a split of 1:1.041', () => {
   });
 });
 
+it('does not split the units that the same day reinvests', async () => {
+  const fund = await fundStepping('2.2', '1.05');
+  await market.distribute(fund, EX_DATE, { cashPerUnit: '0.1', splitRatio: '2' });
+  const investor = await buyerOf(fund, '2200');
+  await travelTo('2026-03-03 10:00');
+  await investor.put(`/holdings/${fund}/dividend-mode`, { dividendMode: 'reinvest' });
+  await travelTo('2026-03-09 10:00');
+  expect(await holdingOf(investor, fund)).toMatchObject({ units: '2095.24', totalProfit: '0.00' });
+});
+
 describe('a money fund', () => {
   async function moneyFund(through) {
     const fund = await market.addFund({ type: 'money', riskLevel: 'R1', standardFeeRate: '0' });

@@ -13,18 +13,21 @@ import type { Books } from './books';
 const NONE = '0.00';
 const NO_CHANGE = { units: NONE, cost: NONE, cashFlow: NONE };
 
+/** A distribution, with the units that a position held before its ex-date. */
+export type Entitlement = Distribution & { entitled: Big };
+
 /** Somebody who is selling everything is paid in cash, so that nothing is left behind. */
 export const reinvests = (position: Position): boolean =>
   position.holding.dividendMode === 'reinvest' && !position.isClosing;
 
 /** It is reinvested at `nav`, or paid in cash when there is none. */
 export function payDividend(
-  { day: confirmDate, unitsBefore }: Books,
+  { day: confirmDate }: Books,
   position: Position,
-  { date, cashPerUnit: rate }: Distribution,
+  { date, cashPerUnit: rate, entitled }: Entitlement,
   nav?: Decimal,
 ): void {
-  const amount = valueOfUnits(unitsBefore(position, date), rate);
+  const amount = valueOfUnits(entitled, rate);
   if (Big(amount).lte(0)) return;
   const dividend = { kind: 'dividend', date, confirmDate, amount, rate, ...NO_CHANGE } as const;
   const units = nav ? unitsBought(amount, NONE, nav) : NONE;
@@ -57,13 +60,13 @@ export function splitSales(
 }
 
 export function splitLots(
-  { day: confirmDate, unitsBefore }: Books,
+  { day: confirmDate }: Books,
   position: Position,
-  { date, splitRatio: rate }: Distribution,
+  { date, splitRatio: rate, entitled }: Entitlement,
 ): void {
   const isOlder = (lot: { tradeDate: string }): boolean => lot.tradeDate < date;
   // A split that arrives late finds units sold at the new NAV, and owes the rest of their worth.
-  const sold = unitsBefore(position, date).minus(unitsIn(position.lots.filter(isOlder)));
+  const sold = entitled.minus(unitsIn(position.lots.filter(isOlder)));
   const owed = toUnits(sold.times(rate).minus(sold));
   position.lots = position.lots.map((lot) => (isOlder(lot) ? splitLot(lot, rate) : lot));
   if (Big(owed).gt(0)) position.addLot({ tradeDate: date, confirmDate, units: owed, cost: NONE });

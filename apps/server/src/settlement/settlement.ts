@@ -84,12 +84,13 @@ export class Settlement {
     const dueOn = books.calendar.addTradingDays(distribution.date, 1);
     if (needsNav && this.awaitsNav(distribution, dueOn)) return false;
 
-    payDividend(books, position, distribution, needsNav ? books.navOf(distribution) : undefined);
+    const due = { ...distribution, entitled: books.unitsBefore(position, distribution.date) };
+    payDividend(books, position, due, needsNav ? books.navOf(distribution) : undefined);
     if (!Big(distribution.splitRatio).eq(1)) {
       const sales = (this.sales.get(position) ?? []).map((sale) => this.current(sale));
       const open = sales.filter((sale) => sale.status === 'submitted');
       for (const order of splitSales(position, open, distribution)) this.record({ order });
-      splitLots(books, position, distribution);
+      splitLots(books, position, due);
     }
     position.change({ distributedThrough: distribution.date });
     return true;
