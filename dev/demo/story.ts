@@ -4,6 +4,7 @@ import { cashSteps } from './steps/cash.steps';
 import { depositSteps } from './steps/deposit.steps';
 import { supportSteps } from './steps/support.steps';
 import { tradingSteps } from './steps/trading.steps';
+import { watchlistSteps } from './steps/watchlist.steps';
 
 /** Each feature's demo content and test investors' steps. On one day they go in this order. */
 export const STORY: DemoStep[][] = [
@@ -12,5 +13,6 @@ export const STORY: DemoStep[][] = [
   cashSteps,
   tradingSteps,
   depositSteps,
+  watchlistSteps,
   supportSteps,
 ];

@@ -25,6 +25,7 @@ import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
 import { StatementModule } from './statement/statement.module';
 import { SupportModule } from './support/support.module';
+import { WatchlistModule } from './watchlist/watchlist.module';
 
 @Module({
   imports: [
@@ -44,6 +45,7 @@ import { SupportModule } from './support/support.module';
     OrderModule,
     SettlementModule,
     DepositModule,
+    WatchlistModule,
     SupportModule,
     NewsModule,
     FeedModule,
