@@ -6,6 +6,7 @@ import { useSetParams } from '../core/navigation/use-set-params';
 import { UNKNOWN } from '../format/figures';
 import { FundList } from '../fund/fund-list';
 import { useFundPages } from '../fund/use-fund-pages';
+import { useNarrow } from '../theme/use-narrow';
 import { ChipGroup } from '../ui/Chip';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -30,6 +31,7 @@ function Place({ place }: { place: number | null }): ReactNode {
 export function RankingsScreen(params: RankingsParams): ReactNode {
   const { t } = useTranslation(['catalogue', 'fund']);
   const setParams = useSetParams<RankingsParams>();
+  const narrow = useNarrow();
   const { type, period = 'year' } = filtersIn(params);
   return (
     <Screen title={t('rankings.title')} scroll={false}>
@@ -52,6 +54,7 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
         empty={{ title: t('rankings.empty'), hint: t('rankings.emptyHint') }}
         // A fund's rank is within its type, so across types its place in the list stands instead.
         rowProps={({ rank }, index) => ({
+          middle: narrow ? null : undefined,
           leading: <Place place={rank && (type ? rank : index + 1)} />,
         })}
       />

@@ -15,5 +15,10 @@ export function TypeChips(props: TypeChipsProps): ReactNode {
     { value: undefined, label: t('filter.all') },
     ...types.map((value) => ({ value, label: t(`core:fundType.${value}`) })),
   ];
-  return <ChipGroup label={t('filter.type')} options={options} {...props} />;
+  // The line runs to the screen's edge, where a cut chip shows that it scrolls.
+  return (
+    <View className="-mr-4">
+      <ChipGroup label={t('filter.type')} options={options} {...props} />
+    </View>
+  );
 }
