@@ -1,6 +1,7 @@
 import { FUND_TYPES, type FundType } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useUser } from '../core/session/use-user';
 import { ChipGroup } from '../ui/Chip';
 import type { ChoiceProps } from '../ui/RadioList';
