@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { fonts } from '../theme/fonts';
 import { connectHttp } from './api/connect-http';
 import { watchConnectivity } from './api/connectivity';
+import { keepAppOffline } from './api/keep-app-offline';
 import { restoreQueryCache } from './api/stored-queries';
 import { useSession } from './session/session-store';
 
@@ -11,5 +12,7 @@ export async function startUp(apiUrl: string): Promise<void> {
   z.config(z.locales.zhCN());
   connectHttp(apiUrl);
   watchConnectivity(apiUrl);
-  await Promise.allSettled([loadAsync(fonts), useSession.persist.rehydrate(), restoreQueryCache()]);
+  keepAppOffline();
+  const signedIn = Promise.resolve(useSession.persist.rehydrate());
+  await Promise.allSettled([loadAsync(fonts), signedIn.then(restoreQueryCache)]);
 }

@@ -1,7 +1,8 @@
 import { getListSupportMessagesQueryKey, listSupportMessages } from '@hecang/api-client/support';
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lazyPart } from '../core/api/lazy-part';
 import { usePages } from '../core/api/use-pages';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -9,7 +10,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { AgentStatus, RequestAgentButton } from './agent-status';
 import { Composer } from './composer';
 
-const Transcript = lazy(() => import('./transcript'));
+const Transcript = lazyPart(() => import('./transcript'));
 
 export function ChatScreen({ orderId }: { orderId?: string }): ReactNode {
   const { t } = useTranslation('help');

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
+import { recheckConnectivity, useOnline } from '../core/api/connectivity';
 import { useColors } from '../theme/use-colors';
 
 /** A browser has no such gesture. */
@@ -7,6 +8,7 @@ export function usePullToRefresh(
   reload: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> | undefined {
   const { primary } = useColors();
+  const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
   if (Platform.OS === 'web') return undefined;
 
@@ -17,8 +19,8 @@ export function usePullToRefresh(
 
   return (
     <RefreshControl
-      refreshing={refreshing}
-      onRefresh={pull}
+      refreshing={refreshing && online}
+      onRefresh={online ? pull : recheckConnectivity}
       tintColor={primary}
       colors={[primary]}
     />

@@ -1,8 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
-import { onUserChange } from '../session/session-store';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { currentUserId, onUserChange } from '../session/session-store';
 import { CACHE_LIFE_MS, queryClient } from './query-client';
 
 /** Android cannot read back an entry of more than 2 MB. */
@@ -19,6 +25,11 @@ function serializeNewest(client: PersistedClient): string {
   let room = MAX_CHARACTERS;
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // A failed call's error holds its headers, and with them the token.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
     .filter((query) => (room -= JSON.stringify(query).length) > 0);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
@@ -29,28 +40,38 @@ const persister = createAsyncStoragePersister({
   serialize: serializeNewest,
 });
 
+/** The stored cache names its owner, and is thrown away when the app starts as anybody else. */
+const forCurrentUser = (): PersistQueryClientOptions => ({
+  queryClient,
+  persister,
+  buster: currentUserId() ?? 'guest',
+  maxAge: CACHE_LIFE_MS,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) => Boolean(query.state.data),
+    serializeData: firstPages,
+  },
+});
+
+let stopStoring: (() => void) | undefined;
+
 onUserChange(() => {
+  stopStoring?.();
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  for (const query of queryClient.getQueryCache().getAll()) query.reset();
   void persister.removeClient();
-  queryClient
-    .getQueryCache()
-    .getAll()
-    .forEach((query) => query.reset());
+  // Takes the place of a throttled write of the last person's data, if one is waiting.
+  void persistQueryClientSave(forCurrentUser());
+  stopStoring = persistQueryClientSubscribe(forCurrentUser());
   // Once screens have rendered for the new person, so that only their queries are asked again.
   setTimeout(() => void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false }));
 });
 
 /** What was seen before shows at once, also offline, and is read again as it is shown. */
 export async function restoreQueryCache(): Promise<void> {
-  const [, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: CACHE_LIFE_MS,
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => Boolean(query.state.data),
-      serializeData: firstPages,
-    },
-  });
-  await restored;
-  await queryClient.invalidateQueries();
+  try {
+    await persistQueryClientRestore(forCurrentUser());
+    await queryClient.invalidateQueries();
+  } finally {
+    stopStoring = persistQueryClientSubscribe(forCurrentUser());
+  }
 }

@@ -1,20 +1,22 @@
 import type { SignInReply } from '@hecang/domain/account/account.schema';
-import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { followOtherTabs } from './follow-other-tabs';
 import { secretStorage } from './secret-storage';
-
-const STORAGE_KEY = 'hecang.session';
 
 export const useSession = create(
   persist<{ session: SignInReply | null }>(() => ({ session: null }), {
-    name: STORAGE_KEY,
+    name: 'hecang.session',
     storage: createJSONStorage(() => secretStorage),
     skipHydration: true,
   }),
 );
 
+followOtherTabs(useSession);
+
 export const currentSession = (): SignInReply | null => useSession.getState().session;
+
+export const currentUserId = (): string | undefined => currentSession()?.user.id;
 
 export const setSession = (session: SignInReply | null): void =>
   void useSession.setState({ session });
@@ -28,12 +30,5 @@ useSession.persist.onFinishHydration(() => (restored = true));
 export function onUserChange(listener: (previousUserId: string | undefined) => void): void {
   useSession.subscribe(({ session }, { session: previous }) => {
     if (restored && session?.user.id !== previous?.user.id) listener(previous?.user.id);
-  });
-}
-
-// Tabs of one browser share a sign-in, so each follows what the others store.
-if (Platform.OS === 'web') {
-  window.addEventListener('storage', ({ key }) => {
-    if (key === STORAGE_KEY) void useSession.persist.rehydrate();
   });
 }

@@ -1,6 +1,7 @@
 import { daysBetween, type BusinessDate } from '@hecang/domain/calendar/business-date';
-import { lazy, memo, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { memo, Suspense, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { lazyPart } from '../../core/api/lazy-part';
 import type { ColorName } from '../../theme/tokens';
 import { Text } from '../Text';
 import { gridValues } from './chart-scale';
@@ -8,7 +9,7 @@ import { Dot } from './Dot';
 import { ScrubLayer } from './ScrubLayer';
 import type { Series } from './TrendPlot';
 
-const TrendPlot = memo(lazy(() => import('./TrendPlot')));
+const TrendPlot = memo(lazyPart(() => import('./TrendPlot')));
 const HEIGHT = 150;
 const MONTHS_SHOWN_FROM_DAYS = 200;
 
