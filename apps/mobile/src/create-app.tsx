@@ -20,6 +20,7 @@ import type { PushGateway } from './core/push-gateway.port';
 import { startUp } from './core/start-up';
 import { PushListener } from './notification/push-listener';
 import { ToastHost } from './ui/Toast';
+import { useWatchlistSync } from './watchlist/use-watchlist-sync';
 
 export interface AppParts {
   apiUrl: string;
@@ -28,6 +29,7 @@ export interface AppParts {
 
 function RunningApp(): ReactNode {
   useLiveEvents();
+  useWatchlistSync();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <>

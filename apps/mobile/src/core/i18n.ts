@@ -20,6 +20,7 @@ import { securityTexts } from '../security/texts';
 import { signInTexts } from '../sign-in/texts';
 import { tradeProofTexts } from '../trade-proof/texts';
 import { tradeTexts } from '../trade/texts';
+import { watchlistTexts } from '../watchlist/texts';
 import { coreTexts } from './texts';
 
 const texts = {
@@ -44,6 +45,7 @@ const texts = {
   signIn: signInTexts,
   trade: tradeTexts,
   tradeProof: tradeProofTexts,
+  watchlist: watchlistTexts,
 };
 
 declare module 'i18next' {

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
 import { Button } from '../ui/Button';
 import { Footnote } from '../ui/Footnote';
+import { WatchStar } from '../watchlist/watch-star';
 
 export function FundActions({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation('fund');
@@ -17,6 +18,7 @@ export function FundActions({ fund }: { fund: Fund }): ReactNode {
     <>
       {block !== null && <Footnote text={block} />}
       <View className="flex-row items-center gap-3">
+        <WatchStar fund={fund} />
         <Button
           label={t('buy')}
           disabled={block !== null}

@@ -3,41 +3,55 @@ import { dateOf } from '@hecang/domain/calendar/business-date';
 import { cutOffOf } from '@hecang/domain/calendar/trading-calendar';
 import { MAX_CODES } from '@hecang/domain/fund/fund-query.schema';
 import type { Estimate } from '@hecang/domain/fund/quote.schema';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { useNow } from '../core/time/business-time';
 
-const onScreen = new Set<{ code: string }>();
+const NO_ESTIMATE = { estimate: null, estimateAt: null, estimateChange: null };
+
+const onScreen = new Set<string[]>();
 
 async function readThoseOnScreen(signal: AbortSignal): Promise<Record<string, Estimate>> {
-  const codes = [...new Set([...onScreen].map(({ code }) => code))].slice(-MAX_CODES);
+  const codes = [...new Set([...onScreen].flat())].slice(-MAX_CODES);
   const { items } = await listEstimates({ codes: codes.join() }, undefined, signal);
   return Object.fromEntries(items.map((estimate) => [estimate.code, estimate]));
 }
 
 /**
- * A fund's estimate as it moves, or null when it has none just now. Every fund on screen shares
- * one small query, and a caller renders again only when its own estimate changes.
+ * The funds with their estimates as they move. Every fund on screen shares one small query, and a
+ * caller renders again only when one of its own estimates changes.
  */
-export function useLiveEstimate(fund: Estimate): (Estimate & { estimateAt: string }) | null {
-  const { code } = fund;
+export function useLiveEstimates<Fund extends Estimate>(funds: readonly Fund[]): Fund[] {
+  const codes = funds.map((fund) => fund.code).join();
   const now = useNow();
   // Before the query subscribes, so that a first read covers every row that came with this one.
   useLayoutEffect(() => {
-    const entry = { code };
+    const entry = codes.split(',').filter(Boolean);
     onScreen.add(entry);
     return () => void onScreen.delete(entry);
-  }, [code]);
-  const { data: live } = useQuery({
+  }, [codes]);
+  const { data } = useQuery({
     queryKey: getListEstimatesQueryKey(),
     queryFn: ({ signal }) => readThoseOnScreen(signal),
-    select: (estimates) => estimates[code],
+    select: (estimates) => funds.map((fund) => estimates[fund.code] ?? null),
+    // A screen that is covered by another asks for nothing until it shows again.
+    enabled: useIsFocused() && funds.length > 0,
     // A fund arrives with its estimate, so only a live event calls for a read.
     initialData: {},
     staleTime: Infinity,
   });
 
-  const latest = live && (live.estimateAt ?? '') >= (fund.estimateAt ?? '') ? live : fund;
-  const { estimateAt } = latest;
-  return estimateAt && now < cutOffOf(dateOf(estimateAt)) ? { ...latest, estimateAt } : null;
+  return funds.map((fund, index) => {
+    const live = data[index];
+    const latest = live && (live.estimateAt ?? '') >= (fund.estimateAt ?? '') ? live : fund;
+    const current = latest.estimateAt && now < cutOffOf(dateOf(latest.estimateAt));
+    return { ...fund, ...(current ? latest : NO_ESTIMATE) };
+  });
+}
+
+/** Null when the fund has no estimate just now. */
+export function useLiveEstimate(fund: Estimate): (Estimate & { estimateAt: string }) | null {
+  const [latest] = useLiveEstimates([fund]);
+  return latest?.estimateAt ? { ...latest, estimateAt: latest.estimateAt } : null;
 }

@@ -1,33 +1,19 @@
 import type { Page } from '@hecang/domain/api/page.schema';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { reasonOf } from '../core/api/reason-of';
 import type { Pages } from '../core/api/use-pages';
-import { Divider } from './Card';
+import { CardList, type CardRows } from './CardList';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Footnote } from './Footnote';
 import { useShownAsOf } from './OfflineBanner';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
 import { TextButton } from './TextButton';
-import { usePullToRefresh } from './use-pull-to-refresh';
 
-const FROM_THE_TOP = { disabled: true };
-
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends CardRows<Item> {
   pages: Pages<Page<Item>>;
-  keyOf: (item: Item) => string;
-  /** A row brings its own vertical padding. Together the rows form one card. */
-  renderRow: (item: Item, index: number) => ReactNode;
   empty: EmptyStateProps;
-  /** Scrolls away above the card. */
-  header?: ReactElement;
-  /** Column titles, inside the top of the card. */
-  columns?: ReactNode;
-  /** Shown after the last page. */
-  footer?: ReactNode;
 }
 
 function ListEnd({ pages, footer }: Pick<PagedListProps<unknown>, 'pages' | 'footer'>): ReactNode {
@@ -44,44 +30,28 @@ function ListEnd({ pages, footer }: Pick<PagedListProps<unknown>, 'pages' | 'foo
 }
 
 /** A virtualised list that pages by cursor, with its loading, empty, failed and offline states. */
-export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
-  const { pages, keyOf, renderRow, empty, header, columns, footer } = props;
+export function PagedList<Item>({
+  pages,
+  empty,
+  footer,
+  ...rows
+}: PagedListProps<Item>): ReactNode {
   const items = useMemo(() => pages.data?.pages.flatMap((page) => page.items) ?? [], [pages.data]);
-  const refreshControl = usePullToRefresh(pages.refetch);
   useShownAsOf(pages.dataUpdatedAt);
-
-  const cornersOf = (index: number): string =>
-    `${index === 0 ? 'rounded-t-2xl' : ''} ${index === items.length - 1 ? 'rounded-b-2xl' : ''}`;
-
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View className={`bg-card px-4 ${cornersOf(index)}`}>
-          {index === 0 ? columns : <Divider />}
-          {renderRow(item, index)}
-        </View>
-      )}
-      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
-      ListEmptyComponent={
+    <CardList
+      {...rows}
+      items={items}
+      whenEmpty={
         <QueryView query={pages} skeleton={<Skeleton rows={7} />}>
           {() => <EmptyState {...empty} />}
         </QueryView>
       }
-      ListFooterComponent={
-        <View className="py-4">
-          {items.length > 0 && <ListEnd pages={pages} footer={footer} />}
-        </View>
-      }
+      footer={<ListEnd pages={pages} footer={footer} />}
+      onRefresh={pages.refetch}
       onEndReached={() =>
         pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: !pages.isFetchingNextPage })
       }
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
+import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
 import { agreementRoutes } from '../../agreement/routes';
@@ -25,12 +26,14 @@ import { profileRoutes } from '../../profile/routes';
 import { securityRoutes } from '../../security/routes';
 import { signInRoutes } from '../../sign-in/routes';
 import { tradeRoutes } from '../../trade/routes';
+import { WatchlistScreen } from '../../watchlist/watchlist-screen';
 import { NotFoundScreen } from './not-found-screen';
 import type { ParamListOf, Routes, TabRoutes } from './route';
 
 export const tabRoutes = {
   Home: { path: '', screen: HomeScreen, icon: House },
   Funds: { path: 'funds', screen: CatalogueScreen, icon: ChartLine },
+  Watchlist: { path: 'watchlist', screen: WatchlistScreen, icon: Star },
   Discover: { path: 'discover', screen: DiscoverScreen, icon: Compass },
   Me: { path: 'me', screen: MeScreen, icon: UserRound },
 } satisfies TabRoutes;
