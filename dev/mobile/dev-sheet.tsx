@@ -15,6 +15,7 @@ import { useState, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { inventIdentity } from '../stand-ins/identities';
 import { TEST_LOGINS, TEST_TRADE_PASSWORD } from '../test-logins';
+import { CaughtMail } from './caught-mail';
 import { postDev, useDevPoll } from './dev-calls';
 
 const SMS_SHOWN = 3;
@@ -82,6 +83,7 @@ export function DevSheet({ onClose }: { onClose: () => void }): ReactNode {
         title={inbox.length > 0 ? '短信' : '短信（还没有）'}
         lines={inbox.slice(0, SMS_SHOWN).map(({ mobile, text }) => `${mobile} ${text}`)}
       />
+      <CaughtMail />
       {officeUrl ? (
         <Button
           label="打开后台"

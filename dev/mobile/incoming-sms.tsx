@@ -18,9 +18,8 @@ export function IncomingSms(): ReactNode {
       if (response.config.method !== 'post') return response;
       setText(undefined);
       if (codeSentSchema.safeParse(response.data).success) {
-        void request<Page<{ text: string }>>({ url: '/dev/sms' }).then(({ items }) =>
-          setText(items[0]?.text),
-        );
+        const url = response.config.url?.startsWith('/statements') ? '/dev/mail' : '/dev/sms';
+        void request<Page<{ text: string }>>({ url }).then(({ items }) => setText(items[0]?.text));
       }
       return response;
     });
