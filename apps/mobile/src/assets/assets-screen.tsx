@@ -9,6 +9,7 @@ import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
 import { AllocationBar } from './allocation-bar';
 import { AssetsHero } from './assets-hero';
+import { AssetsShortcuts } from './assets-shortcuts';
 import { HoldingList } from './holding-list';
 import { SavingsCard } from './savings-card';
 import { UnderWayCard } from './under-way-card';
@@ -49,6 +50,7 @@ export function AssetsScreen(): ReactNode {
             <AssetsHero assets={assets} />
             {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
             {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
+            <AssetsShortcuts />
             <HoldingList holdings={assets.holdings} />
             <SavingsCard parts={assets.parts} />
           </>

@@ -8,7 +8,7 @@ import { DividendModeSheet } from './dividend-mode-sheet';
 import { isHeld } from './is-held';
 
 export function HoldingLinksCard({ holding }: { holding: HoldingDetail }): ReactNode {
-  const { t } = useTranslation('assets');
+  const { t } = useTranslation(['assets', 'profit']);
   const { navigate } = useAppNavigation();
   const [choosing, setChoosing] = useState(false);
   const { fundCode } = holding;
@@ -22,6 +22,7 @@ export function HoldingLinksCard({ holding }: { holding: HoldingDetail }): React
             onPress={() => setChoosing(true)}
           />
         )}
+        <ListRow label={t('profit:title')} onPress={() => navigate('Profits', { fundCode })} />
         <ListRow
           label={t('holding.rules')}
           onPress={() => navigate('FundRules', { code: fundCode })}

@@ -19,7 +19,9 @@ export interface HoldingParams {
   portfolioId?: string;
 }
 
-export const paramsOf = (holding: HoldingDetail): HoldingParams => ({
+export const paramsOf = (
+  holding: Pick<HoldingDetail, 'fundCode' | 'portfolioId'>,
+): HoldingParams => ({
   code: holding.fundCode,
   ...(holding.portfolioId !== null && { portfolioId: holding.portfolioId }),
 });

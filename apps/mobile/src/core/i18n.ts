@@ -16,8 +16,10 @@ import { newsTexts } from '../news/texts';
 import { notificationTexts } from '../notification/texts';
 import { orderTexts } from '../order/texts';
 import { profileTexts } from '../profile/texts';
+import { profitTexts } from '../profit/texts';
 import { securityTexts } from '../security/texts';
 import { signInTexts } from '../sign-in/texts';
+import { statementTexts } from '../statement/texts';
 import { tradeProofTexts } from '../trade-proof/texts';
 import { tradeTexts } from '../trade/texts';
 import { watchlistTexts } from '../watchlist/texts';
@@ -41,8 +43,10 @@ const texts = {
   notification: notificationTexts,
   order: orderTexts,
   profile: profileTexts,
+  profit: profitTexts,
   security: securityTexts,
   signIn: signInTexts,
+  statement: statementTexts,
   trade: tradeTexts,
   tradeProof: tradeProofTexts,
   watchlist: watchlistTexts,

@@ -23,8 +23,10 @@ import { notificationRoutes } from '../../notification/routes';
 import { orderRoutes } from '../../order/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { profileRoutes } from '../../profile/routes';
+import { profitRoutes } from '../../profit/routes';
 import { securityRoutes } from '../../security/routes';
 import { signInRoutes } from '../../sign-in/routes';
+import { statementRoutes } from '../../statement/routes';
 import { tradeRoutes } from '../../trade/routes';
 import { WatchlistScreen } from '../../watchlist/watchlist-screen';
 import { NotFoundScreen } from './not-found-screen';
@@ -51,6 +53,8 @@ export const stackRoutes = {
   ...orderRoutes,
   ...newsRoutes,
   ...assetsRoutes,
+  ...profitRoutes,
+  ...statementRoutes,
   ...profileRoutes,
   ...agreementRoutes,
   ...assessmentRoutes,

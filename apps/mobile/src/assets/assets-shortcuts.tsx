@@ -1,0 +1,21 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Download from 'lucide-react-native/icons/download';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { ShortcutGrid } from '../ui/ShortcutGrid';
+
+export function AssetsShortcuts(): ReactNode {
+  const { t } = useTranslation(['profit', 'statement']);
+  const { navigate } = useAppNavigation();
+  return (
+    <ShortcutGrid
+      shortcuts={[
+        { icon: CalendarDays, label: t('title'), onPress: () => navigate('Profits') },
+        { icon: ReceiptText, label: t('fees.title'), onPress: () => navigate('FeeBill') },
+        { icon: Download, label: t('statement:title'), onPress: () => navigate('Statement') },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isHeld } from '../assets/is-held';
+import { useAssets } from '../assets/use-assets';
+import { PastReturnsNote } from '../ui/Footnote';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { AllocationCard } from './allocation-card';
+import { AssetsCurveCard } from './assets-curve-card';
+import { FeeSummaryCard } from './fee-summary-card';
+import { ProfitCalendar } from './profit-calendar';
+import { RealReturnCard } from './real-return-card';
+
+/** With `fundCode`, it is the calendar of that fund alone. */
+export function ProfitScreen({ fundCode }: { fundCode?: string }): ReactNode {
+  const { t } = useTranslation('profit');
+  const assets = useAssets();
+  const fundName = assets.data?.holdings.find((held) => held.fundCode === fundCode)?.fundName;
+  return (
+    <Screen title={fundName ?? t('title')}>
+      <QueryView query={assets}>
+        {({ profitDate, holdings }) => (
+          <>
+            <ProfitCalendar startAt={profitDate} fundCode={fundCode} />
+            {fundCode === undefined && (
+              <>
+                <RealReturnCard />
+                <AssetsCurveCard />
+                {holdings.some(isHeld) && <AllocationCard holdings={holdings} />}
+                <FeeSummaryCard />
+              </>
+            )}
+            <PastReturnsNote />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

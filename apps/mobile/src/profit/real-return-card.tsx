@@ -1,0 +1,70 @@
+import { getGetRealReturnQueryKey, getRealReturn } from '@hecang/api-client/profit';
+import type { ReturnComparison } from '@hecang/domain/insight/real-return.schema';
+import { withThousands, type Decimal } from '@hecang/domain/number/decimal';
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMoneyQuery } from '../assets/use-money-query';
+import { formatReturn, toneOfChange } from '../format/figures';
+import { useChartPeriod } from '../fund/use-chart-period';
+import { Caption } from '../ui/Caption';
+import { Card } from '../ui/Card';
+import { Return } from '../ui/Change';
+import { QueryView } from '../ui/QueryView';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+const inPoints = (fraction: Decimal): { points: string } => ({
+  points: withThousands(Big(fraction).abs().times(100)),
+});
+
+function Comparison({
+  from,
+  to,
+  annualised,
+  timing,
+  fees,
+  ...returns
+}: ReturnComparison): ReactNode {
+  const { t } = useTranslation('profit', { keyPrefix: 'real' });
+  const measure = annualised ? 'annualised' : 'whole';
+  const timingWords = t(`timing.${toneOfChange(formatReturn(timing))}`, inPoints(timing));
+  const feeWords = toneOfChange(formatReturn(fees)) === 'fall' ? t('fees', inPoints(fees)) : '';
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-x-3">
+        {(['investor', 'funds', 'index'] as const).map((whose) => (
+          <View key={whose} className="min-w-[26%] grow">
+            <Caption>{t(whose === 'investor' ? measure : whose)}</Caption>
+            <Return value={returns[whose]} size="heading" strong />
+          </View>
+        ))}
+      </View>
+      <Text size="label" tone="secondary">
+        {timingWords + feeWords}
+      </Text>
+      <Caption>{t(`${measure}Note`, { from, to })}</Caption>
+    </View>
+  );
+}
+
+export function RealReturnCard(): ReactNode {
+  const { t } = useTranslation('profit', { keyPrefix: 'real' });
+  const { period, periodChips, placeholderData } = useChartPeriod();
+  const query = useMoneyQuery(
+    getGetRealReturnQueryKey({ period }),
+    () => getRealReturn({ period }),
+    placeholderData,
+  );
+  return (
+    <Card title={t('title')}>
+      <QueryView query={query} skeleton={<Skeleton rows={2} bare />}>
+        {({ comparison }) =>
+          comparison ? <Comparison {...comparison} /> : <Caption>{t('empty')}</Caption>
+        }
+      </QueryView>
+      {periodChips}
+    </Card>
+  );
+}
