@@ -51,10 +51,10 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
         key={`${type} ${period}`}
         pages={useFundPages({ type, period })}
         period={period}
+        returnsOnly={narrow}
         empty={{ title: t('rankings.empty'), hint: t('rankings.emptyHint') }}
         // A fund's rank is within its type, so across types its place in the list stands instead.
         rowProps={({ rank }, index) => ({
-          middle: narrow ? null : undefined,
           leading: <Place place={rank && (type ? rank : index + 1)} />,
         })}
       />

@@ -17,6 +17,8 @@ import { useLiveEstimate } from './use-live-estimate';
 interface FundListProps {
   pages: Pages<FundPage>;
   period?: ReturnPeriod;
+  /** Leaves out the NAV and estimate. */
+  returnsOnly?: boolean;
   header?: ReactElement;
   empty?: Partial<EmptyStateProps>;
   rowProps?: (fund: Fund, index: number) => Partial<FundRowProps>;
@@ -28,7 +30,13 @@ function NavTitle({ fund }: { fund: Fund }): ReactNode {
   return live ? t('list.navAndEstimate', { time: timeOf(live.estimateAt) }) : t('list.nav');
 }
 
-function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): ReactNode {
+interface ColumnsProps {
+  page: FundPage;
+  period: ReturnPeriod;
+  returnsOnly?: boolean;
+}
+
+function Columns({ page, period, returnsOnly }: ColumnsProps): ReactNode {
   const { t } = useTranslation('fund');
   const priced = page.items.filter((fund) => fund.type !== 'money');
   const sample = priced.find((fund) => fund.estimateAt) ?? priced[0];
@@ -37,7 +45,9 @@ function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): Re
       <Caption className="flex-1">
         {t('list.total', { total: withThousands(page.total, 0) })}
       </Caption>
-      <Caption>{sample ? <NavTitle fund={sample} /> : t('figure.sevenDayYield')}</Caption>
+      {!returnsOnly && (
+        <Caption>{sample ? <NavTitle fund={sample} /> : t('figure.sevenDayYield')}</Caption>
+      )}
       <View className={RETURN_COLUMN}>
         <Caption tone="primary">{t(`period.${period}`)}</Caption>
       </View>
@@ -48,6 +58,7 @@ function Columns({ page, period }: { page: FundPage; period: ReturnPeriod }): Re
 export function FundList({
   pages,
   period = 'year',
+  returnsOnly,
   header,
   empty,
   rowProps,
@@ -59,10 +70,15 @@ export function FundList({
       pages={pages}
       keyOf={(fund) => fund.code}
       renderRow={(fund, index) => (
-        <FundRow fund={fund} period={period} {...rowProps?.(fund, index)} />
+        <FundRow
+          fund={fund}
+          period={period}
+          middle={returnsOnly ? null : undefined}
+          {...rowProps?.(fund, index)}
+        />
       )}
       header={header}
-      columns={firstPage && <Columns page={firstPage} period={period} />}
+      columns={firstPage && <Columns page={firstPage} period={period} returnsOnly={returnsOnly} />}
       empty={{ icon: SearchX, title: t('list.empty'), ...empty }}
       footer={<PastReturnsNote />}
     />
