@@ -5,10 +5,15 @@ import { formatYuan } from '../format/figures';
 
 const ROUND_AMOUNTS = ['1000', '5000', '10000'];
 
-/** Round amounts, and all of a balance that has anything in it. */
-export function amountPresets(balance: Decimal = '0'): { label: string; value: string }[] {
+/** Round amounts and all of the balance, leaving out those under the minimum. */
+export function amountPresets(
+  balance: Decimal = '0',
+  minimum: Decimal = '0.01',
+): { label: string; value: string }[] {
   const round = ROUND_AMOUNTS.map((value) => ({ value, label: withThousands(value, 0) }));
-  return Big(balance).gt(0) ? [...round, { value: balance, label: t('cash:all') }] : round;
+  return [...round, { value: balance, label: t('cash:all') }].filter(({ value }) =>
+    Big(value).gte(minimum),
+  );
 }
 
 /** `确认充值 ¥100.00`, once there is an amount. */

@@ -36,7 +36,7 @@ function YieldHistory({ days, children }: PropsWithChildren<{ days: CashYield[] 
         </Text>
         {children}
       </View>
-      <Caption className="-mt-1.5 mb-1.5">
+      <Caption className="mb-1.5">
         {day
           ? t('chart.day', { date: day.date, income: formatNav(day.incomePer10k) })
           : t('chart.empty')}

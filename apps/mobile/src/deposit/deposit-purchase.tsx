@@ -10,7 +10,7 @@ import { formatPercent, formatYuan, UNKNOWN } from '../format/figures';
 import { TradeFooter } from '../trade-proof/trade-footer';
 import { useMask } from '../ui/Amount';
 import { AmountField } from '../ui/AmountField';
-import { Button } from '../ui/Button';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
@@ -78,19 +78,18 @@ function Preview({ form: { amount, termDays, rate } }: { form: DepositForm }): R
   );
 }
 
+/** While cash is short, the main button leads to a top-up of the difference. */
 function PurchaseFooter({ form }: { form: DepositForm }): ReactNode {
   const { t } = useTranslation('deposit', { keyPrefix: 'buy' });
-  const navigation = useAppNavigation();
-  const topUp = (): void => navigation.navigate('TopUp', { amount: form.shortfall });
+  const { navigate } = useAppNavigation();
+  const { shortfall, blockedBy } = form;
+  const action = shortfall
+    ? { label: t('topUp'), onPress: () => navigate('TopUp', { amount: shortfall }) }
+    : { label: withAmount(t('confirm'), form.amount), onPress: form.submit, blockedBy };
   return (
-    <TradeFooter
-      trade={form.trade}
-      label={withAmount(t('confirm'), form.amount)}
-      blockedBy={form.blockedBy}
-      onPress={form.submit}
-    >
-      {form.shortfall !== undefined && (
-        <Button label={t('topUp')} variant="secondary" compact onPress={topUp} />
+    <TradeFooter {...action} trade={form.trade}>
+      {shortfall !== undefined && (
+        <Banner text={t('shortfall', { amount: formatYuan(shortfall) })} />
       )}
     </TradeFooter>
   );
@@ -114,7 +113,7 @@ export function DepositPurchase({
           label={t('buy.amount')}
           hint={t('buy.available', { amount: available })}
           placeholder={minimum ?? t('buy.placeholder')}
-          presets={amountPresets(form.balance)}
+          presets={amountPresets(form.balance, offer.minAmount)}
           onSubmitEditing={() => form.submit()}
         />
         <Preview form={form} />

@@ -27,17 +27,16 @@ export function FixedIncomeRow({ product }: { product: FixedIncomeProduct }): Re
         </Text>
         <Tag label={t(`core:productRisk.${product.riskLevel}`)} />
       </View>
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
-        <View>
+      <View>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text size="title" tone="rise" strong>
             {rates}
           </Text>
           <Caption>{t('rate')}</Caption>
         </View>
-        <View className="shrink grow items-end">
-          <Text size="label">{t('days', { days })}</Text>
-          <Caption>{product.issuer}</Caption>
-        </View>
+        <Text size="label" tone="secondary">
+          {t('days', { days })} · {product.issuer}
+        </Text>
       </View>
       <QuotaBar product={product} />
     </Touchable>

@@ -74,12 +74,10 @@ export function useDepositForm(offer: DepositOffer, params: DepositParams): Depo
   const fault = offer.faultIn?.(amount);
   const isShort = !fault && amount && balance && Big(amount).gt(balance);
   const shortfall = isShort ? toMoney(Big(amount).minus(balance)) : undefined;
-  const blockedBy = shortfall
-    ? t('shortfall', { amount: formatYuan(shortfall) })
-    : (fault ?? risk.blockedBy);
+  const blockedBy = fault ?? risk.blockedBy;
 
   const submit = handleSubmit(({ days, amount }) => {
-    if (blockedBy) return;
+    if (blockedBy ?? shortfall) return;
     const terms = { amount, termDays: days, quotedRate: rate, riskConfirmed };
     trade.start({
       summary: t('summary', { name: offer.name, days }),
