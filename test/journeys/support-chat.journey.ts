@@ -28,6 +28,7 @@ test('an investor asks, is put through, and an agent answers', async ({ phone, o
   await office.field('回复内容').fill('您好，请问是<b>哪一只</b>基金？');
   await office.field('回复内容').press('Enter');
   await expect(phone.text('您好，请问是<b>哪一只</b>基金？')).toBeVisible();
+  await expect(chats.filter({ hasText: '待回复' })).toHaveCount(1);
 
   await phone.page.context().setOffline(true);
   await phone.field('消息').fill('是一只债券基金');

@@ -14,7 +14,7 @@ export default function DeskPage(): ReactNode {
   return (
     <Page title="在线客服">
       <Flex gap={12} style={{ height: 'calc(100vh - 150px)', minHeight: 420 }}>
-        <Card styles={pane} style={{ flex: '0 0 250px' }}>
+        <Card styles={pane} style={{ flex: '0 0 max(21%, 210px)' }}>
           <ChatList selectedId={userId} onSelect={(chat) => setParams({ chat })} />
         </Card>
         <Card styles={pane} style={{ flex: 1, minWidth: 300 }}>
@@ -29,7 +29,7 @@ export default function DeskPage(): ReactNode {
           )}
         </Card>
         {userId && (
-          <Card styles={pane} style={{ flex: '0 1 290px' }}>
+          <Card styles={pane} style={{ flex: '0 0 26%' }}>
             <InvestorAside userId={userId} />
           </Card>
         )}

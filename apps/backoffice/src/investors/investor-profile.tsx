@@ -51,7 +51,12 @@ export function InvestorProfile(investor: InvestorDetail): ReactNode {
         layout="vertical"
         size="small"
         colon={false}
-        items={Object.entries(facts).map(([label, fact]) => ({ label, children: fact || UNKNOWN }))}
+        styles={{ content: { marginBlock: '-6px 6px' } }}
+        items={Object.entries(facts).map(([label, fact]) => ({
+          label,
+          children: fact || UNKNOWN,
+          style: { width: '25%' },
+        }))}
       />
       <Divider size="middle" />
       <Flex>

@@ -6,7 +6,7 @@ import { moneyText, orUnknown, timeText, UNKNOWN } from '../ui/format';
 
 const KINDS: Record<OrderKind, [buying: string, selling?: string]> = {
   buy: ['买入'],
-  redeem: ['赎回'],
+  redeem: ['卖出'],
   convert: ['转换转入', '转换转出'],
   plan: ['定投'],
   term: ['理财'],
@@ -56,10 +56,11 @@ export const orderColumns: TableColumnsType<Order> = [
     ),
   },
   { title: '金额', dataIndex: 'amount', align: 'right', render: moneyText },
-  { title: '份额', dataIndex: 'units', align: 'right', render: unitsText },
+  { title: '份额', dataIndex: 'units', width: 110, align: 'right', render: unitsText },
   { title: '手续费', dataIndex: 'fee', align: 'right', render: moneyText },
   {
     title: '交易日净值',
+    width: 96,
     align: 'right',
     render: (_, order) => (
       <>
@@ -70,7 +71,7 @@ export const orderColumns: TableColumnsType<Order> = [
   },
   {
     title: '状态',
-    width: 170,
+    width: '13%',
     align: 'right',
     render: (_, order) => (
       <>

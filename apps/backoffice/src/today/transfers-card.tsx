@@ -12,7 +12,7 @@ import { InvestorLink } from '../ui/investor-link';
 import { PagedTable } from '../ui/paged-table';
 import { REFRESH_MS } from './use-work-queues';
 
-const DIRECTIONS = { debit: '从银行卡扣款', credit: '付款到银行卡' };
+const DIRECTIONS = { debit: '扣款', credit: '付款' };
 
 const columns: TableColumnsType<UnknownTransfer> = [
   { title: '发起时间', dataIndex: 'createdAt', render: timeText },
@@ -23,7 +23,7 @@ const columns: TableColumnsType<UnknownTransfer> = [
     title: '银行参考号',
     render: (_, { reference }) => <Typography.Text copyable>{reference}</Typography.Text>,
   },
-  { title: '已尝试', render: (_, { attempts }) => `${attempts} 次` },
+  { title: '已尝试', width: 64, render: (_, { attempts }) => `${attempts} 次` },
   {
     title: '操作',
     width: 120,

@@ -18,6 +18,7 @@ export class ChatWriter {
   async say(tx: Transaction, message: NewMessage): Promise<SupportMessage> {
     await this.live.toInvestors(tx, [message.userId], '/support/messages');
     await this.live.toStaff(tx, `/staff/chats/${message.userId}`);
+    await this.live.toStaff(tx, '/staff/desk');
     return insertMessage(tx, { ...message, text: maskLongNumbers(message.text) }, this.clock.now());
   }
 
@@ -28,7 +29,6 @@ export class ChatWriter {
     await this.say(tx, { userId, sender: 'system', text });
     const movedUp = chat.status === 'waiting' ? await listWaitingUserIds(tx) : [];
     await this.live.toInvestors(tx, [userId, ...movedUp], '/support/chat');
-    await this.live.toStaff(tx, '/staff/desk');
     await this.live.toStaff(tx, '/staff/queues');
   }
 
