@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { showUser } from '../core/session/use-user';
-import { FailureBanner } from '../ui/Banner';
+import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
@@ -19,6 +19,7 @@ import { useQuestionnaire } from './use-questionnaire';
 
 function Questions({ onSaved }: { onSaved: () => void }): ReactNode {
   const { t } = useTranslation('assessment');
+  const expired = useAssessment()?.expired;
   const save = useRetakeAssessment({ mutation: { onSuccess: showUser } });
   const questionnaire = useQuestionnaire((answers) => {
     if (!save.isPending) save.mutate({ data: { answers } }, { onSuccess: onSaved });
@@ -29,6 +30,7 @@ function Questions({ onSaved }: { onSaved: () => void }): ReactNode {
       title={t('title')}
       footer={previous && <Button label={t('previous')} variant="secondary" onPress={previous} />}
     >
+      {expired && <Banner text={t('expired')} />}
       <FailureBanner error={save.error} />
       <QuestionCard {...questionnaire} />
       {save.isPending && <Footnote text={t('saving')} />}

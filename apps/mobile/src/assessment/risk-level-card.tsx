@@ -1,6 +1,7 @@
 import { RISK_LEVELS, type RiskLevel } from '@hecang/domain/account/risk.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { StepBar } from '../ui/StepBar';
 import { Text } from '../ui/Text';
@@ -14,8 +15,9 @@ export function RiskLevelCard({ level }: { level: RiskLevel }): ReactNode {
       </Text>
       <StepBar labels={RISK_LEVELS} current={RISK_LEVELS.indexOf(level)} />
       <Text size="label" tone="secondary">
-        {t(`suits.${level}`) + t('validity')}
+        {t(`suits.${level}`)}
       </Text>
+      <Caption>{t('validity')}</Caption>
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export const notificationTexts = {
       community: '帖子收到回复',
       support: '客服回复了您',
     },
-    security: '账户安全通知始终通过推送和短信发送，不能关闭。',
+    security: '账户安全的推送和短信不能关闭',
     note: '关闭后，仍可在“消息”里看到这些通知',
   },
 };

@@ -12,7 +12,7 @@ export const securityTexts = {
   change: {
     title: '修改交易密码',
     current: '输入当前交易密码',
-    currentHint: '确认是您本人后，再设置新密码',
+    currentHint: '下一步设置新密码',
     done: '交易密码已修改',
   },
   reset: {
@@ -53,15 +53,15 @@ export const securityTexts = {
   },
   closing: {
     title: '注销账户',
-    checks: '注销前，请确认',
-    met: '已满足',
-    resolve: '去处理',
+    checks: '注销前需要',
+    met: '已完成',
+    resolve: '去查看',
     conditions: {
-      cash: '活钱仓没有余额',
-      income: '活钱仓收益已全部发放',
-      holdings: '没有基金持仓',
-      deposits: '没有未到期的理财',
-      trades: '没有未完成的交易',
+      cash: '取出活钱仓余额',
+      income: '等待活钱仓收益发放',
+      holdings: '卖出全部基金',
+      deposits: '等待理财到期',
+      trades: '等待在途交易完成',
     },
     after: '注销之后',
     consequences: [
@@ -69,7 +69,7 @@ export const securityTexts = {
       '您将无法再查看这个账户的记录，我们会依法留存身份资料和交易记录。',
       '手机号和身份证号可以重新注册、开户。',
     ],
-    blocked: '请先处理上面未满足的事项',
+    blocked: '完成上面的事项后才能注销',
     ask: '确定注销账户？',
     askHint: '注销后不能恢复。',
     confirm: '确认注销',

@@ -38,7 +38,7 @@ export function SmsCodeField<Values extends FieldValues>({
             {...field}
           />
         </View>
-        <View className="mt-7">
+        <View className="mt-6 pt-0.5">
           {request.data ? (
             <ResendButton seconds={seconds} onPress={request.mutate} />
           ) : (

@@ -1,14 +1,10 @@
-import {
-  exceedsRisk,
-  isAssessmentExpired,
-  type RiskLevel,
-} from '@hecang/domain/account/risk.rules';
+import { exceedsRisk, type RiskLevel } from '@hecang/domain/account/risk.rules';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentReminder } from '../assessment/assessment-reminder';
-import { useUser } from '../core/session/use-user';
-import { useToday } from '../core/time/business-time';
+import { useAssessment } from '../assessment/use-assessment';
+import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Banner } from '../ui/Banner';
 import { Checkbox } from '../ui/Checkbox';
 
@@ -23,24 +19,33 @@ export interface RiskMatch {
 
 const MATCHED: RiskMatch = { riskConfirmed: false, blockedBy: null, warning: null };
 
-/** Sets a product's risk level, once one is chosen, against the investor's. */
+/**
+ * Sets a product's risk level, once one is chosen, against the investor's. An expired assessment
+ * opens a new one over the form.
+ */
 export function useRiskMatch(product: RiskLevel | undefined): RiskMatch {
   const { t } = useTranslation(['tradeProof', 'core']);
-  const user = useUser();
-  const today = useToday();
+  const assessment = useAssessment();
   const [accepted, setAccepted] = useState<RiskLevel>();
-  if (!product || !user?.riskLevel || !user.riskAssessedAt) return MATCHED;
+  const navigation = useAppNavigation();
+  const mustRetake = product !== undefined && assessment?.expired;
 
-  if (isAssessmentExpired(user.riskAssessedAt, today)) {
+  useEffect(() => {
+    if (mustRetake && navigation.isFocused()) navigation.navigate('Assessment');
+  }, [mustRetake, navigation]);
+
+  if (!product || !assessment) return MATCHED;
+
+  if (assessment.expired) {
     const warning = <AssessmentReminder />;
     return { riskConfirmed: false, blockedBy: t('risk.expiredShort'), warning };
   }
-  if (!exceedsRisk(product, user.riskLevel)) return MATCHED;
+  if (!exceedsRisk(product, assessment.level)) return MATCHED;
 
   const riskConfirmed = accepted === product;
   const levels = {
     product: t(`core:productRisk.${product}`),
-    investor: t(`core:investorRisk.${user.riskLevel}`),
+    investor: t(`core:investorRisk.${assessment.level}`),
   };
   const warning = (
     <Banner icon={TriangleAlert} text={t('risk.mismatch', levels)}>

@@ -45,11 +45,12 @@ export async function savePushToken(
   deviceId: string,
   token: string,
 ): Promise<void> {
-  await tx.run('DELETE FROM push_tokens WHERE device_id = $1 OR token = $2', [deviceId, token]);
+  // The device is locked first, as a sign-out does it.
+  if (!(await tx.run('SELECT FROM devices WHERE id = $1 FOR NO KEY UPDATE', [deviceId]))) return;
+  await tx.run('DELETE FROM push_tokens WHERE device_id = $1', [deviceId]);
   await tx.run(
-    `INSERT INTO push_tokens (device_id, token)
-     SELECT id, $2 FROM devices WHERE id = $1 FOR KEY SHARE
-     ON CONFLICT DO NOTHING`,
+    `INSERT INTO push_tokens (device_id, token) VALUES ($1, $2)
+     ON CONFLICT (token) DO UPDATE SET device_id = excluded.device_id`,
     [deviceId, token],
   );
 }

@@ -11,7 +11,7 @@ export const OPTIONAL_TOPICS = [
   'community',
   'support',
 ] as const;
-export const NOTICE_TOPICS = [...OPTIONAL_TOPICS, 'account'] as const;
+export const NOTICE_TOPICS = ['account', ...OPTIONAL_TOPICS] as const;
 export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
 
 export const noticeSchema = z
