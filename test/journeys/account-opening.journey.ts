@@ -1,3 +1,4 @@
+import { FEATURED_FUNDS } from '../../dev/demo/featured-funds';
 import { FAILING_CARDS, inventIdentity } from '../../dev/stand-ins/identities';
 import { expect, test } from './support/journey';
 import { fillOpening, signIn } from './support/onboarding';
@@ -26,4 +27,22 @@ test('a failed opening keeps what was typed, and a valid one shows its risk leve
   await phone.tap('退出登录');
   await phone.tap('退出');
   await expect(phone.role('button', '登录 / 注册')).toBeVisible();
+});
+
+test('a new user sees the opening banner, and 买入 leads through opening to the buy form', async ({
+  phone,
+}) => {
+  await phone.openAs('newcomer');
+  await expect(phone.role('button', '立即开户')).toBeVisible();
+  await phone.open(`/funds/${FEATURED_FUNDS.bond.code}`);
+  await phone.tap('买入');
+
+  await expect(phone.role('button', '下一步')).toBeDisabled();
+  await phone.tap('《投资风险揭示书》');
+  await expect(phone.text('您可能亏损本金')).toBeVisible();
+  await phone.tap('返回');
+  await fillOpening(phone, identity);
+  await phone.tap('开始投资');
+  await expect(phone.field('买入金额')).toBeVisible();
+  await expect(phone.page).toHaveURL(new RegExp(`/buy/${FEATURED_FUNDS.bond.code}`));
 });
