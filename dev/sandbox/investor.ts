@@ -26,7 +26,8 @@ export class Investor extends Caller {
   /** The code is issued without an SMS, which leaves the number's resend limits untouched. */
   static async signIn({ app }: Pick<Sandbox, 'app'>, mobile: string): Promise<Investor> {
     const code = await app.get(OneTimeCodes).issue({ address: mobile, purpose: 'signIn' });
-    return new Investor(app, await new Caller(app).post('/auth/verify', { mobile, code }));
+    const body = { mobile, code, deviceName: '测试登录' };
+    return new Investor(app, await new Caller(app).post('/auth/verify', body));
   }
 
   hashed(digits: string): string {

@@ -11,6 +11,7 @@ import { RouteView } from './route-view';
 import { stackRoutes, tabRoutes } from './routes';
 import { BottomBar, SideRail, TAB_NAMES } from './tab-bars';
 import { navigationRef } from './use-app-navigation';
+import { useLinkRequests } from './use-link-requests';
 
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -65,13 +66,18 @@ export function AppNavigator(): ReactNode {
   );
   const [tab, setTab] = useState('Home');
   const followTab = (): void => setTab(currentTab());
+  const [ready, setReady] = useState(false);
+  useLinkRequests(ready);
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}
-      onReady={followTab}
+      onReady={() => {
+        followTab();
+        setReady(true);
+      }}
       onStateChange={followTab}
     >
       <View className="flex-1 flex-row bg-page">
