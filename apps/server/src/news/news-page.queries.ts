@@ -48,11 +48,14 @@ export async function listNews(sql: Sql, reader: Reader, query: NewsQuery): News
   return pageById(rows);
 }
 
+/** As a plain join, the planner would read all of a fund's items and then sort them. */
 export async function listFundNews(sql: Sql, reader: Reader, query: NewsQuery): NewsPage {
   const rows = await sql.rows<StaffNewsItem>(
-    `SELECT ${LISTED} FROM fund_news JOIN news ON id = news_id
+    `SELECT item.* FROM fund_news, LATERAL (
+       SELECT ${LISTED} FROM news
+       WHERE id = news_id AND category = coalesce($4, category) AND ${VISIBLE} LIMIT 1
+     ) AS item
      WHERE fund_code = $5 AND is_announcement = $6 AND (news_published_at, news_id) < ${CURSOR}
-       AND category = coalesce($4, category) AND ${VISIBLE}
      ORDER BY news_published_at DESC, news_id DESC LIMIT ${PAGE_LIMIT}`,
     [...valuesOf(reader, query), query.fundCode, query.category === 'announcement'],
   );
