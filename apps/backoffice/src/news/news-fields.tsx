@@ -17,6 +17,14 @@ export const CATEGORY_OPTIONS = NEWS_CATEGORIES.map((value) => ({
   label: CATEGORY_NAMES[value],
 }));
 
+const ONLY_PARAGRAPHS = /^(<p>[^<&]*<\/p>)+$/;
+
+/** A body of plain paragraphs is edited as it was typed, and any other as HTML. */
+export const editableBody = (body: string): string =>
+  ONLY_PARAGRAPHS.test(body)
+    ? body.replaceAll('<p>', '').replaceAll('</p>', '\n')
+    : body.replace(/<\/(p|h\d|tr|li|blockquote)>(?!\n)/g, '$&\n');
+
 export function NewsFields(): ReactNode {
   return (
     <>
@@ -39,7 +47,7 @@ export function NewsFields(): ReactNode {
         <Select
           mode="tags"
           open={false}
-          suffixIcon={null}
+          suffix={null}
           tokenSeparators={[' ', ',', '，', '、']}
           placeholder="输入 6 位基金代码，以空格分隔"
         />
@@ -49,7 +57,7 @@ export function NewsFields(): ReactNode {
         label="正文"
         extra="每行为一段，也可粘贴 HTML。脚本、链接、图片和样式会被去除。"
       >
-        <Input.TextArea rows={10} />
+        <Input.TextArea rows={8} />
       </Form.Item>
     </>
   );

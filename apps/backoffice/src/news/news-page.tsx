@@ -20,7 +20,7 @@ import { timeText } from '../ui/format';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { ReasonDialog } from '../ui/reason-dialog';
-import { CATEGORY_NAMES, CATEGORY_OPTIONS, NewsFields } from './news-fields';
+import { CATEGORY_NAMES, CATEGORY_OPTIONS, editableBody, NewsFields } from './news-fields';
 
 const EDITOR = { schema: newsDraftSchema, width: 720, children: <NewsFields /> };
 
@@ -32,7 +32,7 @@ function NewsActions(item: StaffNewsItem): ReactNode {
         label="编辑"
         title="编辑资讯"
         button={ROW_BUTTON}
-        initialValues={item}
+        initialValues={{ ...item, body: editableBody(item.body) }}
         onSubmit={(draft) => correctNews(item.id, draft)}
       />
       {item.withdrawn ? (

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useColors } from '../theme/use-colors';
 import { articlePage } from './article-page';
 
@@ -7,24 +8,25 @@ import { articlePage } from './article-page';
 export function ArticleBody({ body }: { body: string }): ReactNode {
   const { t } = useTranslation('news');
   const colors = useColors();
-  const [text, setText] = useState<HTMLElement>();
+  const frame = useRef<HTMLIFrameElement>(null);
   const [height, setHeight] = useState<number>();
 
-  useEffect(() => {
-    if (!text) return undefined;
+  function fitText(): void {
+    const measured = frame.current?.contentDocument?.body?.scrollHeight;
     // Hidden under another screen it measures 0, and shrinking would lose the reader's place.
-    const observer = new ResizeObserver(() => setHeight((last) => text.scrollHeight || last));
-    observer.observe(text);
-    return () => observer.disconnect();
-  }, [text]);
+    if (measured) setHeight(measured);
+  }
 
   return (
-    <iframe
-      title={t('article.body')}
-      sandbox="allow-same-origin"
-      srcDoc={articlePage(body, colors)}
-      onLoad={(event) => setText(event.currentTarget.contentDocument?.body)}
-      style={{ border: 0, width: '100%', height }}
-    />
+    <View onLayout={fitText}>
+      <iframe
+        ref={frame}
+        title={t('article.body')}
+        sandbox="allow-same-origin"
+        srcDoc={articlePage(body, colors)}
+        onLoad={fitText}
+        style={{ border: 0, width: '100%', height }}
+      />
+    </View>
   );
 }

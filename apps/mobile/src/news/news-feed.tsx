@@ -19,7 +19,7 @@ function NewItemsPill({ count, onPress }: { count: number; onPress: () => void }
     <Touchable
       label={label}
       onPress={onPress}
-      className="absolute top-1 h-11 justify-center self-center"
+      className="absolute bottom-3 h-11 justify-center self-center"
     >
       <View className="flex-row items-center gap-1 rounded-full bg-primary px-3.5 py-1.5">
         <Icon glyph={ArrowUp} tone="on-primary" size={14} />
