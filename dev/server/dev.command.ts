@@ -7,6 +7,8 @@ import { startFrontEnds, warmFrontEnds } from './front-ends';
 import { serve } from './serve';
 import type { DevServer } from './start-dev-server';
 
+const REMINDER_MS = 15_000;
+
 const serverOnly = process.argv.includes('--server-only');
 let server: DevServer | undefined;
 let stopping = false;
@@ -32,14 +34,26 @@ async function requireFreePort(name: string, port: number): Promise<void> {
   await once(probe.close(), 'close');
 }
 
+async function runServer(settings: DevSettings): Promise<Date> {
+  server = await serve(settings, report);
+  report('The server is up');
+  return server.sandbox.clock.now();
+}
+
+/** Their start-up chatter is dropped, since it names addresses that do not work yet. */
 async function runFrontEnds(settings: DevSettings): Promise<void> {
-  for (const [name, child] of Object.entries(startFrontEnds(settings))) {
+  const tools = Object.entries(startFrontEnds(settings));
+  for (const [name, child] of tools) {
     process.on('exit', () => child.kill());
     child.on('exit', () => void stop(`${name} stopped.`));
+    child.stdout?.resume();
   }
   report('Bundling the app');
+  const reminder = setInterval(() => report('Still bundling the app'), REMINDER_MS);
   await warmFrontEnds(settings);
+  clearInterval(reminder);
   report('The app is bundled');
+  for (const [, child] of tools) child.stdout?.pipe(process.stdout);
 }
 
 function summary(settings: DevSettings, now: Date): string {
@@ -54,14 +68,14 @@ function summary(settings: DevSettings, now: Date): string {
   return lines.map((line) => `\n      ${line}`).join('');
 }
 
-process.on('SIGINT', () => void stop()).on('SIGTERM', () => void stop());
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stop());
 
 try {
   const settings = readDevSettings();
   const ports = serverOnly ? (['PORT'] as const) : (['PORT', 'APP_PORT', 'OFFICE_PORT'] as const);
   for (const name of ports) await requireFreePort(name, settings[name]);
-  [server] = await Promise.all([serve(settings, report), serverOnly || runFrontEnds(settings)]);
-  report(`禾仓基金 is ready. Ctrl-C stops it.\n${summary(settings, server.sandbox.clock.now())}\n`);
+  const [now] = await Promise.all([runServer(settings), serverOnly || runFrontEnds(settings)]);
+  report(`禾仓基金 is ready. Ctrl-C stops it.\n${summary(settings, now)}\n`);
 } catch (error) {
   await stop((error as Error).message || String(error));
 }

@@ -18,7 +18,7 @@ const run = (folder: string, args: string[], env: Record<string, string>): Child
   spawn(process.execPath, args, {
     cwd: path.join(root, folder),
     env: { ...process.env, ...env },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 
 export function startFrontEnds(settings: DevSettings): Record<string, ChildProcess> {

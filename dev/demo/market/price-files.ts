@@ -49,11 +49,7 @@ const incomeRows = (market: InventedMarket, fund: InventedFund, dates: Days): Ro
   dates.map((date) => [fund.code, date, market.incomePer10k(fund, date).toFixed(4)]);
 
 /** In the order of import. Rows are made fund by fund as the importer asks for them. */
-export function fundPriceFiles(
-  market: InventedMarket,
-  days: Days,
-  funds = market.funds,
-): CsvFile[] {
+export function fundPriceFiles(market: InventedMarket, days: Days): CsvFile[] {
   function* batches(of: InventedFund[], dates: Days, rowsOf: typeof navRows): Generator<Row[]> {
     for (const fund of dates.length > 0 ? of : []) {
       const launched = market.launchDate(fund);
@@ -61,15 +57,15 @@ export function fundPriceFiles(
       yield rowsOf(market, fund, sinceLaunch);
     }
   }
+  const { funds, distributingFunds } = market;
   const moneyFunds = funds.filter((fund) => fund.type === 'money');
   const navFunds = funds.filter((fund) => fund.type !== 'money');
-  const payers = navFunds.filter((fund) => fund.dividendMonths ?? fund.splitAge);
   const tradingDays = tradingDaysIn(market, days);
   return [
     {
       name: 'distributions.csv',
       header: ['code', 'date', 'kind', 'cash_per_unit', 'split_ratio'],
-      batches: batches(payers, tradingDays, distributionRows),
+      batches: batches(distributingFunds, tradingDays, distributionRows),
     },
     {
       name: 'navs.csv',

@@ -14,7 +14,8 @@ export interface Story {
   source?: string;
 }
 
-export type Writer = (desk: Desk) => Story;
+/** `turn` goes up each time that the writer's turn comes round. */
+export type Writer = (desk: Desk, turn: number) => Story;
 
 export const percent = (change: number): string => `${Math.abs(change * 100).toFixed(2)}%`;
 export const signed = (change: number): string => (change < 0 ? '-' : '+') + percent(change);

@@ -1,4 +1,3 @@
-import { words } from '../dice';
 import { topStocksOf } from '../market/fund-files';
 import { THEMES } from '../market/themes';
 import { dayOf, moved, namesOf, type Writer } from './desk';
@@ -49,7 +48,7 @@ export const fundReview: Writer = (desk) => {
     title: desk.dice.pick([
       `${fund.name}近一年${year}，同类表现如何？`,
       `基金体检：${fund.name}的收益、费率与持仓`,
-      `一周${moved(desk.change(fund, 7))}，${fund.name}发生了什么`,
+      `一周${moved(desk.change(fund, 7))}，${fund.name}的成绩单`,
     ]),
     blocks: [
       `${fund.name}（${fund.code}）由${fund.managers.join('、')}管理，风险等级为${fund.riskLevel}。截至${dayOf(desk.close)}，近一周${moved(desk.change(fund, 7))}，近一年${year}。`,

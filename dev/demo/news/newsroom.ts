@@ -16,15 +16,16 @@ import type { InventedMarket } from '../market/invented-market';
 import { distributionNotice, quarterlyReport, suspension } from './announcements';
 import { Desk, type Story } from './desk';
 import { companyNews, fundReview, managerInterview, moneyReview } from './fund-stories';
+import { headline } from './headlines';
 import { lesson, LESSON_COUNT } from './lessons';
-import { bondReview, closingReport, houseView, indexReview, sectorReview } from './market-stories';
+import { bondReview, closingReport, indexReview, sectorReview } from './market-stories';
 
 const MINUTE_MS = 60_000;
 /** While the server runs there is a story a minute. The past is filled in more thinly. */
 const BACKLOG_GAP_MINUTES = 17;
 const SOURCES = words('禾仓财经 禾仓研究 澜江财讯 基金观察家 晨钟财经 远望研究院');
 const WRITERS = [
-  houseView,
+  headline,
   companyNews,
   sectorReview,
   managerInterview,
@@ -81,6 +82,7 @@ export class Newsroom {
         .map((fund) =>
           itemOf(`halt-${fund.code}`, instantAt(haltedOn, '08:00'), suspension(fund, haltedOn)),
         ),
+      ...this.distributionNotices(addDays(origin, -365), addDays(origin, -1)),
       ...datesFrom(addDays(origin, -LESSON_COUNT), LESSON_COUNT).map((date, serial) =>
         itemOf(`lesson-${serial}`, instantAt(date, '20:00'), lesson(-1 - serial)),
       ),
@@ -91,19 +93,20 @@ export class Newsroom {
     const { market } = this;
     if (!market.calendar.trading.isTradingDay(date)) return [];
     const desk = new Desk(market, this.established, new Dice(market.stepOn(date)), date);
-    const notices = market.distributingFunds.flatMap((fund) =>
-      market
-        .historyOf(fund, date)
-        .distributions.filter((event) => event.date === date)
-        .map((event) =>
-          itemOf(
-            `pay-${fund.code}-${date}`,
-            instantAt(date, '08:00'),
-            distributionNotice(fund, event),
-          ),
-        ),
-    );
-    return [...notices, itemOf(`close-${date}`, instantAt(date, '15:10'), closingReport(desk))];
+    const notices = this.distributionNotices(date, date);
+    return [...notices, itemOf(`close-${date}`, instantAt(date, '15:10'), closingReport(desk, 0))];
+  }
+
+  private distributionNotices(first: BusinessDate, last: BusinessDate): FeedNews[] {
+    return this.market.distributingFunds.flatMap((fund) => {
+      const { distributions } = this.market.historyOf(fund, last);
+      return distributions
+        .filter(({ date }) => date >= first)
+        .map((event) => {
+          const at = instantAt(event.date, '08:00');
+          return itemOf(`pay-${fund.code}-${event.date}`, at, distributionNotice(fund, event));
+        });
+    });
   }
 
   private *stories(from: Date, to: Date): Generator<FeedNews> {
@@ -113,7 +116,8 @@ export class Newsroom {
       if (minute < last && (minute % BACKLOG_GAP_MINUTES !== 0 || timeOf(at) < '06:30')) continue;
       const close = this.market.calendar.trading.onOrBefore(lastPublishedDay(at));
       const desk = new Desk(this.market, this.established, new Dice(minute), close);
-      yield itemOf(`story-${minute}`, at, nth(WRITERS, minute)(desk));
+      const story = nth(WRITERS, minute)(desk, Math.floor(minute / WRITERS.length));
+      yield itemOf(`story-${minute}`, at, story);
     }
   }
 }
