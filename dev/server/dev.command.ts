@@ -4,7 +4,6 @@ import { dateOf, timeOf } from '@hecang/domain/calendar/business-date';
 import { TEST_LOGINS, TEST_TRADE_PASSWORD } from '../test-logins';
 import { addressesOf, readDevSettings, type DevSettings } from './dev-settings';
 import { startFrontEnds, warmFrontEnds } from './front-ends';
-import { serve } from './serve';
 import type { DevServer } from './start-dev-server';
 
 const REMINDER_MS = 15_000;
@@ -35,6 +34,8 @@ async function requireFreePort(name: string, port: number): Promise<void> {
 }
 
 async function runServer(settings: DevSettings): Promise<Date> {
+  // Compiling the server takes seconds, which Metro should not have to wait for.
+  const { serve } = await import('./serve');
   server = await serve(settings, report);
   report('The server is up');
   return server.sandbox.clock.now();
