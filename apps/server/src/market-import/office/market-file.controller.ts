@@ -7,44 +7,22 @@ import {
   type ImportReport,
   type UploadQuery,
 } from '@hecang/domain/market-import/import-report.schema';
-import { applyDecorators, Controller, Post, Query, Req } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { Controller, Post, Query, Req } from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
 import { Calendar } from '../../calendar/calendar';
 import { RefreshFiguresUseCase } from '../../market/refresh-figures.usecase';
 import { Database } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
 import { Replies } from '../../platform/http/route.decorators';
+import { receiveUpload, TakesFile } from '../../platform/http/upload';
 import type { AuditNote } from '../../staff/audit.queries';
 import type { StaffActor } from '../../staff/staff-actor';
 import { CurrentStaff, Staff } from '../../staff/staff.decorators';
 import { ImportMarketFileUseCase } from '../import-market-file.usecase';
 import type { MarketFile } from '../market-file';
 
-const TakesFile = (): MethodDecorator =>
-  applyDecorators(
-    ApiConsumes('multipart/form-data'),
-    ApiBody({
-      schema: {
-        type: 'object',
-        required: ['file'],
-        properties: { file: { type: 'string', format: 'binary' } },
-      },
-    }),
-  );
-
-/** Takes in the whole file first, so that a slow upload holds no lock. */
 async function receive(request: FastifyRequest): Promise<MarketFile> {
-  const unreadable = new Refusal('FILE_REQUIRED', '请选择要导入的文件', 400);
-  try {
-    const part = await request.file({ limits: { parts: 1, fileSize: MAX_UPLOAD_MB * 2 ** 20 } });
-    if (!part?.filename) throw unreadable;
-    const bytes = await part.toBuffer();
-    return { name: part.filename.slice(-200), open: () => Readable.from([bytes]) };
-  } catch (error) {
-    if ((error as FastifyError).statusCode !== 413) throw unreadable;
-    throw new Refusal('TOO_LARGE', `一次上传一个文件，不超过 ${MAX_UPLOAD_MB} MB`, 413);
-  }
+  const { name, bytes } = await receiveUpload(request, MAX_UPLOAD_MB);
+  return { name: name.slice(-200), open: () => Readable.from([bytes]) };
 }
 
 function noteOn(action: string, report: ImportReport): AuditNote {
