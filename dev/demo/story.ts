@@ -3,6 +3,7 @@ import { accountSteps } from './steps/account.steps';
 import { cashSteps } from './steps/cash.steps';
 import { depositSteps } from './steps/deposit.steps';
 import { profileSteps } from './steps/profile.steps';
+import { privateFundSteps } from './steps/private-fund.steps';
 import { supportSteps } from './steps/support.steps';
 import { tradingSteps } from './steps/trading.steps';
 import { watchlistSteps } from './steps/watchlist.steps';
@@ -14,6 +15,7 @@ export const STORY: DemoStep[][] = [
   cashSteps,
   tradingSteps,
   depositSteps,
+  privateFundSteps,
   watchlistSteps,
   supportSteps,
 ];

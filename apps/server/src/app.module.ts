@@ -20,6 +20,7 @@ import { OrderModule } from './order/order.module';
 import { OverviewModule } from './overview/overview.module';
 import { PaymentModule } from './payment/payment.module';
 import { PlatformModule } from './platform/platform.module';
+import { PrivateFundModule } from './private-fund/private-fund.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
 import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
@@ -45,6 +46,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     OrderModule,
     SettlementModule,
     DepositModule,
+    PrivateFundModule,
     WatchlistModule,
     SupportModule,
     NewsModule,

@@ -17,6 +17,13 @@ import { SETTINGS, type Settings } from './platform/settings';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
+const CSP_CHANGES = {
+  // TLS ends at the operator's proxy, and without one an upgraded request would fail.
+  upgradeInsecureRequests: null,
+  // A picture that was picked for upload is previewed from a blob.
+  imgSrc: ["'self'", 'data:', 'blob:'],
+};
+
 export interface Gateways {
   sms: SmsGateway;
   bank: BankGateway;
@@ -59,10 +66,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
     logger: nestLogger(log),
     abortOnError: false,
   });
-  // TLS ends at the operator's proxy, and without one an upgraded request would fail.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  await app.register(helmet, { contentSecurityPolicy: { directives: CSP_CHANGES } });
   await app.register(fastifyCookie);
   // A file is read only when a route asks for it, after its guards and with its own limit.
   await app.register(multipart);

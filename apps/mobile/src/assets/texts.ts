@@ -17,6 +17,7 @@ export const assetsTexts = {
     payout: '{{count}} 笔卖出待到账 · {{amount}}',
     refund: '{{count}} 笔退款待到账 · {{amount}}',
     withdrawal: '{{count}} 笔取现待到账 · {{amount}}',
+    subscription: '{{count}} 笔私募认购待回访 · {{amount}}',
     undated: '处理中',
   },
   list: {

@@ -50,6 +50,14 @@ export function readHolder(
   return sql.one('SELECT real_name, id_number_sealed FROM accounts WHERE user_id = $1', [userId]);
 }
 
+export async function setHnwStatus(
+  sql: Sql,
+  userId: string,
+  status: Account['hnwStatus'],
+): Promise<void> {
+  await sql.run('UPDATE accounts SET hnw_status = $2 WHERE user_id = $1', [userId, status]);
+}
+
 /** Its records are kept, and its ID number is free for a new account. */
 export async function markAccountClosed(sql: Sql, userId: string): Promise<void> {
   await sql.run("UPDATE accounts SET status = 'closed' WHERE user_id = $1", [userId]);

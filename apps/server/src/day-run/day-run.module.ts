@@ -6,6 +6,7 @@ import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
+import { PrivateFundModule } from '../private-fund/private-fund.module';
 import { ReconciliationModule } from '../reconciliation/reconciliation.module';
 import { SettlementModule } from '../settlement/settlement.module';
 import { SupportModule } from '../support/support.module';
@@ -23,6 +24,7 @@ import { RunDueUseCase } from './run-due.usecase';
     CashModule,
     SettlementModule,
     DepositModule,
+    PrivateFundModule,
     SupportModule,
     ReconciliationModule,
   ],

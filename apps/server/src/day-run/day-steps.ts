@@ -8,6 +8,7 @@ import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
 import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
+import { AdvanceSubscriptionsUseCase } from '../private-fund/advance-subscriptions.usecase';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
 import { SettleDayUseCase } from '../settlement/settle-day.usecase';
@@ -35,6 +36,7 @@ export class DaySteps {
     private readonly matureDeposits: MatureDepositsUseCase,
     private readonly settleDay: SettleDayUseCase,
     private readonly payRedemptions: PayRedemptionsUseCase,
+    private readonly advanceSubscriptions: AdvanceSubscriptionsUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
     private readonly remindOfAssessments: RemindOfAssessmentsUseCase,
@@ -65,9 +67,10 @@ export class DaySteps {
   }
 
   /** Stored deadlines, which can fall at any minute. */
-  sweep(_now: Date): Steps {
+  sweep(now: Date): Steps {
     return {
       transfers: () => this.chaseTransfers.execute('due'),
+      privateSubscriptions: () => this.advanceSubscriptions.execute(now),
       supportReplies: () => this.notifyMissedReplies.execute(),
     };
   }

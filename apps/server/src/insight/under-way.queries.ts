@@ -18,6 +18,9 @@ export function listUnderWay(sql: Sql, userId: string): Promise<UnderWay[]> {
        UNION ALL
        SELECT id, amount, 'withdrawal', CASE WHEN status = 'scheduled' THEN arrival_date END
        FROM cash_moves WHERE user_id = $1 AND kind <> 'topUp' AND status IN ('scheduled', 'pending')
+       UNION ALL
+       SELECT id, amount, 'subscription', NULL
+       FROM private_subscriptions WHERE user_id = $1 AND finished_at IS NULL
      ) AS moving
      GROUP BY kind, arrival_date ORDER BY arrival_date, kind`,
     [userId],

@@ -7,6 +7,8 @@ export function findHeldMoneyDifferences(sql: Sql): Promise<Difference[]> {
     `WITH claims (user_id, account, amount) AS (
        SELECT user_id, 'frozen', amount FROM orders WHERE status = 'submitted' AND source = 'cash'
        UNION ALL
+       SELECT user_id, 'frozen', amount FROM private_subscriptions WHERE finished_at IS NULL
+       UNION ALL
        SELECT user_id, 'transit', amount FROM orders
        WHERE (status = 'submitted' AND bank_status = 'debited')
          OR (status = 'confirmed' AND destination = 'bank') OR bank_status = 'crediting'

@@ -10,12 +10,12 @@ export const ASSET_PARTS = ['funds', 'cash', 'deposits', 'transit'] as const;
 const underWaySchema = z
   .object({
     /** A `sale` or `conversion` is an estimate, and its units still count among the funds. */
-    kind: z.enum(['buy', 'sale', 'conversion', 'payout', 'refund', 'withdrawal']),
+    kind: z.enum(['buy', 'sale', 'conversion', 'payout', 'refund', 'withdrawal', 'subscription']),
     count: z.number(),
     amount: decimalSchema.nullable(),
-    /** Null while it depends on the bank's answer or on a late NAV. */
+    /** Null while it depends on the bank's answer, a late NAV or a call-back. */
     arrivalDate: dateSchema.nullable(),
-    /** The newest of its orders or withdrawals. */
+    /** The newest of its orders, withdrawals or private-fund requests. */
     latestId: z.string(),
   })
   .meta({ id: 'UnderWay' });
