@@ -49,8 +49,8 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (error) => complaints.push(error.error().stack));
       context.on('console', (message) => {
-        // Chromium itself logs every refused or failed request.
-        const ours = !message.text().startsWith('Failed to load resource');
+        // Chromium itself logs every refused or failed request, the service worker's too.
+        const ours = !/^Failed to load resource|when fetching the script/.test(message.text());
         if (ours && ['error', 'warning'].includes(message.type())) complaints.push(message.text());
       });
       return context.newPage();

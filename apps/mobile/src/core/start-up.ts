@@ -12,7 +12,7 @@ export async function startUp(apiUrl: string): Promise<void> {
   z.config(z.locales.zhCN());
   connectHttp(apiUrl);
   watchConnectivity(apiUrl);
-  keepAppOffline();
   const signedIn = Promise.resolve(useSession.persist.rehydrate());
   await Promise.allSettled([loadAsync(fonts), signedIn.then(restoreQueryCache)]);
+  keepAppOffline();
 }

@@ -26,8 +26,8 @@ export const coreTexts = {
   offline: {
     title: '当前离线',
     notCached: '这部分内容还没有缓存，联网后会自动加载',
-    banner: '当前离线，交易暂不可用。',
-    bannerAsOf: '当前离线，数据截至 {{time}}。交易暂不可用。',
+    banner: '当前离线，{{note}}交易暂不可用。',
+    bannerAsOf: '当前离线，数据截至 {{time}}。\n{{note}}交易暂不可用。',
     noTrading: '当前离线，暂不能交易',
   },
   leave: {

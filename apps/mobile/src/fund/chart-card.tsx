@@ -19,7 +19,11 @@ const MONEY_VIEWS = ['sevenDayYield', 'totalReturn'] as const;
 function BenchmarkMenu(props: Pick<ChoiceProps<string>, 'value' | 'onChange'>): ReactNode {
   const label = useTranslation('fund').t('chart.benchmark');
   const { data: options = [] } = useListIndexQuotes({
-    query: { select: ({ items }) => items.map(({ code, name }) => ({ value: code, label: name })) },
+    query: {
+      // Only the names are wanted, so a new quote calls for no read.
+      enabled: (query) => !query.state.data,
+      select: ({ items }) => items.map(({ code, name }) => ({ value: code, label: name })),
+    },
   });
   return (
     options.length > 0 && (

@@ -1,4 +1,4 @@
-import { useGetIndexChart, useListIndexQuotes } from '@hecang/api-client/market-index';
+import { useGetIndexChart } from '@hecang/api-client/market-index';
 import type { IndexChart } from '@hecang/domain/fund/fund-history.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +13,10 @@ import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { CodeAndTime } from './code-and-time';
+import { useIndexQuotes } from './use-index-quotes';
 
 function LatestLevel({ code }: { code: string }): ReactNode {
-  const index = useListIndexQuotes().data?.items.find((each) => each.code === code);
+  const index = useIndexQuotes().data?.items.find((each) => each.code === code);
   if (!index) return null;
   const points = formatProfit(index.pointChange);
   const tone = toneOfChange(points);

@@ -1,4 +1,3 @@
-import { useListIndexQuotes } from '@hecang/api-client/market-index';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { formatAmount } from '../format/figures';
@@ -6,9 +5,10 @@ import { Return } from '../ui/Change';
 import { useShownAsOf } from '../ui/OfflineBanner';
 import { Text } from '../ui/Text';
 import { IndexLink } from './index-link';
+import { useIndexQuotes } from './use-index-quotes';
 
 export function IndexStrip(): ReactNode {
-  const { data, dataUpdatedAt, isLoading } = useListIndexQuotes();
+  const { data, dataUpdatedAt, isLoading } = useIndexQuotes();
   useShownAsOf(dataUpdatedAt);
   if (!isLoading && !data?.items.length) return null;
   return (

@@ -1,4 +1,3 @@
-import { useListIndexQuotes } from '@hecang/api-client/market-index';
 import { INDEX_REGIONS, type IndexQuote } from '@hecang/domain/fund/quote.schema';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -19,6 +18,7 @@ import { Text } from '../ui/Text';
 import { CodeAndTime } from './code-and-time';
 import { IndexLink } from './index-link';
 import { IndexScreen } from './index-screen';
+import { useIndexQuotes } from './use-index-quotes';
 
 interface RegionCardProps {
   title: string;
@@ -57,7 +57,7 @@ function RegionCard({ title, indices, beside }: RegionCardProps): ReactNode {
 export function IndicesScreen(): ReactNode {
   const { t } = useTranslation('marketIndex');
   const navigation = useAppNavigation();
-  const query = useListIndexQuotes();
+  const query = useIndexQuotes();
   const [code = query.data?.items[0]?.code, show] = useState<string>();
   const beside = useWide() ? { code, show } : undefined;
   return (

@@ -13,6 +13,8 @@ export function PushListener({ gateway }: { gateway: PushGateway }): ReactNode {
   useQuery({
     queryKey: ['push-registration', userId],
     queryFn: () => registerForPush(gateway, userId).then(() => null),
+    // The last person's token is dropped at once, also offline.
+    networkMode: 'offlineFirst',
     gcTime: 0,
     retry: 3,
   });

@@ -7,7 +7,7 @@ import { usePullToRefresh } from './use-pull-to-refresh';
 const FROM_THE_TOP = { disabled: true };
 
 export interface CardRows<Item> {
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   /** A row brings its own vertical padding. Together the rows form one card. */
   renderRow: (item: Item, index: number) => ReactNode;
   /** Scrolls away above the card. */

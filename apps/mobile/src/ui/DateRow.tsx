@@ -1,11 +1,12 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { lazyPart } from '../core/api/lazy-part';
 import type { DateCalendarProps } from './DateCalendar';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Skeleton } from './Skeleton';
 
-const DateCalendar = lazy(() => import('./DateCalendar'));
+const DateCalendar = lazyPart(() => import('./DateCalendar'));
 
 /** A row that shows a date, and opens a calendar to choose another. */
 export function DateRow({

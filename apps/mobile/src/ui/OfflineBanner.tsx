@@ -35,9 +35,10 @@ export function OfflineBanner({
   const today = useToday();
   const text =
     readTimes.length === 0
-      ? t('offline.banner')
+      ? t('offline.banner', { note })
       : t('offline.bannerAsOf', {
+          note,
           time: formatMoment(businessTimeAt(Math.min(...readTimes)), today),
         });
-  return <Banner icon={WifiOff} text={text + note} />;
+  return <Banner icon={WifiOff} text={text} />;
 }

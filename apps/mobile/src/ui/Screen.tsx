@@ -24,7 +24,7 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the children bring their own scrolling list. */
   scroll?: boolean;
-  /** A sentence added to the offline banner. */
+  /** A clause that the offline banner puts before its own last one. */
   offlineNote?: string;
 }
 

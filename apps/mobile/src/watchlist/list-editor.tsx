@@ -54,6 +54,8 @@ export default function ListEditor({ funds }: { funds: Fund[] }): ReactNode {
           )}
           customHandle
           dragActivationDelay={0}
+          // Only the handle drags, so a quick start is never meant as a scroll.
+          dragActivationFailOffset={Infinity}
           overDrag="vertical"
           activeItemScale={1}
           inactiveItemOpacity={0.6}

@@ -42,7 +42,8 @@ export function QuoteList({ funds, selectedCode, onOpen, footer }: QuoteListProp
       <ChipGroup {...choice} />
       <CardList
         items={sorted(byEstimate ? live : matching, sort)}
-        keyOf={(fund) => fund.code}
+        // By place, so that after sorting, a keyboard meets the rows in the order they are shown.
+        keyOf={(_fund, index) => String(index)}
         renderRow={(fund) => (
           <FundRow
             fund={fund}

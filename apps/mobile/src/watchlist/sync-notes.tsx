@@ -8,11 +8,11 @@ import { TextButton } from '../ui/TextButton';
 import { useEditQueue } from './edit-queue';
 import { syncWatchlist } from './use-watchlist-sync';
 
-/** The offline banner's line about edits that wait for a connection. */
+/** The offline banner's clause about edits that wait for a connection. */
 export function useQueuedNote(): string | undefined {
   const { t } = useTranslation('watchlist');
   const count = useEditQueue((queue) => queue.edits.length);
-  return useUserId() && count > 0 ? `\n${t('queued', { count })}` : undefined;
+  return useUserId() && count > 0 ? t('queued', { count }) : undefined;
 }
 
 export function SyncFailure(): ReactNode {

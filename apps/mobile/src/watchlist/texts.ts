@@ -3,7 +3,7 @@ export const watchlistTexts = {
   edit: '编辑',
   add: '添加自选',
   addHint: '搜索并添加基金',
-  queued: '{{count}} 项修改将在联网后同步。',
+  queued: '{{count}} 项修改将在联网后同步，',
   unsynced: '{{count}} 项修改还没有同步：{{reason}}',
   signIn: '登录后，自选在手机和电脑上同步',
   empty: { title: '还没有自选基金', hint: '把关注的基金放在一起，随时看估值', action: '搜索基金' },

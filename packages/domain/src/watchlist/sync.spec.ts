@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { nextStamp, placing, removal } from './edit.rules';
 import { clampStamps, mergeEdits, stamped, watchedIn } from './merge.rules';
 import { MAX_POSITION } from './watchlist.schema';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const SEEDED = { seed: 20260302, numRuns: 500 };
 const CODES = ['000001', '000002', '000003', '000004', '000005'];

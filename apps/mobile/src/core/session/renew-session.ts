@@ -1,4 +1,4 @@
-import { isRefusal } from '@hecang/api-client/problem';
+import { isRefusal, problemOf } from '@hecang/api-client/problem';
 import { refreshTokens } from '@hecang/api-client/sign-in';
 import { t } from 'i18next';
 import { toast } from '../../ui/Toast';
@@ -14,8 +14,8 @@ export function endSession(): void {
 
 async function renew(refreshToken: string): Promise<void> {
   const renewed = await refreshTokens({ refreshToken }).catch((error: unknown) => {
-    // Only the server's refusal signs out. A lost connection does not.
-    if (isRefusal(error)) return null;
+    // Only the server's refusal signs out. A lost connection or a rate limit does not.
+    if (isRefusal(error) && problemOf(error)?.status !== 429) return null;
     throw error;
   });
   if (currentSession()?.refreshToken !== refreshToken) return;
