@@ -40,6 +40,16 @@ test('a dividend of 0.05 as the NAV goes from 1.5000 to 1.4500 is a profit of 0.
   }
 });
 
+test('a late NAV changes the profit of its own day, also after that day was read', async () => {
+  const fund = await market.addFund({ navs: daily('2026-02-27', '2026-03-02', '1') });
+  const investor = await server.newInvestor({ cash: '10000' });
+  await buy(investor, fund, '10000');
+  await server.travelTo('2026-03-04 10:00');
+  expect(Object.values(await profitsOf(investor))).toEqual(['-15.00', '0.00', '0.00']);
+  await market.publishNavs(fund, { '2026-03-03': '1.1' });
+  expect(Object.values(await profitsOf(investor))).toEqual(['-15.00', '998.50', '0.00']);
+});
+
 test('money under way counts in the total, and says when it arrives', async () => {
   const fund = await market.addFund({ navs: daily('2026-02-27', '2026-03-06', '1') });
   const investor = await server.newInvestor({ cash: '20000' });

@@ -5,6 +5,7 @@ import type { Span } from '@hecang/domain/insight/span.rules';
 import { Injectable } from '@nestjs/common';
 import { fromFen } from './fen';
 import { loadStandings } from './load-standings';
+import { NavCache } from './nav-cache';
 import { assetsAt, investedAt } from './profit.rules';
 import { SpanReader } from './span-reader';
 
@@ -21,11 +22,14 @@ function chartDates({ from, to }: Span): BusinessDate[] {
 /** Total assets against the money put in. The gap between the two is the total profit. */
 @Injectable()
 export class ChartAssetsUseCase {
-  constructor(private readonly reader: SpanReader) {}
+  constructor(
+    private readonly reader: SpanReader,
+    private readonly navs: NavCache,
+  ) {}
 
   execute(userId: string, period: ChartPeriod): Promise<AssetPoint[]> {
     return this.reader.overLast(userId, period, async (tx, span) => {
-      const { advanceTo } = await loadStandings(tx, { userId }, span);
+      const { advanceTo } = await loadStandings(tx, { userId, navs: this.navs }, span);
       return chartDates(span).map((date) => {
         const standing = advanceTo(date);
         return {

@@ -11,7 +11,7 @@ test('whole-number valuation agrees with the rule that prices orders', () => {
   const units = fc.bigInt({ min: 0n, max: 10n ** 16n });
   const navs = fc.integer({ min: 1, max: 10 ** 9 }).map((steps) => toNav(Big(steps).div(10_000)));
   const agrees = fc.property(units, navs, (held, nav) => {
-    expect(fromFen(valueInFen(held, nav))).toBe(valueOfUnits(fromFen(held), nav));
+    expect(fromFen(valueInFen(held, withoutPoint(nav)))).toBe(valueOfUnits(fromFen(held), nav));
   });
   fc.assert(agrees, { ...RUNS, examples: [[1n, '0.5000']] });
 });

@@ -2,6 +2,7 @@ import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date
 import type { Span } from '@hecang/domain/insight/span.rules';
 import type { HoldingKey } from '../holding/holding.rules';
 import type { Sql } from '../platform/database/sql';
+import { withoutPoint } from './fen';
 import type { MoneyDay, NavSeries, UnitDay } from './history';
 
 /** The business date that a ledger entry belongs to. */
@@ -64,6 +65,9 @@ export async function findNavSeries(
     [fundCodes, from, to],
   );
   return new Map(
-    rows.map(({ code, dates, navs }) => [code, { dates: dates.split(' '), navs: navs.split(' ') }]),
+    rows.map(({ code, dates, navs }) => [
+      code,
+      { dates: dates.split(' '), navs: BigInt64Array.from(navs.split(' '), withoutPoint) },
+    ]),
   );
 }

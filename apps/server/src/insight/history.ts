@@ -21,7 +21,8 @@ export interface MoneyDay extends Record<MoneyFigure, Decimal> {
 
 export interface NavSeries {
   dates: BusinessDate[];
-  navs: Decimal[];
+  /** Each is a `ScaledNav`. */
+  navs: BigInt64Array;
 }
 
 export interface HoldingHistory {

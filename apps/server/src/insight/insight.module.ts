@@ -5,6 +5,7 @@ import { ChartAssetsUseCase } from './chart-assets.usecase';
 import { FeeController } from './fee.controller';
 import { ListProfitSourcesUseCase } from './list-profit-sources.usecase';
 import { ListProfitsUseCase } from './list-profits.usecase';
+import { NavCache } from './nav-cache';
 import { ProfitController } from './profit.controller';
 import { ReadAssetsUseCase } from './read-assets.usecase';
 import { ReadRealReturnUseCase } from './read-real-return.usecase';
@@ -14,6 +15,7 @@ import { SpanReader } from './span-reader';
   imports: [CalendarModule],
   controllers: [AssetsController, ProfitController, FeeController],
   providers: [
+    NavCache,
     SpanReader,
     ReadAssetsUseCase,
     ChartAssetsUseCase,

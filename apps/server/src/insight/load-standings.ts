@@ -8,16 +8,21 @@ import { findFundTerms } from '../market/fund-terms.queries';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { orNotFound } from '../platform/http/refusal';
+import { withoutPoint } from './fen';
 import type { History, NavSeries } from './history';
 import { findNavSeries, listMoneyDays, listUnitDays } from './history.queries';
+import type { NavCache } from './nav-cache';
 import { replay, type Ends, type Standing } from './profit.rules';
 
-const UNPRICED: NavSeries = { dates: [], navs: [] };
+const UNPRICED: NavSeries = { dates: [], navs: new BigInt64Array() };
+const PAR = BigInt64Array.of(withoutPoint(MONEY_FUND_NAV));
 
 /** All of an investor's money, or only what is in one fund. */
 interface Scope {
   userId: string;
   fundCode?: string;
+  /** For a long span. */
+  navs?: NavCache;
 }
 
 export interface Standings {
@@ -29,7 +34,7 @@ export interface Standings {
 
 async function loadHistory(
   tx: Transaction,
-  { userId, fundCode }: Scope,
+  { userId, fundCode, navs }: Scope,
   span: Span,
 ): Promise<History> {
   const all = await listHoldings(tx, userId);
@@ -38,8 +43,8 @@ async function loadHistory(
   const funds = await findFundTerms(tx, codes, span.to);
   const dueTo = await findDueDistributions(tx, holdings, addDays(span.to, 1));
   const days = groupBy(await listUnitDays(tx, userId, codes, span), keyText);
-  const series = await findNavSeries(tx, codes, span);
-  const atPar = { dates: [span.from], navs: [MONEY_FUND_NAV] };
+  const series = await (navs?.find(tx, codes, span) ?? findNavSeries(tx, codes, span));
+  const atPar = { dates: [span.from], navs: PAR };
   return {
     money: fundCode ? [] : await listMoneyDays(tx, userId, span),
     holdings: holdings.map((holding) => {

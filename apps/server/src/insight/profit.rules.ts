@@ -1,13 +1,20 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
-import type { Decimal } from '@hecang/domain/number/decimal';
 import { valueHolding } from '../holding/valuation.rules';
-import { fromFen, sumOf, valueInFen, withoutPoint, type Fen } from './fen';
+import {
+  fromFen,
+  fromScaledNav,
+  sumOf,
+  valueInFen,
+  withoutPoint,
+  type Fen,
+  type ScaledNav,
+} from './fen';
 import { MONEY_FIGURES, type History, type HoldingHistory, type MoneyFigure } from './history';
 
 export interface HoldingStanding {
   history: HoldingHistory;
   units: Fen;
-  nav: Decimal | null;
+  nav: ScaledNav | null;
   value: Fen;
   /** Proceeds and cash dividends so far, less what was paid. */
   cashFlow: Fen;
@@ -38,7 +45,7 @@ function valueAt(history: HoldingHistory, units: Fen, priceIndex: number): Fen {
   if (!due[0] || due[0].date > navDate) return valueInFen(units, nav);
   const valued = valueHolding(
     { ...holding, units: fromFen(units) },
-    { ...fund, nav, navDate },
+    { ...fund, nav: fromScaledNav(nav), navDate },
     due,
   );
   return withoutPoint(valued.marketValue ?? '0');

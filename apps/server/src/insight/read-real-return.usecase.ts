@@ -10,8 +10,10 @@ import { listIndexCloses } from '../catalogue/index.queries';
 import type { Sql } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { findDailyFees } from './fee.queries';
+import { NAV_SCALE } from './fen';
 import type { HoldingHistory } from './history';
 import { loadStandings } from './load-standings';
+import { NavCache } from './nav-cache';
 import { compareReturns } from './real-return.rules';
 import { SpanReader } from './span-reader';
 
@@ -22,7 +24,11 @@ async function publishedPoints(
   span: Span,
 ): Promise<Point[]> {
   if (fund.type !== 'money') {
-    return prices.dates.map((date, position) => ({ date, value: Number(prices.navs[position]) }));
+    const scale = Number(NAV_SCALE);
+    return prices.dates.map((date, position) => ({
+      date,
+      value: Number(prices.navs[position]) / scale,
+    }));
   }
   const count = daysBetween(span.from, span.to) + 2;
   const incomes = await listPublishedDays(sql, fund, { upTo: span.to, count });
@@ -48,11 +54,14 @@ async function loadGrowths(
 /** What the investor's money earned in funds, beside what those funds and the index did. */
 @Injectable()
 export class ReadRealReturnUseCase {
-  constructor(private readonly reader: SpanReader) {}
+  constructor(
+    private readonly reader: SpanReader,
+    private readonly navs: NavCache,
+  ) {}
 
   execute(userId: string, period: ChartPeriod): Promise<RealReturn> {
     return this.reader.overLast(userId, period, async (tx, span) => {
-      const { opening, advanceTo } = await loadStandings(tx, { userId }, span);
+      const { opening, advanceTo } = await loadStandings(tx, { userId, navs: this.navs }, span);
       const held = opening.holdings.map(({ history }) => history);
       const closes = await listIndexCloses(tx, CSI_300, opening.date, span.to);
       const comparison = compareReturns({

@@ -1,5 +1,5 @@
 import type { OrderKind } from '@hecang/domain/order/order.schema';
-import { fromFen, type Fen } from '../insight/fen';
+import { fromFen, fromScaledNav, type Fen } from '../insight/fen';
 import { assetsAt, holdingProfits, type Ends } from '../insight/profit.rules';
 import type { FundLine, MoneyLine } from './statement.queries';
 import { summarise } from './statement.rules';
@@ -58,7 +58,7 @@ export function holdingsTable({ opening, closing }: Ends): Table {
     ({ history, units, nav, value, profit }) => [
       fundLabel(history.fund, history.holding.portfolioId),
       hundredths(units),
-      figure(nav),
+      nav === null ? null : figure(fromScaledNav(nav)),
       hundredths(value),
       hundredths(profit),
     ],
