@@ -1,6 +1,6 @@
 import type { Holding } from '@hecang/domain/holding/holding.schema';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatAmount, formatProfit, type Figure } from '../format/figures';
 import { Amount, useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
@@ -8,7 +8,9 @@ import { Profit, Return } from '../ui/Change';
 import { FundName } from '../ui/FundTitle';
 import { Touchable } from '../ui/Touchable';
 
-const PROFIT_COLUMN = 'min-w-[26%] items-end';
+const PROFIT_COLUMN = 'min-w-[84px] items-end';
+/** Below this, a name beside two figures would keep only its first few characters. */
+const ROOMY_WIDTH = 360;
 
 export function PositionColumns(titles: {
   name: string;
@@ -37,28 +39,29 @@ interface PositionRowProps {
 export function PositionRow({ name, profit, held, onPress }: PositionRowProps): ReactNode {
   const mask = useMask();
   const spoken = [name, held && mask(formatAmount(held.marketValue)), mask(formatProfit(profit))];
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = held !== undefined && width / fontScale < ROOMY_WIDTH;
   return (
-    <Touchable
-      label={spoken.filter(Boolean).join(' ')}
-      onPress={onPress}
-      className="flex-row items-center gap-1.5 py-3"
-    >
-      <View className="flex-1">
-        <FundName name={name} />
+    <Touchable label={spoken.filter(Boolean).join(' ')} onPress={onPress} className="py-3">
+      {isStacked && <FundName name={name} />}
+      <View className="flex-row items-center gap-1.5">
+        <View className="flex-1">
+          {!isStacked && <FundName name={name} />}
+          {held && (
+            <Amount size="caption" tone="muted">
+              {formatAmount(held.cost)}
+            </Amount>
+          )}
+        </View>
         {held && (
-          <Amount size="caption" tone="muted">
-            {formatAmount(held.cost)}
+          <Amount size="label" strong>
+            {formatAmount(held.marketValue)}
           </Amount>
         )}
-      </View>
-      {held && (
-        <Amount size="label" strong>
-          {formatAmount(held.marketValue)}
-        </Amount>
-      )}
-      <View className={PROFIT_COLUMN}>
-        <Profit value={profit} size="label" strong />
-        {held && <Return value={held.holdingReturn} size="caption" />}
+        <View className={PROFIT_COLUMN}>
+          <Profit value={profit} size="label" strong />
+          {held && <Return value={held.holdingReturn} size="caption" />}
+        </View>
       </View>
     </Touchable>
   );

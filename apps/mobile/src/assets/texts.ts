@@ -63,12 +63,12 @@ export const assetsTexts = {
   lots: {
     title: '份额明细',
     confirmed: '{{day}} 确认',
-    held: '已持有 {{days}} 天',
-    rate: '卖出费率 {{rate}}',
+    held: '持有 {{days}} 天',
+    rate: '卖出费 {{rate}}',
     free: '免卖出费',
     sellableFrom: '{{day}}起可卖',
     cost: '成本 {{amount}}',
-    note: '先买的先卖。费率按现在卖出、{{day}}确认计算。',
+    note: '先买先卖，费率按{{day}}确认卖出计算',
   },
   received: {
     title: '分红与折算',

@@ -1,7 +1,9 @@
+import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isHeld } from '../assets/is-held';
 import { useAssets } from '../assets/use-assets';
+import { useToday } from '../core/time/business-time';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -14,14 +16,18 @@ import { RealReturnCard } from './real-return-card';
 /** With `fundCode`, it is the calendar of that fund alone. */
 export function ProfitScreen({ fundCode }: { fundCode?: string }): ReactNode {
   const { t } = useTranslation('profit');
+  const today = useToday();
   const assets = useAssets();
   const fundName = assets.data?.holdings.find((held) => held.fundCode === fundCode)?.fundName;
   return (
     <Screen title={fundName ?? t('title')}>
       <QueryView query={assets}>
-        {({ profitDate, holdings }) => (
+        {({ profitDate, totalProfit, holdings }) => (
           <>
-            <ProfitCalendar startAt={profitDate} fundCode={fundCode} />
+            <ProfitCalendar
+              startAt={Big(totalProfit).eq(0) ? today : profitDate}
+              fundCode={fundCode}
+            />
             {fundCode === undefined && (
               <>
                 <RealReturnCard />

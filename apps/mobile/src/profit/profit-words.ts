@@ -1,10 +1,11 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { monthDay } from '@hecang/domain/calendar/date-text';
+import type { ReturnComparison } from '@hecang/domain/insight/real-return.schema';
 import type { SpanUnit } from '@hecang/domain/insight/span.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import { t } from 'i18next';
-import { formatProfit } from '../format/figures';
+import { formatProfit, toneOfChange } from '../format/figures';
 
 const TEN_THOUSAND = 10_000;
 
@@ -31,7 +32,21 @@ export const roundAmount = (yuan: number): string =>
 /** `+1.79`, `+312` or `+1.2万`, to fit a day's cell. The whole figure is one tap away. */
 export function shortProfit(profit: Decimal): string {
   const size = Big(profit).abs();
-  if (size.lt(100)) return formatProfit(profit);
+  if (size.lt(10)) return formatProfit(profit);
   const rounded = Big(profit).round(size.lt(TEN_THOUSAND) ? 0 : -3);
   return (rounded.gt(0) ? '+' : '') + roundAmount(rounded.toNumber());
+}
+
+const inPoints = (fraction: Decimal): Big => Big(fraction).times(100).round(2);
+
+/** One of the two parts takes up the rounding, so that they add up to the gap as it is shown. */
+export function explainGap({ investor, funds, timing, fees }: ReturnComparison): string {
+  const gap = inPoints(investor).minus(inPoints(funds));
+  const byTiming = inPoints(fees).eq(0) ? gap : inPoints(timing);
+  const byFees = byTiming.minus(gap);
+  const way = toneOfChange(formatProfit(byTiming.toFixed()));
+  return (
+    t(`profit:real.timing.${way}`, { points: byTiming.abs().toFixed(2) }) +
+    (byFees.gt(0) ? t('profit:real.fees', { points: byFees.toFixed(2) }) : '')
+  );
 }

@@ -1,12 +1,9 @@
 import { getGetRealReturnQueryKey, getRealReturn } from '@hecang/api-client/profit';
 import type { ReturnComparison } from '@hecang/domain/insight/real-return.schema';
-import { withThousands, type Decimal } from '@hecang/domain/number/decimal';
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMoneyQuery } from '../assets/use-money-query';
-import { formatReturn, toneOfChange } from '../format/figures';
 import { useChartPeriod } from '../fund/use-chart-period';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
@@ -14,23 +11,12 @@ import { Return } from '../ui/Change';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { explainGap } from './profit-words';
 
-const inPoints = (fraction: Decimal): { points: string } => ({
-  points: withThousands(Big(fraction).abs().times(100)),
-});
-
-function Comparison({
-  from,
-  to,
-  annualised,
-  timing,
-  fees,
-  ...returns
-}: ReturnComparison): ReactNode {
+function Comparison(returns: ReturnComparison): ReactNode {
+  const { from, to, annualised } = returns;
   const { t } = useTranslation('profit', { keyPrefix: 'real' });
   const measure = annualised ? 'annualised' : 'whole';
-  const timingWords = t(`timing.${toneOfChange(formatReturn(timing))}`, inPoints(timing));
-  const feeWords = toneOfChange(formatReturn(fees)) === 'fall' ? t('fees', inPoints(fees)) : '';
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-x-3">
@@ -42,7 +28,7 @@ function Comparison({
         ))}
       </View>
       <Text size="label" tone="secondary">
-        {timingWords + feeWords}
+        {explainGap(returns)}
       </Text>
       <Caption>{t(`${measure}Note`, { from, to })}</Caption>
     </View>

@@ -17,7 +17,7 @@ export const profitTexts = {
     deposits: '理财到期收益',
     inPortfolio: '组合',
     showAll: '展开全部 {{count}} 项',
-    note: '收益记在净值所属的日期，已扣除当天交易的手续费。',
+    note: '收益记在净值所属日期，已扣除交易手续费',
   },
   real: {
     title: '我的真实收益',
@@ -63,6 +63,6 @@ export const profitTexts = {
     empty: '{{year}}年没有手续费',
     emptyHint: '交易确认后，每一笔费用都会记在这里',
     emptyAction: '去选基金',
-    note: '按交易日统计。管理费、托管费等每日已从净值中扣除，不在其中。',
+    note: '不含每日已从净值中扣除的管理费、托管费',
   },
 };

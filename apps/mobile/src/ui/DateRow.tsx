@@ -24,7 +24,7 @@ export function DateRow({
       <ListRow label={label} value={dates.value} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          <View className="-mx-3 h-[400px]">
+          <View className="-mx-3 h-[440px]">
             <Suspense fallback={<Skeleton rows={6} />}>
               <DateCalendar {...dates} onChange={choose} />
             </Suspense>
