@@ -6,4 +6,4 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 /** Quotes move every few seconds, so a screen follows them only while it shows. */
 export const useIndexQuotes = (): UseQueryResult<Page<IndexQuote>, unknown> =>
-  useListIndexQuotes({ query: { enabled: useIsFocused() } });
+  useListIndexQuotes<Page<IndexQuote>>({ query: { enabled: useIsFocused() } });
