@@ -2,7 +2,6 @@ import type { DemoStep } from './demo-step';
 import { accountSteps } from './steps/account.steps';
 import { cashSteps } from './steps/cash.steps';
 import { depositSteps } from './steps/deposit.steps';
-import { profileSteps } from './steps/profile.steps';
 import { privateFundSteps } from './steps/private-fund.steps';
 import { supportSteps } from './steps/support.steps';
 import { tradingSteps } from './steps/trading.steps';

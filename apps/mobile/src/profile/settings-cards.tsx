@@ -3,6 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,14 @@ import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation(['bankCard', 'assessment', 'security', 'core']);
+  const { t } = useTranslation(['order', 'bankCard', 'assessment', 'security', 'core']);
   const { navigate } = useAppNavigation();
   const assessment = useAssessment();
   return (
     <RowsCard>
+      {assessment && (
+        <ListRow icon={ReceiptText} label={t('order:history')} onPress={() => navigate('Orders')} />
+      )}
       {assessment && (
         <ListRow icon={CreditCard} label={t('bankCard:title')} onPress={() => navigate('Cards')} />
       )}
