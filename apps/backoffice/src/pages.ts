@@ -1,14 +1,17 @@
 import { INVESTOR_READERS } from '@hecang/domain/staff/role.rules';
 import {
+  BadgeCheck,
   CalendarClock,
   CalendarDays,
   CircleHelp,
   FileUp,
+  Gem,
   Headset,
   Landmark,
   LayoutDashboard,
   Library,
   Newspaper,
+  PhoneCall,
   ScanSearch,
   ScrollText,
   UserCog,
@@ -26,6 +29,8 @@ export const PAGES: OfficePage[] = [
   { path: 'desk', title: '在线客服', group: '客户', icon: Headset, roles: ['agent'], load: () => import('./desk/desk-page') },
   { path: 'investors', title: '投资者', group: '客户', icon: Users, roles: INVESTOR_READERS, load: () => import('./investors/investors-page') },
   { path: 'investors/:id', title: '投资者资料', roles: INVESTOR_READERS, load: () => import('./investors/investor-page') },
+  { path: 'qualifications', title: '合格投资者审核', group: '客户', icon: BadgeCheck, roles: ['compliance'], load: () => import('./private-fund/qualifications-page') },
+  { path: 'call-backs', title: '私募回访', group: '客户', icon: PhoneCall, roles: ['compliance'], load: () => import('./private-fund/call-backs-page') },
 
   // 市场与产品
   { path: 'funds', title: '基金', group: '市场与产品', icon: Library, roles: ['operations'], load: () => import('./market/funds-page') },
@@ -34,6 +39,7 @@ export const PAGES: OfficePage[] = [
   { path: 'calendar', title: '交易日历', group: '市场与产品', icon: CalendarDays, roles: ['operations'], load: () => import('./market/calendar-page') },
   { path: 'term-rates', title: '短期理财利率', group: '市场与产品', icon: CalendarClock, roles: ['operations'], load: () => import('./deposit/term-rates-page') },
   { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
+  { path: 'private-managers', title: '私募管理人', group: '市场与产品', icon: Gem, roles: ['operations'], load: () => import('./private-fund/managers-page') },
 
   // 内容
   { path: 'news', title: '资讯', group: '内容', icon: Newspaper, roles: ['operations'], load: () => import('./news/news-page') },
