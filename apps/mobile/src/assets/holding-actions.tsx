@@ -14,6 +14,7 @@ export function HoldingActions({ holding }: { holding: HoldingDetail }): ReactNo
   const { t } = useTranslation('assets', { keyPrefix: 'holding' });
   const { navigate } = useAppNavigation();
   const code = holding.fundCode;
+  const isPrivate = holding.fundType === 'private';
   const fund = useGetFund(code).data;
   const sellBlock = useTradingBlock() ?? reasonNotSellable(holding.terms);
   const buyBlock = sellBlock ?? fund?.reasonNotBuyable ?? null;
@@ -31,14 +32,12 @@ export function HoldingActions({ holding }: { holding: HoldingDetail }): ReactNo
             className="flex-1"
           />
         )}
-        {holding.fundType !== 'private' && (
-          <Button
-            label={t('buy')}
-            disabled={buyBlock !== null}
-            onPress={() => navigate('Buy', { code })}
-            className="flex-1"
-          />
-        )}
+        <Button
+          label={t(isPrivate ? 'subscribe' : 'buy')}
+          disabled={buyBlock !== null}
+          onPress={() => navigate(isPrivate ? 'Subscribe' : 'Buy', { code })}
+          className="flex-1"
+        />
       </View>
     </>
   );

@@ -43,6 +43,7 @@ export const assetsTexts = {
     frozen: '卖出中份额',
     unitCount: '{{units}} 份',
     soldOut: '这只基金已全部卖出，收益仍计入您的累计收益。',
+    subscribe: '追加认购',
     inPortfolio: '这是组合内的持仓，随组合一起买卖。',
     none: '您还没有持有这只基金',
     noneHint: '买入确认后，份额和收益会显示在这里',

@@ -11,6 +11,12 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** What is not an order. Each screen's list is named by its plural. */
+const SCREENS: Partial<Record<UnderWay['kind'], 'CashMove' | 'Subscription'>> = {
+  withdrawal: 'CashMove',
+  subscription: 'Subscription',
+};
+
 function UnderWayRow({ kind, count, amount, arrivalDate, latestId: id }: UnderWay): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
@@ -18,8 +24,9 @@ function UnderWayRow({ kind, count, amount, arrivalDate, latestId: id }: UnderWa
   const when = arrivalDate ? monthDay(arrivalDate) : t('underWay.undated');
 
   function open(): void {
-    if (count === 1) navigate(kind === 'withdrawal' ? 'CashMove' : 'Order', { id });
-    else navigate(kind === 'withdrawal' ? 'CashMoves' : 'Orders');
+    const screen = SCREENS[kind] ?? 'Order';
+    if (count === 1) navigate(screen, { id });
+    else navigate(`${screen}s`);
   }
 
   return (

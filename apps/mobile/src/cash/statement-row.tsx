@@ -10,7 +10,9 @@ import { useMask } from '../ui/Amount';
 import { MoneyRow } from './money-row';
 
 /** The screen that a line's reference opens. */
-const SCREENS: Partial<Record<StatementLine['kind'], 'CashMove' | 'Order' | 'Deposit'>> = {
+const SCREENS: Partial<
+  Record<StatementLine['kind'], 'CashMove' | 'Order' | 'Deposit' | 'Subscription'>
+> = {
   topUp: 'CashMove',
   instantWithdrawal: 'CashMove',
   normalWithdrawal: 'CashMove',
@@ -20,6 +22,8 @@ const SCREENS: Partial<Record<StatementLine['kind'], 'CashMove' | 'Order' | 'Dep
   depositOpened: 'Deposit',
   depositMatured: 'Deposit',
   depositInterest: 'Deposit',
+  subscriptionFrozen: 'Subscription',
+  subscriptionReleased: 'Subscription',
 };
 
 export function StatementRow({ line }: { line: StatementLine }): ReactNode {

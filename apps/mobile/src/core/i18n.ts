@@ -15,6 +15,7 @@ import { marketIndexTexts } from '../market-index/texts';
 import { newsTexts } from '../news/texts';
 import { notificationTexts } from '../notification/texts';
 import { orderTexts } from '../order/texts';
+import { privateFundTexts } from '../private-fund/texts';
 import { profileTexts } from '../profile/texts';
 import { profitTexts } from '../profit/texts';
 import { securityTexts } from '../security/texts';
@@ -42,6 +43,7 @@ const texts = {
   news: newsTexts,
   notification: notificationTexts,
   order: orderTexts,
+  privateFund: privateFundTexts,
   profile: profileTexts,
   profit: profitTexts,
   security: securityTexts,

@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { amountPresets, withAmount } from '../cash/amount-labels';
 import { NoFeeFact } from '../cash/no-fee-fact';
-import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatPercent, formatYuan, UNKNOWN } from '../format/figures';
-import { TradeFooter } from '../trade-proof/trade-footer';
+import { CashTradeFooter } from '../trade-proof/cash-trade-footer';
 import { useMask } from '../ui/Amount';
 import { AmountField } from '../ui/AmountField';
-import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
@@ -81,18 +79,9 @@ function Preview({ form: { amount, termDays, rate } }: { form: DepositForm }): R
 /** While cash is short, the main button leads to a top-up of the difference. */
 function PurchaseFooter({ form }: { form: DepositForm }): ReactNode {
   const { t } = useTranslation('deposit', { keyPrefix: 'buy' });
-  const { navigate } = useAppNavigation();
-  const { shortfall, blockedBy } = form;
-  const action = shortfall
-    ? { label: t('topUp'), onPress: () => navigate('TopUp', { amount: shortfall }) }
-    : { label: withAmount(t('confirm'), form.amount), onPress: form.submit, blockedBy };
-  return (
-    <TradeFooter {...action} trade={form.trade}>
-      {shortfall !== undefined && (
-        <Banner text={t('shortfall', { amount: formatYuan(shortfall) })} />
-      )}
-    </TradeFooter>
-  );
+  const { trade, shortfall, blockedBy } = form;
+  const label = withAmount(t('confirm'), form.amount);
+  return <CashTradeFooter {...{ trade, shortfall, blockedBy, label }} onPress={form.submit} />;
 }
 
 export function DepositPurchase({

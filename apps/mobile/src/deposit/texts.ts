@@ -41,8 +41,6 @@ export const depositTexts = {
     amount: '买入金额',
     placeholder: '请输入金额',
     available: '活钱仓可用 {{amount}}',
-    shortfall: '活钱仓余额不足，还差 {{amount}}',
-    topUp: '去充值',
     noExit: '到期前不能取出，到期自动转入活钱仓',
     summary: '买入 {{name}} {{days}} 天',
     confirm: '确认买入',

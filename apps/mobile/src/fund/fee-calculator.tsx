@@ -1,5 +1,5 @@
 import { subscriptionFee, type FeeTerms } from '@hecang/domain/fund/subscription-fee.rules';
-import { yuan } from '@hecang/domain/number/decimal';
+import { larger, yuan, type Decimal } from '@hecang/domain/number/decimal';
 import { amountSchema } from '@hecang/domain/number/decimal.schema';
 import Big from 'big.js';
 import { useState, type ReactNode } from 'react';
@@ -12,9 +12,15 @@ import { Text } from '../ui/Text';
 
 const EXAMPLE_AMOUNT = '1000';
 
-export function FeeCalculator({ terms }: { terms: FeeTerms }): ReactNode {
+export function FeeCalculator({
+  terms,
+  minimum,
+}: {
+  terms: FeeTerms;
+  minimum: Decimal;
+}): ReactNode {
   const { t } = useTranslation('fund', { keyPrefix: 'fee' });
-  const [text, setText] = useState(EXAMPLE_AMOUNT);
+  const [text, setText] = useState(larger(EXAMPLE_AMOUNT, minimum).toFixed());
   const amount = amountSchema.safeParse(text);
   const fees = amount.success ? subscriptionFee(amount.data, terms) : undefined;
   const saving = fees && Big(fees.standardFee).minus(fees.fee);

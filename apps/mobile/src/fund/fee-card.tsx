@@ -1,4 +1,5 @@
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import { minimumOf } from '@hecang/domain/private-fund/subscription.rules';
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ export function FeeCard({ fund }: { fund: FundTerms }): ReactNode {
     >
       <SubscriptionRates fund={fund} />
       {standardFeeRate !== null && Big(standardFeeRate).gt(0) && (
-        <FeeCalculator terms={{ standardFeeRate, discountExcluded }} />
+        <FeeCalculator terms={{ standardFeeRate, discountExcluded }} minimum={minimumOf(fund)} />
       )}
     </Card>
   );

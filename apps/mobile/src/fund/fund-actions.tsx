@@ -12,17 +12,17 @@ export function FundActions({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
   const { code } = fund;
-  const block =
-    useTradingBlock() ?? (fund.type === 'private' ? t('privateOnly') : fund.reasonNotBuyable);
+  const isPrivate = fund.type === 'private';
+  const block = useTradingBlock() ?? fund.reasonNotBuyable;
   return (
     <>
       {block !== null && <Footnote text={block} />}
       <View className="flex-row items-center gap-3">
         <WatchStar fund={fund} />
         <Button
-          label={t('buy')}
+          label={t(isPrivate ? 'subscribe' : 'buy')}
           disabled={block !== null}
-          onPress={() => navigation.navigate('Buy', { code })}
+          onPress={() => navigation.navigate(isPrivate ? 'Subscribe' : 'Buy', { code })}
           className="flex-1"
         />
       </View>

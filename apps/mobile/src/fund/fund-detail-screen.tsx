@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { FundNewsCard } from '../news/fund-news-card';
+import { LockCard } from '../private-fund/lock-card';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -28,6 +29,7 @@ function FundCards({ fund }: { fund: FundDetail }): ReactNode {
       <SummaryCard fund={fund} />
       {hasHistory && <ChartCard fund={fund} />}
       <FeeCard fund={fund} />
+      {fund.type === 'private' && <LockCard fund={fund} />}
       {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
       <LinksCard fund={fund} />
       {hasHistory && <ReturnsCard fund={fund} />}

@@ -1,6 +1,7 @@
 import { useGetFund } from '@hecang/api-client/fund';
 import { hasUnknownLock, isBuyable } from '@hecang/domain/fund/fund-terms.rules';
 import { YEARLY_FEES, type FundDetail } from '@hecang/domain/fund/fund.schema';
+import { minimumOf } from '@hecang/domain/private-fund/subscription.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRate, formatYuan } from '../format/figures';
@@ -39,10 +40,10 @@ function FeeCards({ fund }: { fund: FundDetail }): ReactNode {
 
 function LimitsCard({ fund }: { fund: FundDetail }): ReactNode {
   const { t } = useTranslation('fund', { keyPrefix: 'rules' });
-  const { minAmount, dailyCap, holdingDays: days } = fund;
+  const { dailyCap, holdingDays: days } = fund;
   return (
     <Card title={t('limits')}>
-      <Fact label={t('minimum')} value={formatYuan(minAmount)} />
+      <Fact label={t('minimum')} value={formatYuan(minimumOf(fund))} />
       <Fact label={t('dailyCap')} value={dailyCap ? formatYuan(dailyCap) : t('none')} />
       <Fact
         label={t('holding')}

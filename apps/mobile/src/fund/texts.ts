@@ -2,7 +2,7 @@ export const fundTexts = {
   title: '基金详情',
   compare: '对比',
   buy: '买入',
-  privateOnly: '私募基金须在私募专区提交认购申请',
+  subscribe: '申请认购',
   search: '搜索基金',
   searchHint: '名称 / 代码 / 拼音',
   period: {

@@ -3,6 +3,8 @@ export const tradeProofTexts = {
   password: '交易密码',
   sending: '正在提交…',
   unknown: '{{reason}}。重试不会重复扣款。',
+  shortfall: '活钱仓余额不足，还差 {{amount}}',
+  topUp: '去充值',
   frozen: '账户已冻结，暂不能交易，请联系客服',
   forgot: '忘记密码',
   newPassword: {

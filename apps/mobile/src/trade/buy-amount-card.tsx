@@ -15,7 +15,7 @@ import { useDayText } from './use-order-dates';
 
 const ROUND_AMOUNTS = ['1,000', '5,000', '10,000'].map((value) => ({ label: value, value }));
 
-function FeeFact({ fund, amount }: { fund: FundTerms; amount?: Decimal }): ReactNode {
+export function FeeFact({ fund, amount }: { fund: FundTerms; amount?: Decimal }): ReactNode {
   const { t } = useTranslation('trade');
   const { standardFeeRate, discountExcluded } = fund;
   if (standardFeeRate === null) return null;

@@ -21,6 +21,7 @@ import { marketIndexRoutes } from '../../market-index/routes';
 import { newsRoutes } from '../../news/routes';
 import { notificationRoutes } from '../../notification/routes';
 import { orderRoutes } from '../../order/routes';
+import { privateFundRoutes } from '../../private-fund/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { profileRoutes } from '../../profile/routes';
 import { profitRoutes } from '../../profit/routes';
@@ -61,6 +62,7 @@ export const stackRoutes = {
   ...bankCardRoutes,
   ...notificationRoutes,
   ...securityRoutes,
+  ...privateFundRoutes,
   NotFound: { path: '*', screen: NotFoundScreen },
 } satisfies Routes;
 
