@@ -1,9 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { dayText } from '@hecang/domain/calendar/date-text';
-import {
-  BeyondCalendarError,
-  type TradingCalendar,
-} from '@hecang/domain/calendar/trading-calendar';
+import { unlessUnpublished, type TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
 import {
   orderDates,
   type OrderDates,
@@ -11,16 +8,6 @@ import {
 } from '@hecang/domain/order/order-dates.rules';
 import { useNow, useToday } from '../core/time/business-time';
 import { UNKNOWN } from '../format/figures';
-
-/** A date past the published calendar shows as unknown, and the server refuses its order. */
-function unlessUnpublished<Value>(date: () => Value): Value | undefined {
-  try {
-    return date();
-  } catch (error) {
-    if (error instanceof BeyondCalendarError) return undefined;
-    throw error;
-  }
-}
 
 export type DatesOf = (route: OrderRoute, tradeDate?: BusinessDate) => OrderDates | undefined;
 

@@ -11,6 +11,16 @@ export class BeyondCalendarError extends Error {
   }
 }
 
+/** A date past the published calendar shows as unknown, and the server refuses its order. */
+export function unlessUnpublished<Value>(date: () => Value): Value | undefined {
+  try {
+    return date();
+  } catch (error) {
+    if (error instanceof BeyondCalendarError) return undefined;
+    throw error;
+  }
+}
+
 export class TradingCalendar {
   /** The exchange publishes whole years, so the table covers all of its last year. */
   readonly lastKnownDate: BusinessDate;
