@@ -63,12 +63,13 @@ export class StandInBank implements BankGateway {
   }
 
   async lookUp(reference: string): Promise<BankOutcome | null> {
-    const row = await this.db.first<{ reason: string | null }>(
-      'SELECT decline_reason AS reason FROM dev.bank_transfers WHERE reference = $1',
+    const row = await this.db.first<{ reason: string | null; direction: string }>(
+      'SELECT decline_reason AS reason, direction FROM dev.bank_transfers WHERE reference = $1',
       [reference],
     );
     if (!row) return null;
-    return row.reason ? { status: 'declined', reason: row.reason } : { status: 'succeeded' };
+    if (!row.reason) return { status: 'succeeded' };
+    return { status: 'declined', reason: row.reason, insufficientFunds: row.direction === 'debit' };
   }
 
   /** The references on which this record and the server's resolved transfers differ. */

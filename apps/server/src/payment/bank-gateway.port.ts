@@ -13,7 +13,14 @@ export interface BankInstruction {
 
 /** `succeeded` and `declined` are final. A payout that may yet come back is `pending`. */
 export type BankOutcome =
-  { status: 'succeeded' } | { status: 'declined'; reason: string } | { status: 'pending' };
+  | { status: 'succeeded' }
+  | {
+      status: 'declined';
+      reason: string;
+      /** The card held too little. Only this counts toward pausing a recurring plan. */
+      insufficientFunds?: boolean;
+    }
+  | { status: 'pending' };
 
 /** Reasons are in Chinese, for the investor. A call that throws or hangs has an unknown outcome. */
 export abstract class BankGateway {

@@ -26,6 +26,7 @@ export interface Transfer extends NewTransfer {
   direction: 'debit' | 'credit';
   status: 'pending' | 'succeeded' | 'declined';
   reason: string | null;
+  insufficientFunds?: boolean | null;
 }
 
 export interface TransferAttempt {
@@ -38,7 +39,10 @@ export interface TransferAttempt {
   numberSealed: Buffer;
 }
 
-export type Resolution = Pick<Transfer, 'id' | 'userId' | 'status' | 'reason'>;
+export type Resolution = Pick<
+  Transfer,
+  'id' | 'userId' | 'status' | 'reason' | 'insufficientFunds'
+>;
 
 /**
  * Records transfers, which `SendTransfersUseCase` takes to the bank after the commit. A credit's
@@ -101,11 +105,12 @@ export function resolveTransfers(
   resolutions: readonly Resolution[],
 ): Promise<Transfer[]> {
   return tx.rows(
-    `UPDATE transfers SET status = answer.status, reason = answer.reason, resolved_at = $4
-     FROM unnest($1::bigint[], $2::text[], $3::text[]) AS answer (id, status, reason)
+    `UPDATE transfers SET status = answer.status, reason = answer.reason, resolved_at = $5
+     FROM unnest($1::bigint[], $2::text[], $3::text[], $4::boolean[])
+       AS answer (id, status, reason, insufficient_funds)
      WHERE transfers.id = answer.id AND transfers.status = 'pending'
      RETURNING answer.*, user_id, card_id, purpose, subject_id, amount, direction`,
-    [...columnsOf(resolutions, ['id', 'status', 'reason']), resolvedAt],
+    [...columnsOf(resolutions, ['id', 'status', 'reason', 'insufficientFunds']), resolvedAt],
   );
 }
 
