@@ -6,6 +6,7 @@ import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
+import { PlanModule } from '../plan/plan.module';
 import { PrivateFundModule } from '../private-fund/private-fund.module';
 import { ReconciliationModule } from '../reconciliation/reconciliation.module';
 import { SettlementModule } from '../settlement/settlement.module';
@@ -25,6 +26,7 @@ import { RunDueUseCase } from './run-due.usecase';
     SettlementModule,
     DepositModule,
     PrivateFundModule,
+    PlanModule,
     SupportModule,
     ReconciliationModule,
   ],

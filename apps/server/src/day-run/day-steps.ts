@@ -8,6 +8,9 @@ import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
 import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { ChaseTransfersUseCase } from '../payment/chase-transfers.usecase';
+import { CheckResumeRulesUseCase } from '../plan/check-resume-rules.usecase';
+import { RunPlansUseCase } from '../plan/run-plans.usecase';
+import { WarnOfShortfallsUseCase } from '../plan/warn-of-shortfalls.usecase';
 import { AdvanceSubscriptionsUseCase } from '../private-fund/advance-subscriptions.usecase';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
@@ -37,6 +40,9 @@ export class DaySteps {
     private readonly settleDay: SettleDayUseCase,
     private readonly payRedemptions: PayRedemptionsUseCase,
     private readonly advanceSubscriptions: AdvanceSubscriptionsUseCase,
+    private readonly checkResumeRules: CheckResumeRulesUseCase,
+    private readonly runPlans: RunPlansUseCase,
+    private readonly warnOfShortfalls: WarnOfShortfallsUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
     private readonly remindOfAssessments: RemindOfAssessmentsUseCase,
@@ -51,6 +57,7 @@ export class DaySteps {
       transfers: () => this.chaseTransfers.execute('all'),
       orders: () => this.settleDay.execute(day.date),
       redemptions: () => this.payRedemptions.execute(day.date),
+      plans: () => this.runPlans.execute(day.date),
       ...(day.isLatest && {
         assessments: () => this.remindOfAssessments.execute(day.date),
         signIns: () => this.forgetLapsedSignIns.execute(),
@@ -63,6 +70,8 @@ export class DaySteps {
   close(day: RunDay): Steps {
     return {
       ...(day.isLatest && { figures: () => this.refreshFigures.execute(this.calendar.today()) }),
+      pausedPlans: () => this.checkResumeRules.execute(day.date),
+      planShortfalls: () => this.warnOfShortfalls.execute(),
     };
   }
 
@@ -71,6 +80,7 @@ export class DaySteps {
     return {
       transfers: () => this.chaseTransfers.execute('due'),
       privateSubscriptions: () => this.advanceSubscriptions.execute(now),
+      planShortfalls: () => this.warnOfShortfalls.execute(),
       supportReplies: () => this.notifyMissedReplies.execute(),
     };
   }

@@ -1,0 +1,88 @@
+import { Readable } from 'node:stream';
+import { Injectable } from '@nestjs/common';
+import { lockInvestor, lockInvestors } from '../ledger/ledger.queries';
+import type { Balances } from '../ledger/ledger.rules';
+import { NotifyUseCase } from '../notification/notify.usecase';
+import { Database } from '../platform/database/database';
+import type { Transaction } from '../platform/database/sql';
+import { orNotFound, Refusal } from '../platform/http/refusal';
+import { LiveEvents } from '../platform/live-events';
+import { findDuePlans, listInvestorsDue, type DueWork } from './due-plan.queries';
+import { insertRuns } from './plan-run.queries';
+import { findPlan, updatePlans } from './plan.queries';
+import { noticeAbout, type PlanChange, type StoredPlan } from './stored-plan';
+
+const INVESTORS_PER_CHUNK = 500;
+const CHUNKS_AT_ONCE = 3;
+
+export interface DueChunk {
+  tx: Transaction;
+  plans: StoredPlan[];
+  balances: Map<string, Balances>;
+}
+
+/** Every change to a plan is decided and written here, under its investor's lock. */
+@Injectable()
+export class PlanChanges {
+  constructor(
+    private readonly db: Database,
+    private readonly notify: NotifyUseCase,
+    private readonly live: LiveEvents,
+  ) {}
+
+  /** For a plan's own investor. */
+  applyToOne(
+    userId: string,
+    id: string,
+    decide: (plan: StoredPlan, tx: Transaction) => PlanChange | Promise<PlanChange>,
+  ): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      await lockInvestor(tx, userId);
+      const plan = orNotFound(await findPlan(tx, userId, id), '定投计划');
+      if (plan.status === 'ended') throw new Refusal('PLAN_ENDED', '该定投计划已终止', 409);
+      await this.save(tx, [await decide(plan, tx)]);
+    });
+  }
+
+  /** Each chunk commits whole, so the work can be repeated, or killed and begun again. */
+  applyToDue(work: DueWork, decide: (chunk: DueChunk) => Promise<PlanChange[]>): Promise<void> {
+    return Readable.from(this.investorsDue(work)).forEach(
+      (userIds: string[]) =>
+        this.db.transaction(async (tx) => {
+          const balances = await lockInvestors(tx, userIds);
+          const plans = await findDuePlans(tx, work, userIds);
+          await this.save(tx, await decide({ tx, plans, balances }));
+        }),
+      { concurrency: CHUNKS_AT_ONCE },
+    );
+  }
+
+  /** For a caller that holds the locks. */
+  async save(tx: Transaction, changes: readonly PlanChange[]): Promise<void> {
+    if (changes.length === 0) return;
+    const plans = changes.map(({ plan }) => plan);
+    const userIds = plans.map((plan) => plan.userId);
+    const runs = changes.flatMap(({ plan, run }) =>
+      run ? { ...run, planId: plan.id, amount: plan.amount } : [],
+    );
+    const told = changes.flatMap(({ plan, notices = [] }) =>
+      notices.map((words) => noticeAbout(plan, words)),
+    );
+    await updatePlans(tx, plans);
+    await insertRuns(tx, runs);
+    await this.notify.execute(tx, told);
+    await this.refreshScreens(tx, userIds);
+  }
+
+  refreshScreens(tx: Transaction, userIds: readonly string[]): Promise<void> {
+    return this.live.toInvestors(tx, userIds, '/plans');
+  }
+
+  private async *investorsDue(work: DueWork): AsyncGenerator<string[]> {
+    for (let afterId: string | undefined = '0'; afterId !== undefined;) {
+      const ids = await listInvestorsDue(this.db, work, { afterId, limit: INVESTORS_PER_CHUNK });
+      if (ids.length > 0) yield ids;
+      afterId = ids.at(-1);
+    }
+  }
+}
