@@ -11,7 +11,7 @@ const SERVER_FEATURES = [
   ['calendar', 'ledger', 'auth', 'staff', 'live', 'notification'],
   ['payment', 'account', 'market', 'market-import', 'catalogue'],
   ['cash', 'holding', 'order', 'settlement'],
-  ['deposit', 'plan', 'portfolio', 'private-fund', 'alert'],
+  ['deposit', 'plan', 'backtest', 'portfolio', 'private-fund', 'alert'],
   ['watchlist', 'news', 'community', 'support'],
   ['feed', 'onboarding', 'reconciliation', 'day-run', 'insight', 'statement', 'overview'],
 ].flat();

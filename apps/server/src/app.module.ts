@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
+import { BacktestModule } from './backtest/backtest.module';
 import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
@@ -19,6 +20,7 @@ import { OnboardingModule } from './onboarding/onboarding.module';
 import { OrderModule } from './order/order.module';
 import { OverviewModule } from './overview/overview.module';
 import { PaymentModule } from './payment/payment.module';
+import { PlanModule } from './plan/plan.module';
 import { PlatformModule } from './platform/platform.module';
 import { PrivateFundModule } from './private-fund/private-fund.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
@@ -47,6 +49,8 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     SettlementModule,
     DepositModule,
     PrivateFundModule,
+    PlanModule,
+    BacktestModule,
     WatchlistModule,
     SupportModule,
     NewsModule,

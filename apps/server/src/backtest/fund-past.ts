@@ -1,0 +1,35 @@
+import { daysBetween, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
+import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import { chargedFeeRate } from '@hecang/domain/fund/subscription-fee.rules';
+import type { Decimal } from '@hecang/domain/number/decimal';
+import {
+  listDistributions,
+  listPublishedDays,
+  type PublishedDay,
+} from '../catalogue/history.queries';
+import type { Sql } from '../platform/database/sql';
+
+/** What a fund has published, oldest first, with today's fees. */
+export interface FundPast {
+  fund: Pick<FundTerms, 'type' | 'confirmLag' | 'redemptionLadder'>;
+  /** Nil when the fund states none. */
+  feeRate: Decimal;
+  days: readonly Pick<PublishedDay, 'date' | 'value'>[];
+  distributions: readonly Distribution[];
+}
+
+/** Reaches back at least to `since`, if the fund does. */
+export async function readFundPast(
+  sql: Sql,
+  fund: FundTerms,
+  since: BusinessDate,
+): Promise<FundPast> {
+  const upTo = fund.navDate ?? since;
+  return {
+    fund,
+    feeRate: chargedFeeRate({ ...fund, standardFeeRate: fund.standardFeeRate ?? '0' }),
+    days: await listPublishedDays(sql, fund, { upTo, count: daysBetween(since, upTo) + 1 }),
+    distributions: await listDistributions(sql, [fund.code]),
+  };
+}
