@@ -12,8 +12,9 @@ import { groupBy } from '../platform/group-by';
 import { findDailyFees } from './fee.queries';
 import { NAV_SCALE } from './fen';
 import type { HoldingHistory } from './history';
-import { loadStandings } from './load-standings';
+import { loadStandings, type Standings } from './load-standings';
 import { NavCache } from './nav-cache';
+import type { Standing } from './profit.rules';
 import { compareReturns } from './real-return.rules';
 import { SpanReader } from './span-reader';
 
@@ -51,6 +52,12 @@ async function loadGrowths(
   return growths;
 }
 
+/** One at a time, since keeping years of standings costs more than working them out. */
+function* everyDay({ opening, advanceTo }: Standings, span: Span): Generator<Standing> {
+  yield opening;
+  for (const day of spansOver(span, 'daily')) yield advanceTo(day.to);
+}
+
 /** What the investor's money earned in funds, beside what those funds and the index did. */
 @Injectable()
 export class ReadRealReturnUseCase {
@@ -61,14 +68,15 @@ export class ReadRealReturnUseCase {
 
   execute(userId: string, period: ChartPeriod): Promise<RealReturn> {
     return this.reader.overLast(userId, period, async (tx, span) => {
-      const { opening, advanceTo } = await loadStandings(tx, { userId, navs: this.navs }, span);
+      const standings = await loadStandings(tx, { userId, navs: this.navs }, span);
+      const { opening } = standings;
       const held = opening.holdings.map(({ history }) => history);
       const closes = await listIndexCloses(tx, CSI_300, opening.date, span.to);
       const comparison = compareReturns({
         growths: await loadGrowths(tx, held, span),
         fees: await findDailyFees(tx, userId, span),
         index: closes.map(({ date, close }) => ({ date, value: Number(close) })),
-        days: [opening, ...spansOver(span, 'daily').map((day) => advanceTo(day.to))],
+        days: everyDay(standings, span),
       });
       return { comparison };
     });

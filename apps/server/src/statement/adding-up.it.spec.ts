@@ -1,4 +1,4 @@
-import { addDays, weekdayOf } from '@hecang/domain/calendar/business-date';
+import { weekdayOf } from '@hecang/domain/calendar/business-date';
 import { sum, toMoney, toUnits } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import fc from 'fast-check';
