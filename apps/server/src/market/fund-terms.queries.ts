@@ -1,6 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { DEFAULT_LADDERS, MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
-import type { FundTerms, Ladder } from '@hecang/domain/fund/fund-terms.schema';
+import type { FundTerms, FundType, Ladder } from '@hecang/domain/fund/fund-terms.schema';
 import type { Sql } from '../platform/database/sql';
 
 type TermsRow = Omit<FundTerms, 'redemptionLadder'> & { redemptionLadder: Ladder | null };
@@ -32,4 +32,10 @@ export async function findFundTerms(
       { ...row, redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type] },
     ]),
   );
+}
+
+export type NamedFund = Pick<FundTerms, 'code' | 'name'>;
+
+export function listFundsOfTypes(sql: Sql, types: readonly FundType[]): Promise<NamedFund[]> {
+  return sql.rows('SELECT code, name FROM funds WHERE type = ANY($1)', [types]);
 }

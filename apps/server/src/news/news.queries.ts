@@ -1,4 +1,3 @@
-import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
 import type { FeedNews } from '@hecang/domain/news/news.schema';
 import type { Sql, Transaction } from '../platform/database/sql';
 
@@ -6,15 +5,6 @@ export interface NewsRow extends FeedNews {
   summary: string;
   searchText: string;
   searchKeys: string[];
-}
-
-export interface NamedFund {
-  code: string;
-  name: string;
-}
-
-export function listFundsOfTypes(sql: Sql, types: readonly FundType[]): Promise<NamedFund[]> {
-  return sql.rows('SELECT code, name FROM funds WHERE type = ANY($1)', [types]);
 }
 
 /** Answers with the ids of the items that were new or different. A correction keeps its time. */
