@@ -5,6 +5,7 @@ import { BacktestModule } from './backtest/backtest.module';
 import { CalendarModule } from './calendar/calendar.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
+import { CommunityModule } from './community/community.module';
 import { DayRunModule } from './day-run/day-run.module';
 import { FeedModule } from './feed/feed.module';
 import { DepositModule } from './deposit/deposit.module';
@@ -54,6 +55,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     WatchlistModule,
     SupportModule,
     NewsModule,
+    CommunityModule,
     FeedModule,
     OnboardingModule,
     InvestorCareModule,

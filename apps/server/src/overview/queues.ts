@@ -20,4 +20,5 @@ export const QUEUES: QueueSource[] = [
   { title: '待审核的合格投资者', role: 'compliance', page: 'qualifications', rows: "hnw_applications WHERE status = 'pending'" },
   { title: '待回访的私募认购', role: 'compliance', page: 'call-backs', rows: "private_subscriptions WHERE status = 'awaitingCall'" },
   { title: '排队中的咨询', role: 'agent', page: 'desk', rows: "support_chats WHERE status = 'waiting'" },
+  { title: '待审核的帖子', role: 'moderator', page: 'moderation', rows: "posts WHERE status = 'hidden'" },
 ];
