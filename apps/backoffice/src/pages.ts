@@ -1,6 +1,7 @@
 import { INVESTOR_READERS } from '@hecang/domain/staff/role.rules';
 import {
   BadgeCheck,
+  Building,
   CalendarClock,
   CalendarDays,
   CircleHelp,
@@ -10,6 +11,7 @@ import {
   Landmark,
   LayoutDashboard,
   Library,
+  MessageSquareWarning,
   Newspaper,
   PhoneCall,
   ScanSearch,
@@ -43,6 +45,8 @@ export const PAGES: OfficePage[] = [
 
   // 内容
   { path: 'news', title: '资讯', group: '内容', icon: Newspaper, roles: ['operations'], load: () => import('./news/news-page') },
+  { path: 'moderation', title: '帖子审核', group: '内容', icon: MessageSquareWarning, roles: ['moderator'], load: () => import('./community/moderation-page') },
+  { path: 'listed-companies', title: '上市公司', group: '内容', icon: Building, roles: ['moderator', 'operations'], load: () => import('./community/listed-companies-page') },
   { path: 'faq', title: '常见问题', group: '内容', icon: CircleHelp, roles: ['agent', 'operations'], load: () => import('./faq/faq-page') },
 
   // 系统
