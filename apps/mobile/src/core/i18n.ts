@@ -7,6 +7,7 @@ import { assetsTexts } from '../assets/texts';
 import { bankCardTexts } from '../bank-card/texts';
 import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
+import { communityTexts } from '../community/texts';
 import { depositTexts } from '../deposit/texts';
 import { fundTexts } from '../fund/texts';
 import { helpTexts } from '../help/texts';
@@ -35,6 +36,7 @@ const texts = {
   bankCard: bankCardTexts,
   cash: cashTexts,
   catalogue: catalogueTexts,
+  community: communityTexts,
   deposit: depositTexts,
   fund: fundTexts,
   help: helpTexts,

@@ -1,6 +1,7 @@
 export const coreTexts = {
   appName: '禾仓基金',
   tabs: { Home: '首页', Funds: '基金', Watchlist: '自选', Discover: '发现', Me: '我的' },
+  discover: { news: '资讯', community: '社区' },
   back: '返回',
   close: '关闭',
   cancel: '取消',

@@ -1,6 +1,7 @@
 import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FundBoardRow } from '../community/fund-board-row';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -36,6 +37,7 @@ export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
         label={t('rules.title')}
         onPress={() => navigation.navigate('FundRules', { code })}
       />
+      <FundBoardRow code={code} />
     </RowsCard>
   );
 }

@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,11 +44,18 @@ export function AccountCard(): ReactNode {
 }
 
 export function GeneralCard(): ReactNode {
-  const { t } = useTranslation(['notification', 'help', 'agreement']);
+  const { t } = useTranslation(['notification', 'community', 'help', 'agreement']);
   const { navigate } = useAppNavigation();
   const signedIn = useUserId() !== undefined;
   return (
     <RowsCard>
+      {signedIn && (
+        <ListRow
+          icon={MessagesSquare}
+          label={t('community:mine.title')}
+          onPress={() => navigate('OwnPosts')}
+        />
+      )}
       {signedIn && (
         <ListRow
           icon={BellRing}

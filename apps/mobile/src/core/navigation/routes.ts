@@ -12,6 +12,7 @@ import { bankCardRoutes } from '../../bank-card/routes';
 import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
+import { communityRoutes } from '../../community/routes';
 import { depositRoutes } from '../../deposit/routes';
 import { DiscoverScreen } from '../../discover/discover-screen';
 import { fundRoutes } from '../../fund/routes';
@@ -53,6 +54,7 @@ export const stackRoutes = {
   ...tradeRoutes,
   ...orderRoutes,
   ...newsRoutes,
+  ...communityRoutes,
   ...assetsRoutes,
   ...profitRoutes,
   ...statementRoutes,
