@@ -1,6 +1,7 @@
 import type { DemoStep } from './demo-step';
 import { accountSteps } from './steps/account.steps';
 import { cashSteps } from './steps/cash.steps';
+import { communitySteps } from './steps/community.steps';
 import { depositSteps } from './steps/deposit.steps';
 import { privateFundSteps } from './steps/private-fund.steps';
 import { supportSteps } from './steps/support.steps';
@@ -17,4 +18,5 @@ export const STORY: DemoStep[][] = [
   privateFundSteps,
   watchlistSteps,
   supportSteps,
+  communitySteps,
 ];
