@@ -4,21 +4,14 @@ import { expect, test } from './support/journey';
 const FUND = '基金代码,基金简称,基金类型,标准申购费率\n909999,迟晚纯债债券A,债券型,0.8%';
 const navFile = (date, nav) => `基金代码,净值日期,单位净值\n909999,${date},${nav}`;
 
-async function upload(office, text) {
-  const file = { name: '行情.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
-  await office.page.locator('input[type=file]').setInputFiles(file);
-  await office.click('确认导入');
-  await office.click('导入下一个文件');
-}
-
 test('an order waits for its NAV, staff upload it, and the order confirms', async ({
   phone,
   office,
   server,
 }) => {
   await office.openAs('operations', 'import');
-  await upload(office, FUND);
-  await upload(office, navFile('2026-02-27', '1.2400'));
+  await office.importCsv(FUND);
+  await office.importCsv(navFile('2026-02-27', '1.2400'));
 
   await phone.openAs('saver', '/buy/909999');
   await phone.field('买入金额').fill('10000');
@@ -33,7 +26,7 @@ test('an order waits for its NAV, staff upload it, and the order confirms', asyn
     office.page.getByRole('row', { name: /909999.* 2026-03-02 1 尚未导入/ }),
   ).toBeVisible();
   await office.follow('导入净值');
-  await upload(office, navFile('2026-03-02', '1.2500'));
+  await office.importCsv(navFile('2026-03-02', '1.2500'));
   await expect(phone.text('买入已确认')).toBeVisible();
   await expect(phone.text('7,993.60')).toBeVisible();
   await office.open('today');

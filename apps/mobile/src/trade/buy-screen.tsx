@@ -2,19 +2,17 @@ import { useListCards } from '@hecang/api-client/bank-card';
 import { useGetCash } from '@hecang/api-client/cash';
 import { useGetFund } from '@hecang/api-client/fund';
 import type { TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
-import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { formatYuan } from '../format/figures';
 import { TradeFooter } from '../trade-proof/trade-footer';
-import { useMask } from '../ui/Amount';
-import { Card, RowsCard } from '../ui/Card';
+import { Card } from '../ui/Card';
 import { FundTitle } from '../ui/FundTitle';
 import { allOf, QueryView } from '../ui/QueryView';
-import { RadioList } from '../ui/RadioList';
 import { Screen } from '../ui/Screen';
 import { BuyAmountCard } from './buy-amount-card';
+import { PaymentChoice } from './payment-choice';
 import { useBuyForm, type BuyFacts } from './use-buy-form';
 import { useOrderDates } from './use-order-dates';
 
@@ -23,15 +21,6 @@ function Buy({ calendar, ...facts }: BuyFacts & { calendar: TradingCalendar }): 
   const { fund, balance, cards } = facts;
   const form = useBuyForm(facts);
   const dates = useOrderDates(calendar)({ fund });
-  const available = useMask()(formatYuan(balance));
-  const sources = [
-    { value: 'cash', label: t('cash'), hint: t('buy.available', { amount: available }) },
-    ...cards.map((card) => ({
-      value: card.id,
-      label: cardLabel(card),
-      hint: t('buy.cardRoom', { amount: formatYuan(card.remainingToday) }),
-    })),
-  ];
   const amount = form.amount.value && formatYuan(form.amount.value);
   const label = amount ? t('buy.confirmAmount', { amount }) : t('buy.confirm');
   const { trade, blockedBy, submit } = form;
@@ -44,14 +33,12 @@ function Buy({ calendar, ...facts }: BuyFacts & { calendar: TradingCalendar }): 
         <FundTitle fund={fund} />
       </Card>
       <BuyAmountCard fund={fund} balance={balance} form={form} dates={dates} />
-      <RowsCard>
-        <RadioList
-          label={t('buy.source')}
-          options={sources}
-          value={form.source}
-          onChange={form.chooseSource}
-        />
-      </RowsCard>
+      <PaymentChoice
+        balance={balance}
+        cards={cards}
+        value={form.source}
+        onChange={form.chooseSource}
+      />
       {form.risk.warning}
     </Screen>
   );

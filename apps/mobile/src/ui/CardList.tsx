@@ -10,6 +10,8 @@ export interface CardRows<Item> {
   keyOf: (item: Item, index: number) => string;
   /** A row brings its own vertical padding. Together the rows form one card. */
   renderRow: (item: Item, index: number) => ReactNode;
+  /** Makes each row a card of its own instead. */
+  apart?: boolean;
   /** Scrolls away above the card. */
   header?: ReactElement;
   /** Column titles, inside the top of the card. */
@@ -27,7 +29,8 @@ interface CardListProps<Item> extends CardRows<Item> {
 
 /** A virtualised list whose rows form one card. */
 export function CardList<Item>(props: CardListProps<Item>): ReactNode {
-  const { items, keyOf, renderRow, header, columns, footer, whenEmpty, onEndReached } = props;
+  const { items, keyOf, renderRow, apart, header, columns, footer, whenEmpty, onEndReached } =
+    props;
   const cornersOf = (index: number): string =>
     `${index === 0 ? 'rounded-t-2xl' : ''} ${index === items.length - 1 ? 'rounded-b-2xl' : ''}`;
   return (
@@ -35,8 +38,8 @@ export function CardList<Item>(props: CardListProps<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View className={`bg-card px-4 ${cornersOf(index)}`}>
-          {index === 0 ? columns : <Divider />}
+        <View className={`bg-card px-4 ${apart ? 'mb-3 rounded-2xl' : cornersOf(index)}`}>
+          {index === 0 ? columns : !apart && <Divider />}
           {renderRow(item, index)}
         </View>
       )}
