@@ -4,6 +4,7 @@ import { accountOpeningTexts } from '../account-opening/texts';
 import { agreementTexts } from '../agreement/texts';
 import { assessmentTexts } from '../assessment/texts';
 import { assetsTexts } from '../assets/texts';
+import { backtestTexts } from '../backtest/texts';
 import { bankCardTexts } from '../bank-card/texts';
 import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
@@ -16,6 +17,7 @@ import { marketIndexTexts } from '../market-index/texts';
 import { newsTexts } from '../news/texts';
 import { notificationTexts } from '../notification/texts';
 import { orderTexts } from '../order/texts';
+import { planTexts } from '../plan/texts';
 import { privateFundTexts } from '../private-fund/texts';
 import { profileTexts } from '../profile/texts';
 import { profitTexts } from '../profit/texts';
@@ -33,6 +35,7 @@ const texts = {
   agreement: agreementTexts,
   assessment: assessmentTexts,
   assets: assetsTexts,
+  backtest: backtestTexts,
   bankCard: bankCardTexts,
   cash: cashTexts,
   catalogue: catalogueTexts,
@@ -45,6 +48,7 @@ const texts = {
   news: newsTexts,
   notification: notificationTexts,
   order: orderTexts,
+  plan: planTexts,
   privateFund: privateFundTexts,
   profile: profileTexts,
   profit: profitTexts,

@@ -19,6 +19,15 @@ export function FundActions({ fund }: { fund: Fund }): ReactNode {
       {block !== null && <Footnote text={block} />}
       <View className="flex-row items-center gap-3">
         <WatchStar fund={fund} />
+        {!isPrivate && (
+          <Button
+            label={t('plan')}
+            variant="secondary"
+            disabled={block !== null}
+            onPress={() => navigation.navigate('NewPlan', { code })}
+            className="flex-1"
+          />
+        )}
         <Button
           label={t(isPrivate ? 'subscribe' : 'buy')}
           disabled={block !== null}

@@ -3,6 +3,7 @@ import { isBuyable } from '@hecang/domain/fund/fund-terms.rules';
 import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HoldingOddsCard } from '../backtest/holding-odds-card';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { FundNewsCard } from '../news/fund-news-card';
 import { LockCard } from '../private-fund/lock-card';
@@ -33,6 +34,7 @@ function FundCards({ fund }: { fund: FundDetail }): ReactNode {
       {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
       <LinksCard fund={fund} />
       {hasHistory && <ReturnsCard fund={fund} />}
+      {hasHistory && <HoldingOddsCard fund={fund} />}
       {hasHistory && <HistoryCard fund={fund} />}
       <TopHoldingsCard holdings={fund.topHoldings} />
       <ProfileCard fund={fund} />

@@ -2,6 +2,7 @@ export const fundTexts = {
   title: '基金详情',
   compare: '对比',
   buy: '买入',
+  plan: '定投',
   subscribe: '申请认购',
   search: '搜索基金',
   searchHint: '名称 / 代码 / 拼音',

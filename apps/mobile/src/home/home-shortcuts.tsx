@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Gem from 'lucide-react-native/icons/gem';
 import Headset from 'lucide-react-native/icons/headset';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ export function HomeShortcuts(): ReactNode {
     { icon: CalendarClock, label: t('term'), onPress: () => navigate('Term') },
     { icon: ShieldCheck, label: t('fixedIncome'), onPress: () => navigate('FixedIncome') },
     { icon: ChartCandlestick, label: t('indices'), onPress: () => navigate('Indices') },
+    { icon: Repeat, label: t('plans'), onPress: () => navigate('Plans') },
     { icon: Gem, label: t('private'), onPress: () => navigate('Private') },
     { icon: Headset, label: t('help'), onPress: () => navigate('Help') },
   ];

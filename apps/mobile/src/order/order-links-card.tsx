@@ -8,7 +8,7 @@ import { ListRow } from '../ui/ListRow';
 export function OrderLinksCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('order', { keyPrefix: 'links' });
   const { push } = useAppNavigation();
-  const { id, kind, side, fundCode, linkedOrderId, linkedName } = order;
+  const { id, kind, side, fundCode, parentId, linkedOrderId, linkedName } = order;
   return (
     <RowsCard>
       {linkedOrderId !== null && (
@@ -17,6 +17,9 @@ export function OrderLinksCard({ order }: { order: Order }): ReactNode {
           hint={linkedName ?? undefined}
           onPress={() => push('Order', { id: linkedOrderId })}
         />
+      )}
+      {kind === 'plan' && parentId !== null && (
+        <ListRow label={t('plan')} onPress={() => push('Plan', { id: parentId })} />
       )}
       {kind === 'term' && <ListRow label={t('deposit')} onPress={() => push('Deposit', { id })} />}
       {fundCode !== null && (

@@ -101,6 +101,7 @@ export const orderTexts = {
     trades: '该基金的全部交易',
     buyLeg: '转入订单',
     saleLeg: '转出订单',
+    plan: '定投计划',
     deposit: '存单详情',
     support: '咨询客服',
   },

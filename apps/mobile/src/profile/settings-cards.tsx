@@ -5,6 +5,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,14 @@ import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation(['order', 'bankCard', 'assessment', 'security', 'core']);
+  const { t } = useTranslation(['order', 'bankCard', 'assessment', 'plan', 'security', 'core']);
   const { navigate } = useAppNavigation();
   const assessment = useAssessment();
   return (
     <RowsCard>
+      {assessment && (
+        <ListRow icon={Repeat} label={t('plan:title')} onPress={() => navigate('Plans')} />
+      )}
       {assessment && (
         <ListRow icon={ReceiptText} label={t('order:history')} onPress={() => navigate('Orders')} />
       )}

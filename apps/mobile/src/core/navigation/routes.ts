@@ -8,6 +8,7 @@ import { accountOpeningRoutes } from '../../account-opening/routes';
 import { agreementRoutes } from '../../agreement/routes';
 import { assessmentRoutes } from '../../assessment/routes';
 import { assetsRoutes } from '../../assets/routes';
+import { backtestRoutes } from '../../backtest/routes';
 import { bankCardRoutes } from '../../bank-card/routes';
 import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
@@ -22,6 +23,7 @@ import { marketIndexRoutes } from '../../market-index/routes';
 import { newsRoutes } from '../../news/routes';
 import { notificationRoutes } from '../../notification/routes';
 import { orderRoutes } from '../../order/routes';
+import { planRoutes } from '../../plan/routes';
 import { privateFundRoutes } from '../../private-fund/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { profileRoutes } from '../../profile/routes';
@@ -53,6 +55,8 @@ export const stackRoutes = {
   ...helpRoutes,
   ...tradeRoutes,
   ...orderRoutes,
+  ...planRoutes,
+  ...backtestRoutes,
   ...newsRoutes,
   ...communityRoutes,
   ...assetsRoutes,
