@@ -3,7 +3,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,16 +15,13 @@ import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation(['order', 'bankCard', 'assessment', 'plan', 'security', 'core']);
+  const { t } = useTranslation(['bankCard', 'assessment', 'plan', 'security', 'core']);
   const { navigate } = useAppNavigation();
   const assessment = useAssessment();
   return (
     <RowsCard>
       {assessment && (
         <ListRow icon={Repeat} label={t('plan:title')} onPress={() => navigate('Plans')} />
-      )}
-      {assessment && (
-        <ListRow icon={ReceiptText} label={t('order:history')} onPress={() => navigate('Orders')} />
       )}
       {assessment && (
         <ListRow icon={CreditCard} label={t('bankCard:title')} onPress={() => navigate('Cards')} />
