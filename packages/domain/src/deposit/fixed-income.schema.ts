@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { riskLevelSchema } from '../account/account.schema';
+import { requiredText } from '../api/text.schema';
 import { amountSchema, decimalSchema } from '../number/decimal.schema';
 import { buyTermSchema } from './deposit.schema';
 import { annualRateSchema, areDistinct } from './term-rate.schema';
@@ -11,9 +12,6 @@ const termDaysSchema = z
   .int(OUT_OF_RANGE)
   .min(FIXED_INCOME_DAYS.min, OUT_OF_RANGE)
   .max(FIXED_INCOME_DAYS.max, OUT_OF_RANGE);
-
-const text = (noun: string, max: number): z.ZodString =>
-  z.string(`请填写${noun}`).trim().min(1, `请填写${noun}`).max(max, `${noun}不能超过 ${max} 字`);
 
 export const fixedIncomeProductSchema = z
   .object({
@@ -33,9 +31,9 @@ export const fixedIncomeProductSchema = z
 export type FixedIncomeProduct = z.infer<typeof fixedIncomeProductSchema>;
 
 export const saveFixedIncomeSchema = z.object({
-  name: text('产品名称', 30),
-  issuer: text('发行机构', 30),
-  description: text('产品说明', 500),
+  name: requiredText('产品名称', 30),
+  issuer: requiredText('发行机构', 30),
+  description: requiredText('产品说明', 500),
   riskLevel: riskLevelSchema,
   minAmount: amountSchema,
   quota: amountSchema,

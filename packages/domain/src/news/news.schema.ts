@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../api/id.schema';
 import { optionalParam, pageQuerySchema } from '../api/page.schema';
+import { requiredText } from '../api/text.schema';
 import { instantSchema } from '../calendar/calendar.schema';
 import { fundCodeSchema } from '../fund/fund-terms.schema';
 import { fundSchema } from '../fund/fund.schema';
@@ -9,9 +10,6 @@ import { MAX_SEARCH_LENGTH, NEWS_CATEGORIES } from './news.rules';
 const MAX_LINKED_FUNDS = 20;
 
 const categorySchema = z.enum(NEWS_CATEGORIES, '请选择栏目');
-
-const text = (noun: string, max: number): z.ZodString =>
-  z.string(`请填写${noun}`).trim().min(1, `请填写${noun}`).max(max, `${noun}最多 ${max} 个字`);
 
 const headlineFields = {
   id: z.string(),
@@ -57,9 +55,9 @@ export type NewItems = z.infer<typeof newItemsSchema>;
 /** `body` is HTML, or plain text with one paragraph a line. */
 export const newsDraftSchema = z.object({
   category: categorySchema,
-  title: text('标题', 120),
-  source: text('来源', 40),
-  body: text('正文', 50_000),
+  title: requiredText('标题', 120),
+  source: requiredText('来源', 40),
+  body: requiredText('正文', 50_000),
   fundCodes: z
     .array(fundCodeSchema)
     .max(MAX_LINKED_FUNDS, `最多关联 ${MAX_LINKED_FUNDS} 只基金`)
@@ -68,7 +66,7 @@ export const newsDraftSchema = z.object({
 export type NewsDraft = z.infer<typeof newsDraftSchema>;
 
 export const feedNewsSchema = newsDraftSchema.extend({
-  externalId: text('资讯编号', 100),
+  externalId: requiredText('资讯编号', 100),
   publishedAt: z.iso.datetime({ offset: true, error: '发布时间须为带时区的 ISO 8601 时间' }),
 });
 export type FeedNews = z.infer<typeof feedNewsSchema>;
