@@ -24,6 +24,7 @@ import { PaymentModule } from './payment/payment.module';
 import { PlanModule } from './plan/plan.module';
 import { PlatformModule } from './platform/platform.module';
 import { PrivateFundModule } from './private-fund/private-fund.module';
+import { PortfolioModule } from './portfolio/portfolio.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
 import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
@@ -49,6 +50,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     OrderModule,
     SettlementModule,
     DepositModule,
+    PortfolioModule,
     PrivateFundModule,
     PlanModule,
     BacktestModule,

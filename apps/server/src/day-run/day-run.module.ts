@@ -8,6 +8,7 @@ import { MarketModule } from '../market/market.module';
 import { PaymentModule } from '../payment/payment.module';
 import { PlanModule } from '../plan/plan.module';
 import { PrivateFundModule } from '../private-fund/private-fund.module';
+import { PortfolioModule } from '../portfolio/portfolio.module';
 import { ReconciliationModule } from '../reconciliation/reconciliation.module';
 import { SettlementModule } from '../settlement/settlement.module';
 import { SupportModule } from '../support/support.module';
@@ -25,6 +26,7 @@ import { RunDueUseCase } from './run-due.usecase';
     CashModule,
     SettlementModule,
     DepositModule,
+    PortfolioModule,
     PrivateFundModule,
     PlanModule,
     SupportModule,

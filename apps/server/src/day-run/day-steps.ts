@@ -12,6 +12,7 @@ import { CheckResumeRulesUseCase } from '../plan/check-resume-rules.usecase';
 import { RunPlansUseCase } from '../plan/run-plans.usecase';
 import { WarnOfShortfallsUseCase } from '../plan/warn-of-shortfalls.usecase';
 import { AdvanceSubscriptionsUseCase } from '../private-fund/advance-subscriptions.usecase';
+import { AutoFollowUseCase } from '../portfolio/auto-follow.usecase';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
 import { SettleDayUseCase } from '../settlement/settle-day.usecase';
@@ -43,6 +44,7 @@ export class DaySteps {
     private readonly checkResumeRules: CheckResumeRulesUseCase,
     private readonly runPlans: RunPlansUseCase,
     private readonly warnOfShortfalls: WarnOfShortfallsUseCase,
+    private readonly autoFollow: AutoFollowUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
     private readonly remindOfAssessments: RemindOfAssessmentsUseCase,
@@ -57,6 +59,7 @@ export class DaySteps {
       transfers: () => this.chaseTransfers.execute('all'),
       orders: () => this.settleDay.execute(day.date),
       redemptions: () => this.payRedemptions.execute(day.date),
+      ...(day.isTradingDay && { autoFollow: () => this.autoFollow.execute(day.date) }),
       plans: () => this.runPlans.execute(day.date),
       ...(day.isLatest && {
         assessments: () => this.remindOfAssessments.execute(day.date),

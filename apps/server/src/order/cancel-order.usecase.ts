@@ -24,21 +24,25 @@ export class CancelOrderUseCase {
     private readonly sendTransfers: SendTransfersUseCase,
   ) {}
 
-  async execute(userId: string, id: string): Promise<void> {
-    const refunds = await this.db.transaction((tx) => this.cancel(tx, userId, id));
-    await this.sendTransfers.execute(refunds);
+  execute(userId: string, id: string): Promise<void> {
+    return this.together(userId, async (tx) => {
+      const order = orNotFound(await findOrder(tx, userId, id), '订单');
+      if (order.status === 'cancelled') return [];
+      refuseFault('NOT_CANCELLABLE', reasonNotCancellable(order, this.clock.now()));
+      return [id, order.linkedOrderId ?? id];
+    });
   }
 
-  private async cancel(tx: Transaction, userId: string, id: string): Promise<string[]> {
-    await lockInvestor(tx, userId);
-    const order = orNotFound(await findOrder(tx, userId, id), '订单');
-    if (order.status === 'cancelled') return [];
-    refuseFault('NOT_CANCELLABLE', reasonNotCancellable(order, this.clock.now()));
-
-    const legs = await findFundOrders(tx, [id, order.linkedOrderId ?? id]);
-    const positions = await Positions.load(tx, legs);
-    const changes = legs.map((leg) => abandonOrder(leg, CANCELLED, positions));
-    await positions.save(tx);
-    return this.changeOrders.execute(tx, changes);
+  /** Cancels the orders that `choose` finds cancellable under the investor's lock. */
+  async together(userId: string, choose: (tx: Transaction) => Promise<string[]>): Promise<void> {
+    const refunds = await this.db.transaction(async (tx) => {
+      await lockInvestor(tx, userId);
+      const legs = await findFundOrders(tx, await choose(tx));
+      const positions = await Positions.load(tx, legs);
+      const changes = legs.map((leg) => abandonOrder(leg, CANCELLED, positions));
+      await positions.save(tx);
+      return this.changeOrders.execute(tx, changes);
+    });
+    await this.sendTransfers.execute(refunds);
   }
 }

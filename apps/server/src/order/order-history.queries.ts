@@ -32,3 +32,14 @@ export function listOrders(
     [userId, cursor, kind, status, fundCode, parentId, PAGE_LIMIT],
   );
 }
+
+export function listPortfolioLegs(
+  sql: Sql,
+  userId: string,
+  tradeIds: readonly string[],
+): Promise<Order[]> {
+  return sql.rows(
+    `${ORDERS} AND own.kind = 'portfolio' AND own.parent_id = ANY($2) ORDER BY own.id`,
+    [userId, tradeIds],
+  );
+}

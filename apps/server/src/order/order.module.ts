@@ -14,18 +14,18 @@ import { PricedNavListener } from './priced-nav.listener';
 import { SubmitOrderUseCase } from './submit-order.usecase';
 import { TradingScreens } from './trading-screens';
 
-const shared = [PlaceOrdersUseCase, ChangeOrdersUseCase, OrdersFinishedEvent, TradingScreens];
+const shared = [
+  CancelOrderUseCase,
+  PlaceOrdersUseCase,
+  ChangeOrdersUseCase,
+  OrdersFinishedEvent,
+  TradingScreens,
+];
 
 @Module({
   imports: [MarketImportModule, CalendarModule, NotificationModule, PaymentModule, AccountModule],
   controllers: [OrderController],
-  providers: [
-    ...shared,
-    PricedNavListener,
-    SubmitOrderUseCase,
-    CancelOrderUseCase,
-    ApplyBankAnswersUseCase,
-  ],
+  providers: [...shared, PricedNavListener, SubmitOrderUseCase, ApplyBankAnswersUseCase],
   exports: shared,
 })
 export class OrderModule {}

@@ -4,7 +4,7 @@ import { idSchema } from '../api/id.schema';
 import { fundCodeSchema } from '../fund/fund-terms.schema';
 import { amountSchema, unitsSchema } from '../number/decimal.schema';
 
-const buySchema = z.object({
+export const buySchema = z.object({
   kind: z.literal('buy'),
   fundCode: fundCodeSchema,
   amount: amountSchema,
@@ -14,7 +14,7 @@ const buySchema = z.object({
 });
 export type BuyRequest = z.infer<typeof buySchema>;
 
-const redeemSchema = z.object({
+export const redeemSchema = z.object({
   kind: z.literal('redeem'),
   fundCode: fundCodeSchema,
   units: unitsSchema,
