@@ -31,7 +31,7 @@ export const PAGES: OfficePage[] = [
   { path: 'desk', title: '在线客服', group: '客户', icon: Headset, roles: ['agent'], load: () => import('./desk/desk-page') },
   { path: 'investors', title: '投资者', group: '客户', icon: Users, roles: INVESTOR_READERS, load: () => import('./investors/investors-page') },
   { path: 'investors/:id', title: '投资者资料', roles: INVESTOR_READERS, load: () => import('./investors/investor-page') },
-  { path: 'qualifications', title: '合格投资者审核', group: '客户', icon: BadgeCheck, roles: ['compliance'], load: () => import('./private-fund/qualifications-page') },
+  { path: 'qualifications', title: '私募认证', group: '客户', icon: BadgeCheck, roles: ['compliance'], load: () => import('./private-fund/qualifications-page') },
   { path: 'call-backs', title: '私募回访', group: '客户', icon: PhoneCall, roles: ['compliance'], load: () => import('./private-fund/call-backs-page') },
 
   // 市场与产品

@@ -6,6 +6,7 @@ import type { InventedMarket } from './invented-market';
 import { THEMES, type Stock } from './themes';
 
 const PRIVATE_MINIMUM = 1_000_000;
+const PRIVATE_LADDER = '0:1%;365:0.5%;730:0';
 const ALL_STOCKS = Object.values(THEMES).flatMap((theme) => theme.stocks);
 
 export function fundsFile(market: InventedMarket): CsvFile {
@@ -25,6 +26,7 @@ export function fundsFile(market: InventedMarket): CsvFile {
     min_amount: fund.type === 'private' ? PRIVATE_MINIMUM : 10,
     daily_cap: fund.dailyCap,
     holding_days: fund.holdingDays,
+    redemption_ladder: fund.type === 'private' ? PRIVATE_LADDER : undefined,
     management_fee_pct: fund.fees.management,
     custody_fee_pct: fund.fees.custody,
     service_fee_pct: fund.fees.subscription === 0 ? fund.fees.service : 0,

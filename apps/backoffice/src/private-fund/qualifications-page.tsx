@@ -55,8 +55,8 @@ export default function QualificationsPage(): ReactNode {
   const [opened, setOpened] = useState<ReviewedApplication>();
   return (
     <Page
-      title="合格投资者审核"
-      hint="核对材料上的姓名、金额和印章。每次查看材料都会记入审计日志。"
+      title="私募认证"
+      hint="审核合格投资者申请，核对材料上的姓名、金额和印章。每次查看材料都会记入审计日志。"
       actions={<Segmented options={OPTIONS} value={status} onChange={setStatus} />}
     >
       <Card>

@@ -30,8 +30,8 @@ const LOOKS: Record<SubscriptionStatus, Pick<OutcomeProps, 'icon' | 'tone'>> = {
   cooling: { icon: Hourglass },
   awaitingCall: { icon: PhoneCall },
   ordered: { icon: Check },
-  withdrawn: { icon: Undo2, tone: 'secondary' },
-  declined: { icon: Undo2, tone: 'secondary' },
+  withdrawn: { icon: Undo2 },
+  declined: { icon: Undo2 },
   lapsed: { icon: TimerOff, tone: 'gold' },
   failed: { icon: X, tone: 'danger' },
 };

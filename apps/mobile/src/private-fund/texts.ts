@@ -26,7 +26,7 @@ export const privateFundTexts = {
   },
   proof: {
     title: '证明材料',
-    hint: 'PDF、JPEG 或 PNG，不超过 {{mb}} MB，须能看清姓名、金额和印章',
+    hint: 'PDF、JPEG 或 PNG，不超过 {{mb}} MB\n须能看清姓名、金额和印章',
     camera: '拍照',
     library: '从相册选',
     files: '选择文件',
@@ -72,7 +72,7 @@ export const privateFundTexts = {
     exit: '锁定期与赎回费',
     lock: '份额确认后',
     disclosure: '私募基金不保本，净值可能大幅波动，您可能损失全部本金。',
-    accept: '我已了解风险，并以本人自有资金认购',
+    accept: '我已知悉，并以自有资金认购',
     enterAmount: '请输入认购金额',
     unaccepted: '请先勾选确认风险揭示',
     submit: '提交认购申请',
@@ -89,7 +89,7 @@ export const privateFundTexts = {
     coolingEnds: '冷静期结束',
     withdrawBy: '{{moment}} 前可撤回',
     call: '电话回访，确认后下单',
-    callBy: '{{moment}} 前致电，逾期自动解冻',
+    callBy: '{{moment}} 前致电',
     ended: {
       ordered: '回访确认，已下单',
       withdrawn: '您已撤回，资金已解冻',

@@ -49,6 +49,10 @@ it('judges a proof by its content, and takes 10 MB but not a byte more', async (
   expect(await outcome(jpegOf(10 * 2 ** 20 + 1))).toBe('TOO_LARGE');
   const withoutFile = investor.post('/hnw/applications', { basis: 'assets' });
   expect(await outcomeOf(withoutFile)).toBe('FILE_REQUIRED');
+  const head = '--b\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
+  const multipart = { 'content-type': 'multipart/form-data; boundary=b' };
+  const cutShort = investor.send('POST', '/hnw/applications', Buffer.from(head + PDF), multipart);
+  expect(await outcomeOf(cutShort)).toBe('FILE_REQUIRED');
   expect(await outcomeOf(applyWithProof(await server.newUser()))).toBe('ACCOUNT_REQUIRED');
   expect(await statusOf(investor)).toBe('none');
   expect((await applyWithProof(investor, jpegOf(10 * 2 ** 20))).proofType).toBe('image/jpeg');
