@@ -1,9 +1,11 @@
 import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
 import { isBuyable } from '@hecang/domain/fund/fund-terms.rules';
 import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
+import { shareClassOf } from '@hecang/domain/fund/share-class.rules';
 import { isDiscounted } from '@hecang/domain/fund/subscription-fee.rules';
 import { LRUCache } from 'lru-cache';
 import { isVisibleTo, type Audience } from '../market/fund-visibility';
+import { groupBy } from '../platform/group-by';
 import type { Listing } from './load-listings';
 import { normalised, SearchIndex } from './search-index';
 
@@ -43,6 +45,7 @@ function byReturn(funds: readonly Listing[], period: ReturnPeriod): Listing[] {
 export class CatalogueSnapshot {
   private readonly byCode: Map<string, Listing>;
   private readonly orders: Partial<Record<ReturnPeriod, Listing[]>> = {};
+  private byFamily?: Map<string | undefined, Listing[]>;
   private searchIndex?: SearchIndex<Listing>;
   private readonly answers = new LRUCache<string, Listing[]>({
     max: MAX_REMEMBERED_LISTS,
@@ -70,6 +73,16 @@ export class CatalogueSnapshot {
       );
     this.answers.set(key, funds);
     return funds;
+  }
+
+  otherClassOf(fund: Pick<Listing, 'name' | 'type' | 'currency'>): Listing | undefined {
+    const own = shareClassOf(fund.name);
+    if (!own) return undefined;
+    this.byFamily ??= groupBy(this.listings, ({ name }) => shareClassOf(name)?.family);
+    return this.byFamily
+      .get(own.family)
+      ?.filter(({ type, currency }) => type === fund.type && currency === fund.currency)
+      .find(({ name }) => shareClassOf(name)?.letter !== own.letter);
   }
 
   private candidates(audience: Audience, { q = '', codes, period }: Criteria): Listing[] {

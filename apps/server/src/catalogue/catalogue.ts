@@ -1,5 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
+import type { Fund } from '@hecang/domain/fund/fund.schema';
 import { Injectable } from '@nestjs/common';
 import { Calendar, CALENDAR_TOPIC } from '../calendar/calendar';
 import { audienceOf } from '../market/fund-visibility';
@@ -37,6 +38,11 @@ export class Catalogue {
 
   async require(userId: string | undefined, code: string): Promise<Listing> {
     return orNotFound((await this.find(userId, [code]))[0], '基金');
+  }
+
+  /** It has the fund's own type, so whoever sees the one may see the other. */
+  async otherClassCode(fund: Fund): Promise<string | null> {
+    return (await this.snapshot()).otherClassOf(fund)?.code ?? null;
   }
 
   private snapshot(): Promise<CatalogueSnapshot> {

@@ -15,10 +15,12 @@ export class ReadFundUseCase {
   ) {}
 
   async execute(userId: string | undefined, code: string): Promise<FundDetail> {
-    const [fund] = await this.estimates.quote(await this.catalogue.find(userId, [code]));
+    const [quoted] = await this.estimates.quote(await this.catalogue.find(userId, [code]));
+    const fund = orNotFound(quoted, '基金');
     return {
-      ...orNotFound(fund, '基金'),
+      ...fund,
       ...(await readProfile(this.db, code)),
+      otherClassCode: await this.catalogue.otherClassCode(fund),
       topHoldings: await listTopHoldings(this.db, code),
     };
   }

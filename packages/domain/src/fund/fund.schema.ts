@@ -61,6 +61,8 @@ export const fundDetailSchema = fundSchema
     size: figureSchema,
     inceptionDate: dateSchema.nullable(),
     trackedIndex: indexNameSchema.nullable(),
+    /** The C class of an A class, and the reverse. */
+    otherClassCode: z.string().nullable(),
     topHoldings: z.array(topHoldingSchema),
   })
   .meta({ id: 'FundDetail' });
