@@ -13,7 +13,8 @@ const SERVER_FEATURES = [
   ['cash', 'holding', 'order', 'settlement'],
   ['deposit', 'plan', 'backtest', 'portfolio', 'private-fund', 'alert'],
   ['watchlist', 'news', 'community', 'support'],
-  ['feed', 'onboarding', 'reconciliation', 'day-run', 'insight', 'statement', 'overview'],
+  ['feed', 'onboarding', 'cash-need', 'reconciliation', 'day-run'],
+  ['insight', 'statement', 'overview'],
 ].flat();
 
 const TESTS = ['**/*.spec.{ts,tsx}', 'test/**'];

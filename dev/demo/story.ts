@@ -1,5 +1,6 @@
 import type { DemoStep } from './demo-step';
 import { accountSteps } from './steps/account.steps';
+import { alertSteps } from './steps/alert.steps';
 import { cashSteps } from './steps/cash.steps';
 import { communitySteps } from './steps/community.steps';
 import { depositSteps } from './steps/deposit.steps';
@@ -16,6 +17,7 @@ export const STORY: DemoStep[][] = [
   tradingSteps,
   depositSteps,
   privateFundSteps,
+  alertSteps,
   watchlistSteps,
   supportSteps,
   communitySteps,

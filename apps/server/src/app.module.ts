@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
+import { AlertModule } from './alert/alert.module';
 import { AuthModule } from './auth/auth.module';
 import { BacktestModule } from './backtest/backtest.module';
 import { CalendarModule } from './calendar/calendar.module';
+import { CashNeedModule } from './cash-need/cash-need.module';
 import { CashModule } from './cash/cash.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { CommunityModule } from './community/community.module';
@@ -54,6 +56,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     PrivateFundModule,
     PlanModule,
     BacktestModule,
+    AlertModule,
     WatchlistModule,
     SupportModule,
     NewsModule,
@@ -61,6 +64,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     FeedModule,
     OnboardingModule,
     InvestorCareModule,
+    CashNeedModule,
     ReconciliationModule,
     DayRunModule,
     InsightModule,

@@ -19,7 +19,6 @@ import {
   type FundQuery,
   type HistoryQuery,
 } from '@hecang/domain/fund/fund-query.schema';
-import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import {
   fundDetailSchema,
   fundPageSchema,
@@ -27,16 +26,14 @@ import {
   type FundPage,
 } from '@hecang/domain/fund/fund.schema';
 import { estimateSchema, type Estimate } from '@hecang/domain/fund/quote.schema';
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { GuestOrSignedIn, UserId } from '../auth/session.decorators';
-import { Replies } from '../platform/http/route.decorators';
+import { FundCode, Replies } from '../platform/http/route.decorators';
 import { ChartFundUseCase } from './chart-fund.usecase';
 import { CompareFundsUseCase } from './compare-funds.usecase';
 import { ListFundDaysUseCase } from './list-fund-days.usecase';
 import { ListFundsUseCase } from './list-funds.usecase';
 import { ReadFundUseCase } from './read-fund.usecase';
-
-const FundCode = (): ParameterDecorator => Param('code', { schema: fundCodeSchema });
 
 @GuestOrSignedIn()
 @Controller()

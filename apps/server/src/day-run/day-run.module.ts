@@ -1,7 +1,9 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from '../account/account.module';
+import { AlertModule } from '../alert/alert.module';
 import { AuthModule } from '../auth/auth.module';
 import { CalendarModule } from '../calendar/calendar.module';
+import { CashNeedModule } from '../cash-need/cash-need.module';
 import { CashModule } from '../cash/cash.module';
 import { DepositModule } from '../deposit/deposit.module';
 import { MarketModule } from '../market/market.module';
@@ -29,7 +31,9 @@ import { RunDueUseCase } from './run-due.usecase';
     PortfolioModule,
     PrivateFundModule,
     PlanModule,
+    AlertModule,
     SupportModule,
+    CashNeedModule,
     ReconciliationModule,
   ],
   providers: [DaySteps, RunDueUseCase, DayTicker],

@@ -1,8 +1,11 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
 import { RemindOfAssessmentsUseCase } from '../account/remind-of-assessments.usecase';
+import { FireAlertsUseCase } from '../alert/fire-alerts.usecase';
+import { SendSaleRemindersUseCase } from '../alert/send-sale-reminders.usecase';
 import { ForgetLapsedSignInsUseCase } from '../auth/forget-lapsed-sign-ins.usecase';
 import { Calendar } from '../calendar/calendar';
+import { RemindOfStepsUseCase } from '../cash-need/remind-of-steps.usecase';
 import { CreditCashIncomeUseCase } from '../cash/credit-cash-income.usecase';
 import { PayDueWithdrawalsUseCase } from '../cash/pay-due-withdrawals.usecase';
 import { MatureDepositsUseCase } from '../deposit/mature-deposits.usecase';
@@ -45,6 +48,9 @@ export class DaySteps {
     private readonly runPlans: RunPlansUseCase,
     private readonly warnOfShortfalls: WarnOfShortfallsUseCase,
     private readonly autoFollow: AutoFollowUseCase,
+    private readonly fireAlerts: FireAlertsUseCase,
+    private readonly sendSaleReminders: SendSaleRemindersUseCase,
+    private readonly remindOfSteps: RemindOfStepsUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
     private readonly remindOfAssessments: RemindOfAssessmentsUseCase,
@@ -61,7 +67,9 @@ export class DaySteps {
       redemptions: () => this.payRedemptions.execute(day.date),
       ...(day.isTradingDay && { autoFollow: () => this.autoFollow.execute(day.date) }),
       plans: () => this.runPlans.execute(day.date),
+      saleReminders: () => this.sendSaleReminders.execute(day.date),
       ...(day.isLatest && {
+        cashNeeds: () => this.remindOfSteps.execute(day.date),
         assessments: () => this.remindOfAssessments.execute(day.date),
         signIns: () => this.forgetLapsedSignIns.execute(),
         calendar: () => warnOfCalendarEnd(this.calendar),
@@ -73,6 +81,7 @@ export class DaySteps {
   close(day: RunDay): Steps {
     return {
       ...(day.isLatest && { figures: () => this.refreshFigures.execute(this.calendar.today()) }),
+      alerts: () => this.fireAlerts.execute(day.date),
       pausedPlans: () => this.checkResumeRules.execute(day.date),
       planShortfalls: () => this.warnOfShortfalls.execute(),
     };

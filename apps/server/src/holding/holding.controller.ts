@@ -1,5 +1,4 @@
 import { pageSchema, type Page } from '@hecang/domain/api/page.schema';
-import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import {
   distributionsQuerySchema,
   dividendChoiceSchema,
@@ -16,20 +15,18 @@ import {
   type HoldingsQuery,
   type ReceivedDistribution,
 } from '@hecang/domain/holding/holding.schema';
-import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Put, Query } from '@nestjs/common';
 import Big from 'big.js';
 import { ActiveInvestor } from '../account/active-investor.guard';
 import { SignedIn, UserId } from '../auth/session.decorators';
 import { Calendar } from '../calendar/calendar';
 import { Database } from '../platform/database/database';
 import { pageById, wholePage } from '../platform/database/page';
-import { Replies } from '../platform/http/route.decorators';
+import { FundCode, Replies } from '../platform/http/route.decorators';
 import { listHoldings, updateDividendMode } from './holding.queries';
 import { ReadHoldingUseCase } from './read-holding.usecase';
 import { listReceivedDistributions } from './unit-entry.queries';
 import { valueHoldings } from './value-holdings';
-
-const FundCode = (): ParameterDecorator => Param('code', { schema: fundCodeSchema });
 
 @Controller('holdings')
 export class HoldingController {

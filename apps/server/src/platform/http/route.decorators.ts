@@ -1,5 +1,6 @@
 import { IDEMPOTENCY_HEADER } from '@hecang/domain/api/headers';
 import { idSchema } from '@hecang/domain/api/id.schema';
+import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import {
   applyDecorators,
   createParamDecorator,
@@ -26,6 +27,8 @@ export const RepliesNothing = (): MethodDecorator =>
   applyDecorators(HttpCode(204), ApiResponse({ status: 204 }));
 
 export const IdParam = (name = 'id'): ParameterDecorator => Param(name, { schema: idSchema });
+
+export const FundCode = (): ParameterDecorator => Param('code', { schema: fundCodeSchema });
 
 export const IdempotencyKey = createParamDecorator((_data: unknown, context): string => {
   const key = context.switchToHttp().getRequest<FastifyRequest>().headers[IDEMPOTENCY_HEADER];
