@@ -1,6 +1,6 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,13 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { ShortcutGrid } from '../ui/ShortcutGrid';
 
 export function AssetsShortcuts(): ReactNode {
-  const { t } = useTranslation(['profit', 'assets', 'statement']);
+  const { t } = useTranslation(['profit', 'cashNeed', 'statement']);
   const { navigate } = useAppNavigation();
   return (
     <ShortcutGrid
       shortcuts={[
         { icon: CalendarDays, label: t('title'), onPress: () => navigate('Profits') },
-        { icon: ArrowLeftRight, label: t('assets:orders'), onPress: () => navigate('Orders') },
+        { icon: HandCoins, label: t('cashNeed:title'), onPress: () => navigate('CashNeed') },
         { icon: ReceiptText, label: t('fees.title'), onPress: () => navigate('FeeBill') },
         { icon: Download, label: t('statement:title'), onPress: () => navigate('Statement') },
       ]}

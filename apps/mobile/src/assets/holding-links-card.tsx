@@ -1,6 +1,8 @@
+import { hasNavToWatch } from '@hecang/domain/alert/alert.rules';
 import type { HoldingDetail } from '@hecang/domain/holding/holding.schema';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FundAlertsRow } from '../alert/fund-alerts-row';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -22,6 +24,7 @@ export function HoldingLinksCard({ holding }: { holding: HoldingDetail }): React
             onPress={() => setChoosing(true)}
           />
         )}
+        {hasNavToWatch(holding.terms) && <FundAlertsRow code={fundCode} />}
         <ListRow label={t('profit:title')} onPress={() => navigate('Profits', { fundCode })} />
         <ListRow
           label={t('holding.rules')}

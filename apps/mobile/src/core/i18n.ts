@@ -2,10 +2,12 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountOpeningTexts } from '../account-opening/texts';
 import { agreementTexts } from '../agreement/texts';
+import { alertTexts } from '../alert/texts';
 import { assessmentTexts } from '../assessment/texts';
 import { assetsTexts } from '../assets/texts';
 import { backtestTexts } from '../backtest/texts';
 import { bankCardTexts } from '../bank-card/texts';
+import { cashNeedTexts } from '../cash-need/texts';
 import { cashTexts } from '../cash/texts';
 import { catalogueTexts } from '../catalogue/texts';
 import { communityTexts } from '../community/texts';
@@ -33,11 +35,13 @@ const texts = {
   core: coreTexts,
   accountOpening: accountOpeningTexts,
   agreement: agreementTexts,
+  alert: alertTexts,
   assessment: assessmentTexts,
   assets: assetsTexts,
   backtest: backtestTexts,
   bankCard: bankCardTexts,
   cash: cashTexts,
+  cashNeed: cashNeedTexts,
   catalogue: catalogueTexts,
   community: communityTexts,
   deposit: depositTexts,

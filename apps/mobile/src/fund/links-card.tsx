@@ -1,6 +1,8 @@
+import { hasNavToWatch } from '@hecang/domain/alert/alert.rules';
 import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FundAlertsRow } from '../alert/fund-alerts-row';
 import { FundBoardRow } from '../community/fund-board-row';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { RowsCard } from '../ui/Card';
@@ -18,6 +20,7 @@ export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
       {hasHeld && (
         <ListRow label={t('myHolding')} onPress={() => navigation.navigate('Holding', { code })} />
       )}
+      {hasNavToWatch(fund) && <FundAlertsRow code={code} />}
       {managers.map((name) => (
         <ListRow
           key={name}

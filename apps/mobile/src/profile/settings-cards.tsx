@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -44,11 +45,14 @@ export function AccountCard(): ReactNode {
 }
 
 export function GeneralCard(): ReactNode {
-  const { t } = useTranslation(['notification', 'community', 'help', 'agreement']);
+  const { t } = useTranslation(['notification', 'alert', 'community', 'help', 'agreement']);
   const { navigate } = useAppNavigation();
   const signedIn = useUserId() !== undefined;
   return (
     <RowsCard>
+      {signedIn && (
+        <ListRow icon={AlarmClock} label={t('alert:title')} onPress={() => navigate('Alerts')} />
+      )}
       {signedIn && (
         <ListRow
           icon={MessagesSquare}

@@ -12,6 +12,7 @@ import { FundTitle } from '../ui/FundTitle';
 import { allOf, QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { BuyAmountCard } from './buy-amount-card';
+import { OtherClassBanner } from './other-class-banner';
 import { PaymentChoice } from './payment-choice';
 import { useBuyForm, type BuyFacts } from './use-buy-form';
 import { useOrderDates } from './use-order-dates';
@@ -40,6 +41,7 @@ function Buy({ calendar, ...facts }: BuyFacts & { calendar: TradingCalendar }): 
         onChange={form.chooseSource}
       />
       {form.risk.warning}
+      <OtherClassBanner code={fund.code} amount={form.amount.value} />
     </Screen>
   );
 }

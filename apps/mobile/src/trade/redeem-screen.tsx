@@ -38,7 +38,7 @@ function Redeem(facts: RedeemFacts): ReactNode {
       {preview.tradeDate !== undefined && (
         <UnsellableBanner holding={holding} tradeDate={preview.tradeDate} />
       )}
-      {preview.cheaper && <CheaperDayBanner {...preview.cheaper} />}
+      <CheaperDayBanner holding={holding} form={form} />
       <DestinationCards {...facts} destination={destination} />
       {form.risk.warning}
       {navDate !== null && fundType !== 'money' && (

@@ -17,20 +17,23 @@ export interface SalePreview {
   tradeDate?: BusinessDate;
   /** At the latest NAV. */
   sale?: Sale | null;
+  /** For all that can be sold, until units are typed. */
   cheaper?: CheaperDay | null;
 }
 
 export function previewSale(
-  { holding, units, target }: IntendedSale,
+  { holding, units: typed, target }: IntendedSale,
   calendar: TradingCalendar,
   datesOf: DatesOf,
 ): SalePreview {
   const route = { fund: holding.terms, target };
   const tradeDate = datesOf(route)?.tradeDate;
-  if (!tradeDate || !units) return { tradeDate };
+  if (!tradeDate) return {};
+  const units = typed ?? holding.sellableUnits;
   const saleOn = (day: BusinessDate): Sale | null => {
     const confirmDate = datesOf(route, day)?.confirmDate;
     return confirmDate ? estimateSale(holding, holding.terms, { units, confirmDate }) : null;
   };
-  return { tradeDate, sale: saleOn(tradeDate), cheaper: cheaperDay(calendar, tradeDate, saleOn) };
+  const sale = typed ? saleOn(tradeDate) : undefined;
+  return { tradeDate, sale, cheaper: cheaperDay(calendar, tradeDate, saleOn) };
 }

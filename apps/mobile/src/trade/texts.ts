@@ -22,6 +22,18 @@ export const tradeTexts = {
     confirmAmount: '确认买入 {{amount}}',
     summary: '买入 {{name}}',
   },
+  otherClass: {
+    cheaper:
+      '{{spans}}，{{letter}} 类的费用更低。已计入申购费、销售服务费和赎回费，按净值不变估算。',
+    from: '持有满 {{from}} 天',
+    upTo: '持有不超过 {{to}} 天',
+    between: '持有 {{from}} 至 {{to}} 天',
+    always: '无论持有多久',
+    or: '或',
+    never: '本基金另有 {{letter}} 类，无论持有多久，它的费用都不会更低。',
+    unknown: '本基金另有 {{letter}} 类。费率资料不全，暂时算不出哪一类更省。',
+    switch: '改买 {{letter}} 类',
+  },
   redeem: {
     title: '卖出',
     units: '卖出份额',
@@ -38,8 +50,13 @@ export const tradeTexts = {
     dayRange: '{{least}} 至 {{most}}',
     proceeds: '预计到账',
     estimate: '按 {{day}}净值 {{nav}} 估算，实际金额以成交净值为准',
-    cheaperRate: '{{day}}再卖，费率降至 {{rate}}，可少付约 {{saving}}。净值届时可能涨跌。',
-    cheaperLots: '{{day}}再卖，部分份额费率更低，可少付约 {{saving}}。净值届时可能涨跌。',
+    cheaperRate:
+      '{{day}}再{{verb}}，费率降至 {{rate}}，{{scope}}可少付约 {{saving}}。净值届时可能涨跌。',
+    cheaperLots:
+      '{{day}}再{{verb}}，部分份额费率更低，{{scope}}可少付约 {{saving}}。净值届时可能涨跌。',
+    sellVerb: '卖',
+    convertVerb: '转换',
+    forAllUnits: '按全部份额算',
     destination: '卖出去向',
     fast: '快速',
     arrives: '{{day}}到账',

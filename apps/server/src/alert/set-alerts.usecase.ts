@@ -1,4 +1,4 @@
-import { alertFault, isAmong } from '@hecang/domain/alert/alert.rules';
+import { alertFault, hasNavToWatch, isAmong } from '@hecang/domain/alert/alert.rules';
 import { MAX_ALERTED_FUNDS, type AlertSetting } from '@hecang/domain/alert/alert.schema';
 import { Injectable } from '@nestjs/common';
 import { lockUser } from '../auth/user.queries';
@@ -21,9 +21,10 @@ export class SetAlertsUseCase {
 
   async execute(own: OwnFund, wanted: readonly AlertSetting[]): Promise<void> {
     const { userId, fundCode } = own;
-    const { type, nav, navDate, dayChange } = await this.catalogue.require(userId, fundCode);
-    if (type === 'money') throw new Refusal('NO_NAV_TO_WATCH', '货币基金净值固定，不能设置提醒');
-    if (navDate === null) throw new Refusal('NO_NAV_TO_WATCH', '该基金公布净值后才能设置提醒');
+    const fund = await this.catalogue.require(userId, fundCode);
+    if (!hasNavToWatch(fund))
+      throw new Refusal('NO_NAV_TO_WATCH', '货币基金和尚无净值的基金不能设置提醒');
+    const { nav, navDate, dayChange } = fund;
 
     await this.db.transaction(async (tx) => {
       await lockUser(tx, userId);

@@ -6,7 +6,7 @@ import {
   type CashPlan,
   type FollowedPlan,
 } from '@hecang/domain/cash-need/cash-need.schema';
-import { needDateFault } from '@hecang/domain/cash-need/cash-plan.rules';
+import { needDateFault } from '@hecang/domain/cash-need/need-date.rules';
 import { Body, Controller, Delete, Get, Put, Query } from '@nestjs/common';
 import { ActiveInvestor } from '../account/active-investor.guard';
 import { SignedIn, UserId } from '../auth/session.decorators';

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { FundTerms } from '../fund/fund-terms.schema';
 import { withThousands, type Decimal } from '../number/decimal';
 import type { AlertKind, AlertSetting, SaleReminder } from './alert.schema';
 
@@ -14,6 +15,11 @@ export const WATCHED_FIGURE: Record<AlertKind, keyof Reading> = {
   dayFall: 'dayChange',
   targetReturn: 'holdingReturn',
 };
+
+/** A money fund's NAV never moves, and a new fund has none yet. */
+export const hasNavToWatch = <Fund extends FundTerms>(
+  fund: Fund,
+): fund is Fund & { navDate: string } => fund.type !== 'money' && fund.navDate !== null;
 
 export const watchesNav = (kind: AlertKind): boolean => WATCHED_FIGURE[kind] === 'nav';
 

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { dateSchema } from '../calendar/calendar.schema';
 import { amountSchema, decimalSchema } from '../number/decimal.schema';
 
-export const MAX_DAYS_AHEAD = 180;
-
 /** This much in the bank by the end of this day. */
 export const cashNeedSchema = z.object({ amount: amountSchema, date: dateSchema });
 export type CashNeed = z.infer<typeof cashNeedSchema>;

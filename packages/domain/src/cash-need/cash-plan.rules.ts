@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { addDays, dateOf, type BusinessDate } from '../calendar/business-date';
+import { dateOf } from '../calendar/business-date';
 import type { TradingCalendar } from '../calendar/trading-calendar';
 import { larger, sum, toMoney, type Decimal } from '../number/decimal';
-import { MAX_DAYS_AHEAD, type CashNeed, type CashPlan, type Incoming } from './cash-need.schema';
+import { type CashNeed, type CashPlan, type Incoming } from './cash-need.schema';
 import { raise } from './raise.rules';
 import { saleSteps } from './sale-step.rules';
 import { shortfallOf } from './shortfall.rules';
@@ -20,11 +20,6 @@ export interface Means {
   holdings: readonly HeldFund[];
   /** What has already left for the bank toward this need. */
   sent: Decimal;
-}
-
-export function needDateFault(date: BusinessDate, today: BusinessDate): string | null {
-  if (date < today) return '用钱日期不能早于今天';
-  return date > addDays(today, MAX_DAYS_AHEAD) ? `最多可规划 ${MAX_DAYS_AHEAD} 天内的用钱` : null;
 }
 
 /** The first of `incoming` that it takes to cover an amount. */

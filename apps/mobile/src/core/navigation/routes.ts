@@ -6,10 +6,12 @@ import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
 import { agreementRoutes } from '../../agreement/routes';
+import { alertRoutes } from '../../alert/routes';
 import { assessmentRoutes } from '../../assessment/routes';
 import { assetsRoutes } from '../../assets/routes';
 import { backtestRoutes } from '../../backtest/routes';
 import { bankCardRoutes } from '../../bank-card/routes';
+import { cashNeedRoutes } from '../../cash-need/routes';
 import { cashRoutes } from '../../cash/routes';
 import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
@@ -62,6 +64,8 @@ export const stackRoutes = {
   ...assetsRoutes,
   ...profitRoutes,
   ...statementRoutes,
+  ...alertRoutes,
+  ...cashNeedRoutes,
   ...profileRoutes,
   ...agreementRoutes,
   ...assessmentRoutes,
