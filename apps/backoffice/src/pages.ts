@@ -2,8 +2,10 @@ import { INVESTOR_READERS } from '@hecang/domain/staff/role.rules';
 import {
   BadgeCheck,
   Building,
+  Building2,
   CalendarClock,
   CalendarDays,
+  ChartPie,
   CircleHelp,
   FileUp,
   Gem,
@@ -41,6 +43,8 @@ export const PAGES: OfficePage[] = [
   { path: 'calendar', title: '交易日历', group: '市场与产品', icon: CalendarDays, roles: ['operations'], load: () => import('./market/calendar-page') },
   { path: 'term-rates', title: '短期理财利率', group: '市场与产品', icon: CalendarClock, roles: ['operations'], load: () => import('./deposit/term-rates-page') },
   { path: 'fixed-income', title: '固收产品', group: '市场与产品', icon: Landmark, roles: ['operations'], load: () => import('./deposit/fixed-income-page') },
+  { path: 'portfolios', title: '基金组合', group: '市场与产品', icon: ChartPie, roles: ['operations'], load: () => import('./portfolio/portfolios-page') },
+  { path: 'institutions', title: '组合机构', group: '市场与产品', icon: Building2, roles: ['operations'], load: () => import('./portfolio/institutions-page') },
   { path: 'private-managers', title: '私募管理人', group: '市场与产品', icon: Gem, roles: ['operations'], load: () => import('./private-fund/managers-page') },
 
   // 内容

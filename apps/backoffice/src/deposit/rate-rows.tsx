@@ -1,8 +1,7 @@
-import { percentOf } from '@hecang/domain/market-import/fund-settings.rules';
-import { fractionOf } from '@hecang/domain/number/decimal';
 import { Button, Flex, Form, InputNumber } from 'antd';
 import { Plus, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { AS_PERCENT } from '../ui/as-percent';
 
 interface Props {
   /** The form's list, whose rows hold a number of days and a `rate`. */
@@ -13,12 +12,6 @@ interface Props {
 
 const FULL_WIDTH = { width: '100%' };
 const CELL = { flex: 1, marginBottom: 12 };
-
-/** The form holds a fraction, and staff read and type a percentage. */
-const AS_PERCENT = {
-  getValueProps: (rate?: string) => ({ value: rate ? percentOf(rate) : null }),
-  normalize: (percent: string | null) => (percent ? fractionOf(percent) : ''),
-};
 
 export function RateRows({ name, label, days }: Props): ReactNode {
   return (
