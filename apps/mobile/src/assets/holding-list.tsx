@@ -4,61 +4,40 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { Divided, RowsCard } from '../ui/Card';
+import { usePortfolioPositions } from '../portfolio/use-portfolio-positions';
+import { RowsCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
-import { isHeld } from './is-held';
-import { PositionColumns, PositionRow } from './position-row';
+import { PositionColumns } from './position-row';
+import { HeldPositions, PositionRows, useFundPositions, type Position } from './positions';
 
-function HoldingRows({ holdings }: { holdings: readonly Holding[] }): ReactNode {
-  const { navigate } = useAppNavigation();
-  return (
-    <Divided>
-      {holdings.map((holding) => (
-        <PositionRow
-          key={holding.fundCode}
-          name={holding.fundName}
-          profit={isHeld(holding) ? holding.holdingProfit : holding.totalProfit}
-          held={isHeld(holding) ? holding : undefined}
-          onPress={() => navigate('Holding', { code: holding.fundCode })}
-        />
-      ))}
-    </Divided>
-  );
-}
-
-function SoldHoldings({ holdings }: { holdings: readonly Holding[] }): ReactNode {
+function SoldPositions({ positions }: { positions: readonly Position[] }): ReactNode {
   const { t } = useTranslation('assets');
   const [shown, setShown] = useState(false);
   if (!shown) {
-    const label = t('list.showSold', { count: holdings.length });
+    const label = t('list.showSold', { count: positions.length });
     return <TextButton label={label} tone="secondary" onPress={() => setShown(true)} />;
   }
   return (
     <View>
       <PositionColumns name={t('list.sold')} profit={t('totalProfit')} />
-      <HoldingRows holdings={holdings} />
+      <PositionRows positions={positions} />
     </View>
   );
 }
 
-/** Funds held directly. Those inside portfolios count in the totals, and are not listed one by one. */
+/** Each portfolio as one line, then the funds held directly. */
 export function HoldingList({ holdings }: { holdings: readonly Holding[] }): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
   const direct = holdings.filter((holding) => holding.portfolioId === null);
-  const sold = direct.filter((holding) => !isHeld(holding));
+  const positions = [...usePortfolioPositions(holdings), ...useFundPositions(direct)];
+  const held = positions.filter((position) => position.held);
+  const sold = positions.filter((position) => !position.held);
   return (
     <RowsCard>
-      {holdings.some(isHeld) ? (
-        <View>
-          <PositionColumns
-            name={t('list.fundAndCost')}
-            value={t('list.value')}
-            profit={t('holdingProfit')}
-          />
-          <HoldingRows holdings={direct.filter(isHeld)} />
-        </View>
+      {held.length > 0 ? (
+        <HeldPositions positions={held} />
       ) : (
         <EmptyState
           icon={Wallet}
@@ -67,7 +46,7 @@ export function HoldingList({ holdings }: { holdings: readonly Holding[] }): Rea
           action={{ label: t('list.emptyAction'), onPress: () => navigate('Cash') }}
         />
       )}
-      {sold.length > 0 && <SoldHoldings holdings={sold} />}
+      {sold.length > 0 && <SoldPositions positions={sold} />}
     </RowsCard>
   );
 }

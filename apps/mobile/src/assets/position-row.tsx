@@ -6,6 +6,7 @@ import { Amount, useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Profit, Return } from '../ui/Change';
 import { FundName } from '../ui/FundTitle';
+import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
 const PROFIT_COLUMN = 'min-w-[84px] items-end';
@@ -28,17 +29,23 @@ export function PositionColumns(titles: {
   );
 }
 
-interface PositionRowProps {
+export interface PositionRowProps {
   name: string;
+  tag?: string;
   profit: Figure;
   /** Absent for something that was sold. */
   held?: Pick<Holding, 'cost' | 'marketValue' | 'holdingReturn'>;
   onPress: () => void;
 }
 
-export function PositionRow({ name, profit, held, onPress }: PositionRowProps): ReactNode {
+export function PositionRow({ name, tag, profit, held, onPress }: PositionRowProps): ReactNode {
   const mask = useMask();
-  const spoken = [name, held && mask(formatAmount(held.marketValue)), mask(formatProfit(profit))];
+  const spoken = [
+    name,
+    tag,
+    held && mask(formatAmount(held.marketValue)),
+    mask(formatProfit(profit)),
+  ];
   const { width, fontScale } = useWindowDimensions();
   const isStacked = held !== undefined && width / fontScale < ROOMY_WIDTH;
   return (
@@ -47,11 +54,14 @@ export function PositionRow({ name, profit, held, onPress }: PositionRowProps): 
       <View className="flex-row items-center gap-1.5">
         <View className="flex-1">
           {!isStacked && <FundName name={name} />}
-          {held && (
-            <Amount size="caption" tone="muted">
-              {formatAmount(held.cost)}
-            </Amount>
-          )}
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {held && (
+              <Amount size="caption" tone="muted">
+                {formatAmount(held.cost)}
+              </Amount>
+            )}
+            {tag !== undefined && <Tag label={tag} tone="gold" />}
+          </View>
         </View>
         {held && (
           <Amount size="label" strong>

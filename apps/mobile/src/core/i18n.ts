@@ -20,6 +20,7 @@ import { newsTexts } from '../news/texts';
 import { notificationTexts } from '../notification/texts';
 import { orderTexts } from '../order/texts';
 import { planTexts } from '../plan/texts';
+import { portfolioTexts } from '../portfolio/texts';
 import { privateFundTexts } from '../private-fund/texts';
 import { profileTexts } from '../profile/texts';
 import { profitTexts } from '../profit/texts';
@@ -53,6 +54,7 @@ const texts = {
   notification: notificationTexts,
   order: orderTexts,
   plan: planTexts,
+  portfolio: portfolioTexts,
   privateFund: privateFundTexts,
   profile: profileTexts,
   profit: profitTexts,

@@ -44,6 +44,7 @@ export const coreTexts = {
     R4: 'R4 成长型',
     R5: 'R5 进取型',
   },
+  unfiltered: '全部',
   productRisk: {
     R1: 'R1 低风险',
     R2: 'R2 中低风险',

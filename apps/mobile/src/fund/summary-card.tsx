@@ -1,12 +1,13 @@
 import { timeOf } from '@hecang/domain/calendar/business-date';
 import type { Fund } from '@hecang/domain/fund/fund.schema';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNav } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { Stat } from '../ui/Stat';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { formatNavDate, formatRank, formatYield } from './fund-formats';
@@ -15,15 +16,6 @@ import { useLiveEstimate } from './use-live-estimate';
 
 /** They go under the main figure together when it leaves them no room. */
 const LESSER_STATS = 'flex-row gap-5';
-
-function Stat({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
-  return (
-    <View>
-      {children}
-      <Caption>{label}</Caption>
-    </View>
-  );
-}
 
 function NavStats({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation('fund');

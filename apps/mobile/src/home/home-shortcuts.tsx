@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Gem from 'lucide-react-native/icons/gem';
 import Headset from 'lucide-react-native/icons/headset';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -18,6 +19,7 @@ export function HomeShortcuts(): ReactNode {
     { icon: CalendarClock, label: t('term'), onPress: () => navigate('Term') },
     { icon: ShieldCheck, label: t('fixedIncome'), onPress: () => navigate('FixedIncome') },
     { icon: ChartCandlestick, label: t('indices'), onPress: () => navigate('Indices') },
+    { icon: ChartPie, label: t('portfolios'), onPress: () => navigate('Portfolios') },
     { icon: Repeat, label: t('plans'), onPress: () => navigate('Plans') },
     { icon: Gem, label: t('private'), onPress: () => navigate('Private') },
     { icon: Headset, label: t('help'), onPress: () => navigate('Help') },

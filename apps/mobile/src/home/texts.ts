@@ -4,6 +4,7 @@ export const homeTexts = {
     term: '短期理财',
     fixedIncome: '固收',
     indices: '指数',
+    portfolios: '组合',
     plans: '定投',
     private: '私募',
     help: '客服',

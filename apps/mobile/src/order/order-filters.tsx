@@ -7,34 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FundPickerSheet } from '../fund/fund-picker-sheet';
 import { Chip } from '../ui/Chip';
-import { DropdownChip } from '../ui/DropdownChip';
-import type { ChoiceProps } from '../ui/RadioList';
-
-const ANY = 'any';
+import { MenuFilter, type Narrowing } from '../ui/MenuFilter';
 
 export type OrderFilter = Pick<OrdersQuery, 'kind' | 'status' | 'fundCode'>;
-
-interface Narrowing<Value> {
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-type MenuFilterProps<Value> = Narrowing<Value> & Pick<ChoiceProps<Value>, 'label' | 'options'>;
-
-function MenuFilter<Value extends string>(props: MenuFilterProps<Value>): ReactNode {
-  const { label, options, value, onChange } = props;
-  const { t } = useTranslation('order');
-  return (
-    <DropdownChip<Value | typeof ANY>
-      label={label}
-      text={options.find((option) => option.value === value)?.label ?? label}
-      active={value !== undefined}
-      options={[{ value: ANY, label: t('filter.any') }, ...options]}
-      value={value ?? ANY}
-      onChange={(chosen) => onChange(chosen === ANY ? undefined : chosen)}
-    />
-  );
-}
 
 function FundFilter({ value: code, onChange }: Narrowing<string>): ReactNode {
   const { t } = useTranslation('order', { keyPrefix: 'filter' });

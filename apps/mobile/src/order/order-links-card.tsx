@@ -22,6 +22,12 @@ export function OrderLinksCard({ order }: { order: Order }): ReactNode {
         <ListRow label={t('plan')} onPress={() => push('Plan', { id: parentId })} />
       )}
       {kind === 'term' && <ListRow label={t('deposit')} onPress={() => push('Deposit', { id })} />}
+      {kind === 'portfolio' && parentId !== null && (
+        <ListRow
+          label={t('portfolioTrade')}
+          onPress={() => push('PortfolioTrade', { id: parentId })}
+        />
+      )}
       {fundCode !== null && (
         <ListRow label={t('fund')} onPress={() => push('FundDetail', { code: fundCode })} />
       )}

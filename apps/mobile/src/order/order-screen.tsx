@@ -2,43 +2,13 @@ import { useGetOrder } from '@hecang/api-client/order';
 import { reasonNotCancellable } from '@hecang/domain/order/cancellation.rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useNow } from '../core/time/business-time';
-import { useTradingBlock } from '../trade-proof/use-trading-block';
-import { Button } from '../ui/Button';
-import { Footnote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { CancelOrderSheet } from './cancel-order-sheet';
 import { OrderDetail } from './order-detail';
-
-interface OrderActions {
-  onCancel?: () => void;
-  onDone?: () => void;
-}
-
-function OrderFooter({ onCancel, onDone }: OrderActions): ReactNode {
-  const { t } = useTranslation(['order', 'core']);
-  const block = useTradingBlock();
-  return (
-    <>
-      {onCancel && block !== null && <Footnote text={block} />}
-      <View className="flex-row gap-3">
-        {onCancel && (
-          <Button
-            label={t('cancel.action')}
-            variant="secondary"
-            disabled={block !== null}
-            onPress={onCancel}
-            className="flex-1"
-          />
-        )}
-        {onDone && <Button label={t('core:done')} onPress={onDone} className="flex-1" />}
-      </View>
-    </>
-  );
-}
+import { OrderFooter, type OrderActions } from './order-footer';
 
 interface OrderPageProps extends Pick<OrderActions, 'onDone'> {
   id: string;

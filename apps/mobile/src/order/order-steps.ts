@@ -35,7 +35,7 @@ function pricing(order: Order, now: Date): TimelineStep {
   return { title, hint: done ? t('awaitingNav') : undefined, done };
 }
 
-function dated(
+export function dated(
   date: BusinessDate | null,
   done: boolean,
   today: BusinessDate,

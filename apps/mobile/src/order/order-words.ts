@@ -14,8 +14,11 @@ export function stageOf({ kind, status, bankStatus, destination }: Order): Stage
   return status === 'settled' && paysOut ? 'arrived' : status;
 }
 
-export function actionOf({ kind, side, source }: Order): string {
-  if (kind === 'portfolio') return t(`order:action.portfolio${side === 'buy' ? 'Buy' : 'Sell'}`);
+export function actionOf({ kind, side, source, linkedOrderId }: Order): string {
+  if (kind === 'portfolio') {
+    const trade = linkedOrderId === null ? 'portfolio' : 'rebalance';
+    return t(`order:action.${trade}${side === 'buy' ? 'Buy' : 'Sell'}`);
+  }
   return t(`order:action.${source === 'fund' ? 'convertIn' : kind}`);
 }
 

@@ -15,6 +15,8 @@ export const orderTexts = {
     portfolio: '组合',
     portfolioBuy: '组合买入',
     portfolioSell: '组合卖出',
+    rebalanceBuy: '调仓转入',
+    rebalanceSell: '调仓转出',
   },
   stage: {
     unpaid: '待付款',
@@ -39,7 +41,7 @@ export const orderTexts = {
     cancelled: '{{action}}已撤单',
   },
   awaitingBank: '银行尚未返回扣款结果。我们会持续查询，请勿重复下单。',
-  filter: { kind: '类型', status: '状态', any: '全部', fund: '基金', chooseFund: '按基金筛选' },
+  filter: { kind: '类型', status: '状态', fund: '基金', chooseFund: '按基金筛选' },
   empty: {
     title: '还没有交易记录',
     hint: '买入、卖出和转换都会记在这里',
@@ -103,6 +105,7 @@ export const orderTexts = {
     saleLeg: '转出订单',
     plan: '定投计划',
     deposit: '存单详情',
+    portfolioTrade: '所属的组合交易',
     support: '咨询客服',
   },
   cancel: {

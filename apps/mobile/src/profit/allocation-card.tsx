@@ -1,22 +1,15 @@
 import { RISK_LEVELS, type RiskLevel } from '@hecang/domain/account/risk.rules';
-import { FUND_TYPES, type FundType } from '@hecang/domain/fund/fund-terms.schema';
 import type { AssetHolding } from '@hecang/domain/insight/assets.schema';
 import { sum, type Decimal } from '@hecang/domain/number/decimal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AllocationBar } from '../assets/allocation-bar';
+import { TypeAllocationBar } from '../assets/type-allocation-bar';
 import type { ColorName } from '../theme/tokens';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 
-const TONES: Record<FundType | RiskLevel, ColorName> = {
-  equity: 'primary',
-  hybrid: 'chart-blue',
-  index: 'chart-teal',
-  bond: 'chart-gold',
-  money: 'chart-grey',
-  qdii: 'chart-plum',
-  private: 'ink',
+const TONES: Record<RiskLevel, ColorName> = {
   R1: 'chart-grey',
   R2: 'chart-teal',
   R3: 'chart-blue',
@@ -28,11 +21,7 @@ export function AllocationCard({ holdings }: { holdings: readonly AssetHolding[]
   const { t } = useTranslation(['profit', 'core']);
   const valueWhere = (matches: (holding: AssetHolding) => boolean): Decimal =>
     sum(holdings.filter(matches).map((holding) => holding.marketValue ?? 0)).toFixed();
-  const byType = FUND_TYPES.map((type) => ({
-    label: t(`core:fundType.${type}`),
-    tone: TONES[type],
-    amount: valueWhere((holding) => holding.fundType === type),
-  }));
+  const byType = holdings.map((held) => ({ type: held.fundType, amount: held.marketValue }));
   const byRisk = RISK_LEVELS.map((level) => ({
     label: t(`core:productRisk.${level}`),
     tone: TONES[level],
@@ -41,7 +30,7 @@ export function AllocationCard({ holdings }: { holdings: readonly AssetHolding[]
   return (
     <Card title={t('allocation.title')}>
       <Caption className="mb-2">{t('allocation.byType')}</Caption>
-      <AllocationBar slices={byType} />
+      <TypeAllocationBar parts={byType} />
       <Caption className="mb-2 mt-4">{t('allocation.byRisk')}</Caption>
       <AllocationBar slices={byRisk} />
     </Card>

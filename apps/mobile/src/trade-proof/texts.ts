@@ -15,7 +15,10 @@ export const tradeProofTexts = {
   },
   biometrics: { title: '请验证指纹或面容', usePassword: '使用交易密码' },
   risk: {
-    mismatch: '本产品为 {{product}}，高于您的 {{investor}}。',
+    mismatch: {
+      product: '本产品为 {{product}}，高于您的 {{investor}}。',
+      riskiestFund: '将买入的基金中，风险最高的为 {{product}}，高于您的 {{investor}}。',
+    },
     accept: '我已了解风险，仍要买入',
     unconfirmed: '请先勾选风险确认',
     expiredShort: '请先重新完成风险测评',

@@ -23,7 +23,10 @@ const MATCHED: RiskMatch = { riskConfirmed: false, blockedBy: null, warning: nul
  * Sets a product's risk level, once one is chosen, against the investor's. An expired assessment
  * opens a new one over the form.
  */
-export function useRiskMatch(product: RiskLevel | undefined): RiskMatch {
+export function useRiskMatch(
+  product: RiskLevel | undefined,
+  subject: 'product' | 'riskiestFund' = 'product',
+): RiskMatch {
   const { t } = useTranslation(['tradeProof', 'core']);
   const assessment = useAssessment();
   const [accepted, setAccepted] = useState<RiskLevel>();
@@ -48,7 +51,7 @@ export function useRiskMatch(product: RiskLevel | undefined): RiskMatch {
     investor: t(`core:investorRisk.${assessment.level}`),
   };
   const warning = (
-    <Banner icon={TriangleAlert} text={t('risk.mismatch', levels)}>
+    <Banner icon={TriangleAlert} text={t(`risk.mismatch.${subject}`, levels)}>
       <Checkbox
         label={t('risk.accept')}
         tone="gold"

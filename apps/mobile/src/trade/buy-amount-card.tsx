@@ -13,7 +13,7 @@ import { NavDateFact } from './nav-date-fact';
 import type { BuyFacts, BuyForm } from './use-buy-form';
 import { useDayText } from './use-order-dates';
 
-const ROUND_AMOUNTS = ['1,000', '5,000', '10,000'].map((value) => ({ label: value, value }));
+export const ROUND_AMOUNTS = ['1,000', '5,000', '10,000'].map((value) => ({ label: value, value }));
 
 export function FeeFact({ fund, amount }: { fund: FundTerms; amount?: Decimal }): ReactNode {
   const { t } = useTranslation('trade');

@@ -6,13 +6,14 @@ import { Fact } from '../ui/Fact';
 import { useDayText } from './use-order-dates';
 
 interface NavDateFactProps {
-  fund: Pick<FundTerms, 'type'>;
+  /** Absent for a trade in several funds. */
+  fund?: Pick<FundTerms, 'type'>;
   tradeDate: BusinessDate | undefined;
 }
 
 export function NavDateFact({ fund, tradeDate }: NavDateFactProps): ReactNode {
   const { t } = useTranslation('trade');
   const day = useDayText()(tradeDate);
-  const value = fund.type === 'money' ? t('fixedNav') : t('closingNav', { day });
+  const value = fund?.type === 'money' ? t('fixedNav') : t('closingNav', { day });
   return <Fact label={t('pricedAt')} value={value} />;
 }

@@ -11,7 +11,7 @@ import { formatAmount, formatRate, formatYuan } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Fact } from '../ui/Fact';
 
-const about = (amount: Decimal | undefined): string =>
+export const about = (amount: Decimal | undefined): string =>
   amount && Big(amount).gt(0)
     ? t('trade:about', { amount: formatYuan(amount) })
     : formatYuan(amount);

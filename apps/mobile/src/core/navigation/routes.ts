@@ -26,6 +26,7 @@ import { newsRoutes } from '../../news/routes';
 import { notificationRoutes } from '../../notification/routes';
 import { orderRoutes } from '../../order/routes';
 import { planRoutes } from '../../plan/routes';
+import { portfolioRoutes } from '../../portfolio/routes';
 import { privateFundRoutes } from '../../private-fund/routes';
 import { MeScreen } from '../../profile/me-screen';
 import { profileRoutes } from '../../profile/routes';
@@ -57,6 +58,7 @@ export const stackRoutes = {
   ...helpRoutes,
   ...tradeRoutes,
   ...orderRoutes,
+  ...portfolioRoutes,
   ...planRoutes,
   ...backtestRoutes,
   ...newsRoutes,
