@@ -4,11 +4,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { followOtherTabs } from './follow-other-tabs';
 import { secretStorage } from './secret-storage';
 
+let restored = false;
+
 export const useSession = create(
   persist<{ session: SignInReply | null }>(() => ({ session: null }), {
     name: 'hecang.session',
     storage: createJSONStorage(() => secretStorage),
     skipHydration: true,
+    // Unlike `onFinishHydration`, this is also called when the storage cannot be read.
+    onRehydrateStorage: () => () => (restored = true),
   }),
 );
 
@@ -22,9 +26,6 @@ export const setSession = (session: SignInReply | null): void =>
   void useSession.setState({ session });
 
 export const useUserId = (): string | undefined => useSession((state) => state.session?.user.id);
-
-let restored = false;
-useSession.persist.onFinishHydration(() => (restored = true));
 
 /** Whatever keeps a person's data on the device forgets it here. A guest has no id. */
 export function onUserChange(listener: (previousUserId: string | undefined) => void): void {
