@@ -51,6 +51,7 @@ export const fund = {
   size: '3250000000.00',
   inceptionDate: '2021-03-01',
   trackedIndex: null,
+  otherClassCode: null,
   topHoldings: [
     {
       securityCode: '690001',
