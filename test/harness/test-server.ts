@@ -27,6 +27,7 @@ export async function startTestServer({ now = '2026-03-02 10:00', env = {} } = {
   afterEach(async () => {
     bank.mode = 'ok';
     expect(await app.get(ReconcileUseCase).execute()).toEqual([]);
+    expect(await sandbox.db.rows('SELECT * FROM investors_set_aside')).toEqual([]);
     expect(await bank.disagreements()).toEqual([]);
   });
   afterAll(async () => {

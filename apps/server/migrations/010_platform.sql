@@ -17,3 +17,10 @@ CREATE TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+
+-- Investors whose part of some batch work has thrown since the latest morning run began.
+CREATE TABLE investors_set_aside (
+  user_id bigint NOT NULL,
+  work text NOT NULL,
+  PRIMARY KEY (user_id, work)
+);

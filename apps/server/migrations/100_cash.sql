@@ -28,3 +28,10 @@ CREATE TABLE cash_accruals (
   last_income numeric(18, 2) NOT NULL,
   total_income numeric(18, 2) NOT NULL
 ) WITH (fillfactor = 50);
+
+-- The days that accounts have accrued, and the fund whose income they took.
+CREATE TABLE cash_income_days (
+  fund_code text COLLATE "C" NOT NULL,
+  date date NOT NULL,
+  PRIMARY KEY (fund_code, date)
+);

@@ -4,11 +4,8 @@ import { groupBy } from '../platform/group-by';
 import type { CashAccrual } from './accrual.rules';
 import type { PostedEntry } from './earning.rules';
 
-export async function listInvestorIds(sql: Sql, afterId: string, limit: number): Promise<string[]> {
-  const rows = await sql.rows<{ userId: string }>(
-    'SELECT user_id FROM accounts WHERE user_id > $1 ORDER BY user_id LIMIT $2',
-    [afterId, limit],
-  );
+export async function listInvestorIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>('SELECT user_id FROM accounts ORDER BY user_id');
   return rows.map((row) => row.userId);
 }
 

@@ -3,6 +3,7 @@ import { Calendar } from '../calendar/calendar';
 import { readMarketVersion } from '../market/market-version.queries';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
+import { clearSetAside } from '../platform/set-aside.queries';
 import { listLatestRuns, recordFailure, recordFinish, recordStart } from './day-run.queries';
 import { runsDue, startOf, type DayRun } from './day-run.rules';
 import { DaySteps, type RunDay } from './day-steps';
@@ -25,6 +26,8 @@ export class RunDueUseCase {
       const at = { now, marketVersion, calendar: this.calendar.trading };
       for (const run of runsDue(await listLatestRuns(this.db), at)) {
         await recordStart(this.db, run, this.clock.now());
+        // A morning gives everybody another try.
+        if (run.kind === 'morning') await clearSetAside(this.db);
         await this.takeSteps(run, horizon);
         await recordFinish(this.db, { ...run, marketVersion }, this.clock.now());
       }

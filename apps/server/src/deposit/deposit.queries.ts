@@ -54,24 +54,26 @@ export function findDepositTotals(sql: Sql, userId: string): Promise<DepositTota
   );
 }
 
-export function listDueDeposits(
-  sql: Sql,
-  date: BusinessDate,
-  limit: number,
-): Promise<Pick<Deposit, 'id' | 'userId'>[]> {
-  return sql.rows(
-    `SELECT id, user_id FROM deposits WHERE status = 'active' AND maturity_date <= $1
-     ORDER BY maturity_date, id LIMIT $2`,
-    [date, limit],
+const DUE = "status = 'active' AND maturity_date <= $1";
+
+export async function listOwnersOfDueDeposits(sql: Sql, date: BusinessDate): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(
+    `SELECT DISTINCT user_id FROM deposits WHERE ${DUE}`,
+    [date],
   );
+  return rows.map((row) => row.userId);
 }
 
 /** Answers only with the deposits that were still active, so each is paid once. */
-export function markMatured(tx: Transaction, ids: readonly string[]): Promise<Deposit[]> {
+export function markMatured(
+  tx: Transaction,
+  date: BusinessDate,
+  userIds: readonly string[],
+): Promise<Deposit[]> {
   return tx.rows(
-    `UPDATE deposits SET status = 'matured' WHERE id = ANY($1) AND status = 'active'
+    `UPDATE deposits SET status = 'matured' WHERE ${DUE} AND user_id = ANY($2)
      RETURNING ${COLUMNS}`,
-    [ids],
+    [date, userIds],
   );
 }
 

@@ -4,13 +4,17 @@ import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import type { ImportReport } from '@hecang/domain/market-import/import-report.schema';
 import cliProgress from 'cli-progress';
 import { SaveClosuresUseCase } from '../calendar/save-closures.usecase';
+import { PaidIncomeListener } from '../cash/paid-income.listener';
 import { AnnounceMarketChangeUseCase } from '../market-import/announce-market-change.usecase';
+import { DistributionsChangedEvent } from '../market-import/distributions-changed.event';
 import { ImportMarketFileUseCase } from '../market-import/import-market-file.usecase';
+import { IncomesChangedEvent } from '../market-import/incomes-changed.event';
 import { NavsChangedEvent } from '../market-import/navs-changed.event';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { PricedNavListener } from '../order/priced-nav.listener';
 import { Clock } from '../platform/clock.port';
 import { runCommand } from '../platform/command';
+import { SettledDayListener } from '../settlement/settled-day.listener';
 import { findMarketFiles, type LocalFile } from './local-files';
 import { reportText } from './report-text';
 
@@ -40,11 +44,15 @@ async function importWithBar(
 
 const providers = [
   AnnounceMarketChangeUseCase,
+  DistributionsChangedEvent,
   ImportMarketFileUseCase,
+  IncomesChangedEvent,
   NavsChangedEvent,
+  PaidIncomeListener,
   PricedNavListener,
   RefreshFiguresUseCase,
   SaveClosuresUseCase,
+  SettledDayListener,
 ];
 
 await runCommand(providers, async (app) => {

@@ -6,7 +6,9 @@ import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { AnnounceMarketChangeUseCase } from './announce-market-change.usecase';
+import { DistributionsChangedEvent } from './distributions-changed.event';
 import { ImportRun } from './import-run';
+import { IncomesChangedEvent } from './incomes-changed.event';
 import { importClosures } from './kind/import-closures';
 import { importDistributions } from './kind/import-distributions';
 import { importFunds } from './kind/import-funds';
@@ -40,14 +42,16 @@ export class ImportMarketFileUseCase {
     private readonly announceChange: AnnounceMarketChangeUseCase,
     saveClosures: SaveClosuresUseCase,
     navsChanged: NavsChangedEvent,
+    distributionsChanged: DistributionsChangedEvent,
+    incomesChanged: IncomesChangedEvent,
   ) {
     this.importers = {
       closures: (run) => importClosures(run, saveClosures),
       indexCloses: importIndexCloses,
       funds: importFunds,
-      distributions: importDistributions,
-      navs: (run) => importNavs(run, navsChanged),
-      moneyYields: importMoneyYields,
+      distributions: (run) => importDistributions(run, distributionsChanged),
+      navs: (run) => importNavs(run, navsChanged, distributionsChanged),
+      moneyYields: (run) => importMoneyYields(run, incomesChanged),
       topHoldings: importTopHoldings,
     };
   }

@@ -2,7 +2,9 @@ import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
 import { MarketModule } from '../market/market.module';
 import { AnnounceMarketChangeUseCase } from './announce-market-change.usecase';
+import { DistributionsChangedEvent } from './distributions-changed.event';
 import { ImportMarketFileUseCase } from './import-market-file.usecase';
+import { IncomesChangedEvent } from './incomes-changed.event';
 import { NavsChangedEvent } from './navs-changed.event';
 import { ChangeFundSettingsUseCase } from './office/change-fund-settings.usecase';
 import { ClosureController } from './office/closure.controller';
@@ -10,6 +12,13 @@ import { FlaggedNavController } from './office/flagged-nav.controller';
 import { ManagedFundController } from './office/managed-fund.controller';
 import { MarketFileController } from './office/market-file.controller';
 import { ReviewNavUseCase } from './office/review-nav.usecase';
+
+const shared = [
+  ImportMarketFileUseCase,
+  NavsChangedEvent,
+  DistributionsChangedEvent,
+  IncomesChangedEvent,
+];
 
 @Module({
   imports: [CalendarModule, MarketModule],
@@ -19,13 +28,7 @@ import { ReviewNavUseCase } from './office/review-nav.usecase';
     FlaggedNavController,
     ClosureController,
   ],
-  providers: [
-    AnnounceMarketChangeUseCase,
-    ChangeFundSettingsUseCase,
-    ImportMarketFileUseCase,
-    NavsChangedEvent,
-    ReviewNavUseCase,
-  ],
-  exports: [ImportMarketFileUseCase, NavsChangedEvent],
+  providers: [...shared, AnnounceMarketChangeUseCase, ChangeFundSettingsUseCase, ReviewNavUseCase],
+  exports: shared,
 })
 export class MarketImportModule {}

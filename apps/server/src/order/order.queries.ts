@@ -78,19 +78,24 @@ export function findSubmittedOrders(sql: Sql, userIds: readonly string[]): Promi
   );
 }
 
-/** Confirmed sales whose money should have left for the bank by `date`. */
+/** Confirmed sales whose money should have left for the bank by $1. */
+const PAYABLE =
+  "status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL AND settle_date <= $1";
+
+export async function listPayees(sql: Sql, date: BusinessDate): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(
+    `SELECT DISTINCT user_id FROM orders WHERE ${PAYABLE}`,
+    [date],
+  );
+  return rows.map((row) => row.userId);
+}
+
 export function findPayableOrders(
   sql: Sql,
   date: BusinessDate,
-  limit: number,
+  userIds: readonly string[],
 ): Promise<FundOrder[]> {
-  return sql.rows(
-    `${FUND_ORDERS}
-     WHERE status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL
-       AND settle_date <= $1
-     LIMIT $2`,
-    [date, limit],
-  );
+  return sql.rows(`${FUND_ORDERS} WHERE ${PAYABLE} AND user_id = ANY($2)`, [date, userIds]);
 }
 
 /** The buys that count against daily caps on a trade date that has not closed yet. */

@@ -3,7 +3,9 @@ import { lockInvestors, postEntries } from '../ledger/ledger.queries';
 import type { Entry } from '../ledger/ledger.rules';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
+import type { Transaction } from '../platform/database/sql';
 import { withDeadline } from '../platform/deadline';
+import { InvestorBatches } from '../platform/investor-batches';
 import { Vault } from '../platform/vault';
 import { BankGateway, type BankOutcome } from './bank-gateway.port';
 import {
@@ -32,6 +34,7 @@ function bankEntry({ id, userId, direction, amount }: Transfer): Entry {
 export class SendTransfersUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly clock: Clock,
     private readonly vault: Vault,
     private readonly bank: BankGateway,
@@ -43,7 +46,10 @@ export class SendTransfersUseCase {
     const attempts = await beginAttempts(this.db, transferIds);
     const answers = await Promise.all(attempts.map((attempt) => this.tryBank(attempt)));
     const final = answers.filter((answer) => answer.status !== 'pending');
-    if (final.length > 0) await this.record(final);
+    await this.batches.runChunk([...new Set(final.map((answer) => answer.userId))], {
+      name: 'transfers',
+      apply: (tx, userIds) => this.record(tx, userIds, final),
+    });
   }
 
   private async tryBank(attempt: TransferAttempt): Promise<Resolution> {
@@ -63,15 +69,13 @@ export class SendTransfersUseCase {
     return known ?? this.bank[direction]({ reference, cardNumber, amount });
   }
 
-  private record(resolutions: readonly Resolution[]): Promise<void> {
-    const userIds = resolutions.map((resolution) => resolution.userId);
-    return this.db.transaction(async (tx) => {
-      await lockInvestors(tx, userIds);
-      const now = this.clock.now();
-      const resolved = await resolveTransfers(tx, now, resolutions);
-      const paid = resolved.filter((transfer) => transfer.status === 'succeeded');
-      await postEntries(tx, now, paid.map(bankEntry));
-      await this.transfersResolved.emit(tx, resolved);
-    });
+  private async record(tx: Transaction, userIds: string[], answers: Resolution[]): Promise<void> {
+    await lockInvestors(tx, userIds);
+    const now = this.clock.now();
+    const theirs = answers.filter((answer) => userIds.includes(answer.userId));
+    const resolved = await resolveTransfers(tx, now, theirs);
+    const paid = resolved.filter((transfer) => transfer.status === 'succeeded');
+    await postEntries(tx, now, paid.map(bankEntry));
+    await this.transfersResolved.emit(tx, resolved);
   }
 }

@@ -14,15 +14,10 @@ export interface DueWork {
   date: BusinessDate;
 }
 
-export async function listInvestorsDue(
-  sql: Sql,
-  { kind, date }: DueWork,
-  { afterId, limit }: { afterId: string; limit: number },
-): Promise<string[]> {
+export async function listInvestorsDue(sql: Sql, { kind, date }: DueWork): Promise<string[]> {
   const rows = await sql.rows<{ userId: string }>(
-    `SELECT DISTINCT user_id FROM plans WHERE ${DUE_FOR[kind]} AND user_id > $2
-     ORDER BY user_id LIMIT $3`,
-    [date, afterId, limit],
+    `SELECT DISTINCT user_id FROM plans WHERE ${DUE_FOR[kind]} ORDER BY user_id`,
+    [date],
   );
   return rows.map((row) => row.userId);
 }

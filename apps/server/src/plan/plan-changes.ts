@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import { lockInvestor, lockInvestors } from '../ledger/ledger.queries';
 import type { Balances } from '../ledger/ledger.rules';
@@ -6,14 +5,12 @@ import { NotifyUseCase } from '../notification/notify.usecase';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { orNotFound, Refusal } from '../platform/http/refusal';
+import { InvestorBatches } from '../platform/investor-batches';
 import { LiveEvents } from '../platform/live-events';
 import { findDuePlans, listInvestorsDue, type DueWork } from './due-plan.queries';
 import { insertRuns } from './plan-run.queries';
 import { findPlan, updatePlans } from './plan.queries';
 import { noticeAbout, type PlanChange, type StoredPlan } from './stored-plan';
-
-const INVESTORS_PER_CHUNK = 500;
-const CHUNKS_AT_ONCE = 3;
 
 export interface DueChunk {
   tx: Transaction;
@@ -26,6 +23,7 @@ export interface DueChunk {
 export class PlanChanges {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly notify: NotifyUseCase,
     private readonly live: LiveEvents,
   ) {}
@@ -45,16 +43,18 @@ export class PlanChanges {
   }
 
   /** Each chunk commits whole, so the work can be repeated, or killed and begun again. */
-  applyToDue(work: DueWork, decide: (chunk: DueChunk) => Promise<PlanChange[]>): Promise<void> {
-    return Readable.from(this.investorsDue(work)).forEach(
-      (userIds: string[]) =>
-        this.db.transaction(async (tx) => {
-          const balances = await lockInvestors(tx, userIds);
-          const plans = await findDuePlans(tx, work, userIds);
-          await this.save(tx, await decide({ tx, plans, balances }));
-        }),
-      { concurrency: CHUNKS_AT_ONCE },
-    );
+  async applyToDue(
+    work: DueWork,
+    decide: (chunk: DueChunk) => Promise<PlanChange[]>,
+  ): Promise<void> {
+    await this.batches.run(await listInvestorsDue(this.db, work), {
+      name: 'plans',
+      apply: async (tx, userIds) => {
+        const balances = await lockInvestors(tx, userIds);
+        const plans = await findDuePlans(tx, work, userIds);
+        await this.save(tx, await decide({ tx, plans, balances }));
+      },
+    });
   }
 
   /** For a caller that holds the locks. */
@@ -76,13 +76,5 @@ export class PlanChanges {
 
   refreshScreens(tx: Transaction, userIds: readonly string[]): Promise<void> {
     return this.live.toInvestors(tx, userIds, '/plans');
-  }
-
-  private async *investorsDue(work: DueWork): AsyncGenerator<string[]> {
-    for (let afterId: string | undefined = '0'; afterId !== undefined;) {
-      const ids = await listInvestorsDue(this.db, work, { afterId, limit: INVESTORS_PER_CHUNK });
-      if (ids.length > 0) yield ids;
-      afterId = ids.at(-1);
-    }
   }
 }

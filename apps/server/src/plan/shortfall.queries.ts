@@ -2,16 +2,11 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql, Transaction } from '../platform/database/sql';
 
-export async function listUncheckedInvestors(
-  sql: Sql,
-  runDay: BusinessDate,
-  limit: number,
-): Promise<string[]> {
+export async function listUncheckedInvestors(sql: Sql, runDay: BusinessDate): Promise<string[]> {
   const rows = await sql.rows<{ userId: string }>(
-    `SELECT user_id FROM plans
-     WHERE status = 'active' AND source = 'cash' AND NOT cash_checked AND due_on <= $1
-     ORDER BY due_on LIMIT $2`,
-    [runDay, limit],
+    `SELECT DISTINCT user_id FROM plans
+     WHERE status = 'active' AND source = 'cash' AND NOT cash_checked AND due_on <= $1`,
+    [runDay],
   );
   return rows.map((row) => row.userId);
 }

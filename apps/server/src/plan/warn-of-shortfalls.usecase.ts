@@ -11,12 +11,12 @@ import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
+import { InvestorBatches } from '../platform/investor-batches';
 import { findDuePlans } from './due-plan.queries';
 import { findArrivingCash, listUncheckedInvestors, markCashChecked } from './shortfall.queries';
 import { noticeAbout, type StoredPlan } from './stored-plan';
 
 const EVENING = '20:00';
-const CHUNK_SIZE = 500;
 
 /** One notice for all of an investor's plans, since they draw on the same cash. */
 function warningsFor(plans: readonly StoredPlan[], cash: Big, runDay: BusinessDate): NewNotice[] {
@@ -33,6 +33,7 @@ function warningsFor(plans: readonly StoredPlan[], cash: Big, runDay: BusinessDa
 export class WarnOfShortfallsUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly clock: Clock,
     private readonly calendar: Calendar,
     private readonly notify: NotifyUseCase,
@@ -43,11 +44,10 @@ export class WarnOfShortfallsUseCase {
     const tomorrow = addDays(dateOf(now), 1);
     const opensTomorrow = tomorrow <= trading.lastKnownDate && trading.isTradingDay(tomorrow);
     if (timeOf(now) < EVENING || !opensTomorrow) return;
-    for (;;) {
-      const userIds = await listUncheckedInvestors(this.db, tomorrow, CHUNK_SIZE);
-      if (userIds.length === 0) return;
-      await this.db.transaction((tx) => this.warn(tx, userIds, tomorrow));
-    }
+    await this.batches.run(await listUncheckedInvestors(this.db, tomorrow), {
+      name: 'planShortfalls',
+      apply: (tx, userIds) => this.warn(tx, userIds, tomorrow),
+    });
   }
 
   private async warn(tx: Transaction, userIds: string[], date: BusinessDate): Promise<void> {

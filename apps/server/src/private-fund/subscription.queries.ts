@@ -61,14 +61,12 @@ export function listSubscriptionsByStatus(
 export function listDueSubscriptions(
   sql: Sql,
   now: Date,
-  limit: number,
-): Promise<{ id: string }[]> {
+): Promise<Pick<Subscription, 'id' | 'userId'>[]> {
   return sql.rows(
-    `SELECT id FROM private_subscriptions
+    `SELECT id, user_id FROM private_subscriptions
      WHERE (status = 'cooling' AND cooling_ends_at <= $1)
-       OR (status = 'awaitingCall' AND lapses_at <= $1)
-     LIMIT $2`,
-    [now, limit],
+       OR (status = 'awaitingCall' AND lapses_at <= $1)`,
+    [now],
   );
 }
 

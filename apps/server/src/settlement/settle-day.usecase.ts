@@ -3,13 +3,13 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { Injectable, Logger } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
 import type { NavKey } from '../market-import/nav-flag.queries';
+import { SendTransfersUseCase } from '../payment/send-transfers.usecase';
 import { Database } from '../platform/database/database';
-import type { RunDate } from './books';
-import { SettleInvestorsUseCase } from './settle-investors.usecase';
+import { CHUNKS_AT_ONCE, InvestorBatches, type BatchWork } from '../platform/investor-batches';
+import { SettleInvestorsUseCase, type Settled } from './settle-investors.usecase';
 import { findInvestorsDue, findInvestorIdRange, type IdRange } from './settlement.queries';
 
 const INVESTORS_PER_CHUNK = 200;
-const CHUNKS_AT_ONCE = 3;
 
 function* chunksOf(all: IdRange): Generator<IdRange> {
   for (let from = all.from; from <= all.to; from += INVESTORS_PER_CHUNK) {
@@ -25,28 +25,31 @@ function* chunksOf(all: IdRange): Generator<IdRange> {
 export class SettleDayUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly calendar: Calendar,
     private readonly settleInvestors: SettleInvestorsUseCase,
+    private readonly sendTransfers: SendTransfersUseCase,
   ) {}
 
   async execute(day: BusinessDate): Promise<void> {
     const calendar = this.calendar.trading;
     const run = { day, calendar, isTradingDay: calendar.isTradingDay(day) };
     const missing = new Map<string, NavKey>();
-    await Readable.from(chunksOf(await findInvestorIdRange(this.db))).forEach(
-      async (range: IdRange) => {
-        for (const key of await this.settle(run, range)) missing.set(key.fundCode + key.date, key);
+    const work: BatchWork<Settled> = {
+      name: 'orders',
+      apply: (tx, userIds) => this.settleInvestors.execute(tx, run, userIds),
+      afterCommit: async ({ missingNavs, refundIds }) => {
+        for (const key of missingNavs) missing.set(key.fundCode + key.date, key);
+        await this.sendTransfers.execute(refundIds);
       },
+    };
+    await Readable.from(chunksOf(await findInvestorIdRange(this.db))).forEach(
+      async (range: IdRange) =>
+        this.batches.runChunk(await findInvestorsDue(this.db, day, range), work),
       { concurrency: CHUNKS_AT_ONCE },
     );
     for (const { fundCode, date } of missing.values()) {
       Logger.warn(`Orders wait for the NAV of ${fundCode} on ${date}`, 'Settlement');
     }
-  }
-
-  private async settle(run: RunDate, range: IdRange): Promise<NavKey[]> {
-    const userIds = await findInvestorsDue(this.db, run.day, range);
-    if (userIds.length === 0) return [];
-    return this.db.transaction((tx) => this.settleInvestors.execute(tx, run, userIds));
   }
 }

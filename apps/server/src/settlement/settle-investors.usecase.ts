@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { lockInvestors, postEntries } from '../ledger/ledger.queries';
+import { holdMarketStill } from '../market-import/market-change.queries';
 import type { NavKey } from '../market-import/nav-flag.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
 import { ChangeOrdersUseCase } from '../order/change-orders.usecase';
@@ -9,6 +10,13 @@ import type { Transaction } from '../platform/database/sql';
 import { readBooks, type Books, type RunDate } from './books';
 import { cashEntryFor, noticesFor } from './distribution-outcome.rules';
 import { Settlement } from './settlement';
+
+export interface Settled {
+  /** Those that were needed. */
+  missingNavs: NavKey[];
+  /** Transfers to send after the commit, for card buys that failed. */
+  refundIds: string[];
+}
 
 /** One chunk of the morning run: it reads in bulk, decides in memory and writes in bulk. */
 @Injectable()
@@ -20,15 +28,15 @@ export class SettleInvestorsUseCase {
     private readonly changeOrders: ChangeOrdersUseCase,
   ) {}
 
-  /** Answers with the NAVs that were needed and missing. */
-  async execute(tx: Transaction, run: RunDate, userIds: readonly string[]): Promise<NavKey[]> {
+  async execute(tx: Transaction, run: RunDate, userIds: readonly string[]): Promise<Settled> {
+    await holdMarketStill(tx);
     await lockInvestors(tx, userIds);
     const books = await readBooks(tx, run, userIds);
     const { changes, missingNavs } = new Settlement(books).run();
     await books.positions.save(tx);
     await this.payDistributions(tx, books);
-    await this.changeOrders.execute(tx, [...changes.values()]);
-    return missingNavs;
+    const refundIds = await this.changeOrders.execute(tx, [...changes.values()]);
+    return { missingNavs, refundIds };
   }
 
   private async payDistributions(tx: Transaction, { positions, fundOf }: Books): Promise<void> {

@@ -52,15 +52,14 @@ export function findHoldingsDue(
   );
 }
 
-/** A flagged NAV counts as missing. The lock keeps an import from changing one that is in use. */
+/** A flagged NAV counts as missing. */
 export function findNavs(
   sql: Sql,
   keys: readonly NavKey[],
 ): Promise<(NavKey & { nav: Decimal })[]> {
   return sql.rows(
     `SELECT fund_code, date, nav FROM navs
-     WHERE (fund_code, date) IN (SELECT * FROM unnest($1::text[], $2::date[])) AND NOT flagged
-     ORDER BY fund_code, date FOR SHARE`,
+     WHERE (fund_code, date) IN (SELECT * FROM unnest($1::text[], $2::date[])) AND NOT flagged`,
     columnsOf(keys, ['fundCode', 'date']),
   );
 }

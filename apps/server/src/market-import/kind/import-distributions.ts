@@ -1,6 +1,7 @@
 import { dateCell } from '../cell/date-cell.rules';
 import { readDistribution } from '../cell/distribution-cell.rules';
 import { choiceCell } from '../cell/text-cell.rules';
+import type { DistributionsChangedEvent } from '../distributions-changed.event';
 import type { ImportRun } from '../import-run';
 import { clearExplainedFlags } from '../nav-flags';
 import { SeriesWriter, type RowPoint } from '../series/series-writer';
@@ -20,11 +21,14 @@ function readPoint({ code, row }: { code: string; row: Row }): RowPoint {
   return { code, date: row.require('date', dateCell), figures: [cash, ratio], row };
 }
 
-export async function importDistributions(run: ImportRun): Promise<void> {
+export async function importDistributions(
+  run: ImportRun,
+  distributionsChanged: DistributionsChangedEvent,
+): Promise<void> {
   const writer = new SeriesWriter(run.tx, 'distributions', run.tally);
   for await (const rows of run.fundBatches()) {
     const written = await writer.write(rows.map(readPoint));
-    await writer.finish();
+    await writer.announce(distributionsChanged, written);
     const codes = written.map(({ code }) => code);
     await clearExplainedFlags(run.tx, codes);
   }

@@ -1,9 +1,13 @@
 import { pastDateCell } from '../cell/date-cell.rules';
 import { incomeCell, yieldCell } from '../cell/number-cell.rules';
 import type { ImportRun } from '../import-run';
-import { SeriesWriter, type RowPoint } from '../series/series-writer';
+import type { IncomesChangedEvent } from '../incomes-changed.event';
+import { isCorrection, SeriesWriter, type RowPoint } from '../series/series-writer';
 
-export async function importMoneyYields(run: ImportRun): Promise<void> {
+export async function importMoneyYields(
+  run: ImportRun,
+  incomesChanged: IncomesChangedEvent,
+): Promise<void> {
   const writer = new SeriesWriter(run.tx, 'money_yields', run.tally);
   const dateCell = pastDateCell(run.today);
   for await (const rows of run.fundBatches()) {
@@ -13,7 +17,8 @@ export async function importMoneyYields(run: ImportRun): Promise<void> {
       if (figures[0]) points.push({ code, date: row.require('date', dateCell), figures, row });
       else run.tally.skip(row.line, code, '没有万份收益');
     }
-    await writer.write(points);
+    const written = await writer.write(points);
+    await writer.announce(incomesChanged, written.filter(isCorrection));
   }
   await writer.finish();
 }

@@ -1,11 +1,12 @@
 import { pastDateCell } from '../cell/date-cell.rules';
 import { readDistribution } from '../cell/distribution-cell.rules';
 import { accumulatedNavCell, navCell } from '../cell/number-cell.rules';
+import type { DistributionsChangedEvent } from '../distributions-changed.event';
 import type { ImportRun } from '../import-run';
 import { clearExplainedFlags, flagJumps } from '../nav-flags';
 import type { NavsChangedEvent } from '../navs-changed.event';
 import { DaySet } from '../series/day-set';
-import { SeriesWriter, type RowPoint } from '../series/series-writer';
+import { isCorrection, SeriesWriter, type RowPoint } from '../series/series-writer';
 import type { Row } from '../sheet/row';
 import { Tally } from '../tally';
 
@@ -26,7 +27,11 @@ function readPoints(run: ImportRun, rows: { code: string; row: Row }[]): [RowPoi
 }
 
 /** A NAV history, with any dividends and splits in its text column, or a day's ranking. */
-export async function importNavs(run: ImportRun, navsChanged: NavsChangedEvent): Promise<void> {
+export async function importNavs(
+  run: ImportRun,
+  navsChanged: NavsChangedEvent,
+  distributionsChanged: DistributionsChangedEvent,
+): Promise<void> {
   const { tx, tally } = run;
   const distributionTally = new Tally();
   const navWriter = new SeriesWriter(tx, 'navs', tally);
@@ -35,14 +40,13 @@ export async function importNavs(run: ImportRun, navsChanged: NavsChangedEvent):
   const distributing = new Set<string>();
   for await (const rows of run.fundBatches()) {
     const [navs, distributions] = readPoints(run, rows);
-    for (const { code } of await distributionWriter.write(distributions)) distributing.add(code);
-    await distributionWriter.finish();
+    const distributed = await distributionWriter.write(distributions);
+    for (const { code } of distributed) distributing.add(code);
+    await distributionWriter.announce(distributionsChanged, distributed);
     const points = await navWriter.write(navs);
     const priced = points.filter(({ figures, before }) => figures[0] !== before?.[0]);
     for (const { code, date } of priced) written.add(code, date);
-    const changed = priced.filter(({ before }) => before);
-    const days = changed.map(({ code, date }) => ({ fundCode: code, date }));
-    if (days.length > 0) await navsChanged.emit(tx, days);
+    await navWriter.announce(navsChanged, priced.filter(isCorrection));
   }
   await navWriter.finish();
   tally.includeDistributions(distributionTally);

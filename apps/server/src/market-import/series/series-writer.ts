@@ -2,6 +2,8 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { percentOf } from '@hecang/domain/market-import/fund-settings.rules';
 import Big from 'big.js';
 import type { Transaction } from '../../platform/database/sql';
+import type { DomainEvent } from '../../platform/domain-event';
+import type { NavKey } from '../nav-flag.queries';
 import type { Row } from '../sheet/row';
 import type { Tally } from '../tally';
 import { DaySet } from './day-set';
@@ -39,6 +41,10 @@ const contradicts = (stated: Figures, stored: Figures): boolean =>
     (figure, at) => figure && figure !== stored[at] && !Big(figure).eq(stored[at] ?? figure),
   );
 
+/** Whether a written point replaced the first figure of its day, which is the one that pays. */
+export const isCorrection = ({ figures, before }: RowPoint): boolean =>
+  before !== undefined && contradicts(figures.slice(0, 1), before);
+
 /**
  * Merges a file's points into a table. PostgreSQL stores one batch while the next is parsed, so
  * `finish` must follow the last.
@@ -75,6 +81,14 @@ export class SeriesWriter {
 
   async finish(): Promise<void> {
     await this.storing;
+  }
+
+  /** Tells the features that may have relied on these points' days. Any of them can refuse. */
+  async announce(event: DomainEvent<NavKey[]>, points: RowPoint[]): Promise<void> {
+    if (points.length === 0) return;
+    const days = points.map(({ code, date }) => ({ fundCode: code, date }));
+    await this.finish();
+    await event.emit(this.tx, days);
   }
 
   private async send(points: Point[]): Promise<void> {

@@ -18,3 +18,9 @@ export function isDatabaseDown(error: unknown): boolean {
     /Connection terminated|not queryable|trying to connect/.test(error.message)
   );
 }
+
+/** A fault that says nothing about the data: an outage, a deadlock, a timeout or a full disk. */
+export function isPassingFault(error: unknown): boolean {
+  const isBusy = error instanceof pg.DatabaseError && /^(25|40|5[3578])/.test(error.code ?? '');
+  return isBusy || isDatabaseDown(error);
+}

@@ -1,10 +1,11 @@
 import { Global, Module } from '@nestjs/common';
+import { InvestorBatches } from '../investor-batches';
 import { LiveEvents } from '../live-events';
 import { Outbox } from '../outbox';
 import { Broadcast } from './broadcast';
 import { Database } from './database';
 
-const services = [Database, Broadcast, LiveEvents, Outbox];
+const services = [Database, Broadcast, InvestorBatches, LiveEvents, Outbox];
 
 /** All that needs only `DATABASE_URL`, which is what commands have. */
 @Global()
