@@ -50,11 +50,11 @@ export class PaperHolding {
     else this.flows.push({ date, amount: Number(dividend) });
   }
 
-  /** A money fund's day. `idle` units have not begun to earn. */
-  earn(date: BusinessDate, incomePer10k: Decimal, idle: Decimal): void {
+  /** A money fund's day, whose income makes no lot. `idle` units have not begun to earn. */
+  earn(incomePer10k: Decimal, idle: Decimal): void {
     const { income, carry } = accrueIncome(this.units.minus(idle), incomePer10k, this.incomeCarry);
     this.incomeCarry = carry;
-    this.addLot(date, income);
+    this.units = this.units.plus(income);
   }
 
   profitAt(nav: Decimal): Big {

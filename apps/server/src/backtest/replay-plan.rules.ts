@@ -9,6 +9,7 @@ import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import { MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
 import type { Ladder } from '@hecang/domain/fund/fund-terms.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
+import { unitsIn } from '@hecang/domain/holding/lot.rules';
 import { isAnnualised, xirr } from '@hecang/domain/insight/xirr.rules';
 import { toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
 import { orderDates } from '@hecang/domain/order/order-dates.rules';
@@ -16,6 +17,9 @@ import { priceSale, valueOfUnits } from '@hecang/domain/order/sale.rules';
 import { scheduledAfter } from '@hecang/domain/plan/schedule.rules';
 import type { FundPast } from './fund-past';
 import { PaperHolding } from './paper-holding';
+
+/** About one for each point of a phone's width. */
+const CHART_POINTS = 300;
 
 /** A plan as if it had been set up on `start`. */
 export interface PastPlan extends Omit<BacktestQuery, 'months'> {
@@ -55,21 +59,24 @@ function planDays({ fund, days, distributions }: FundPast, plan: PastPlan): Plan
   return planned;
 }
 
-/** Takes a holding through the days, and answers with its return on each. */
+const isCharted = (index: number, { length }: readonly PlanDay[]): boolean =>
+  index % Math.ceil(length / CHART_POINTS) === 0 || index === length - 1;
+
+/** Takes a holding through the days, and answers with its return on those that are charted. */
 function liveThrough(
   holding: PaperHolding,
   days: readonly PlanDay[],
   purchaseOn: (day: PlanDay) => Decimal | false,
 ): Decimal[] {
   let idle = '0';
-  return days.map((day) => {
+  return days.flatMap((day, index) => {
     const { date, nav, incomePer10k } = day;
     if (day.isTradingDay) idle = '0';
-    if (incomePer10k) holding.earn(date, incomePer10k, idle);
+    if (incomePer10k) holding.earn(incomePer10k, idle);
     for (const distribution of day.distributions) holding.receive(distribution, nav);
     const amount = purchaseOn(day);
     if (amount) idle = holding.buy(date, amount, nav);
-    return returnAt(holding, nav);
+    return isCharted(index, days) ? returnAt(holding, nav) : [];
   });
 }
 
@@ -89,7 +96,7 @@ function outcomeOf(
     marketValue,
     dividends: toMoney(holding.dividends),
     subscriptionFees: toMoney(holding.fees),
-    redemptionFee: priceSale(holding.lots, { ...end, units }).fee,
+    redemptionFee: priceSale(holding.lots, { ...end, units: toUnits(unitsIn(holding.lots)) }).fee,
     profit: toMoney(holding.profitAt(end.nav)),
     totalReturn: returnAt(holding, end.nav),
     yearlyReturn: yearly === null ? null : toFraction(yearly),
@@ -116,6 +123,7 @@ export function replayPlan(past: FundPast, wanted: PastPlan): BacktestResult | n
   const span = { from: first.date, to: last.date };
   const sale = { nav: last.nav, ladder: fund.redemptionLadder };
   const end = { ...span, ...sale, confirmDate: confirmDateOf(last.date) };
+  const charted = days.filter((_day, index) => isCharted(index, days));
   return {
     ...span,
     shortened,
@@ -123,7 +131,7 @@ export function replayPlan(past: FundPast, wanted: PastPlan): BacktestResult | n
     runCount: days.filter((day) => day.isRun).length,
     plan: outcomeOf(plan, end),
     lumpSum: outcomeOf(lumpSum, end),
-    points: days.map(({ date }, index) => ({
+    points: charted.map(({ date }, index) => ({
       date,
       plan: planReturns[index] as Decimal,
       lumpSum: lumpSumReturns[index] as Decimal,

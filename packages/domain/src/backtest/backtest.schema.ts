@@ -45,7 +45,7 @@ const backtestResultSchema = z.object({
   plan: backtestOutcomeSchema,
   /** The same total, all bought on the day of the first run. */
   lumpSum: backtestOutcomeSchema,
-  /** Each day's profit over the money put in by then. */
+  /** Profit over the money put in by then, on evenly spaced days and the last. */
   points: z.array(z.object({ date: dateSchema, plan: decimalSchema, lumpSum: decimalSchema })),
 });
 export type BacktestResult = z.infer<typeof backtestResultSchema>;
