@@ -1,9 +1,7 @@
 import { useListHoldingOdds } from '@hecang/api-client/backtest';
-import { reasonNoBacktest } from '@hecang/domain/backtest/backtest.rules';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatPercent } from '../format/figures';
 import { TableHead, TableRow } from '../fund/table-row';
 import { Caption } from '../ui/Caption';
@@ -18,14 +16,11 @@ const SHARES = [7, 8, 8, 9];
 
 export function HoldingOddsCard({ fund }: { fund: FundTerms }): ReactNode {
   const { t } = useTranslation('backtest');
-  const { navigate } = useAppNavigation();
-  const { code } = fund;
-  const query = useListHoldingOdds(code);
-  const toBacktest = { label: t('title'), onPress: () => navigate('Backtest', { code }) };
+  const query = useListHoldingOdds(fund.code);
   const titles = [t('odds.held'), t('odds.share'), t('odds.average'), t('odds.worst')];
   const fees = t(fund.standardFeeRate === null ? 'odds.redemptionFee' : 'odds.bothFees');
   return (
-    <Card title={t('odds.title')} more={reasonNoBacktest(fund) ? undefined : toBacktest}>
+    <Card title={t('odds.title')}>
       <TableHead shares={SHARES} titles={titles} />
       <QueryView query={query} skeleton={<Skeleton rows={2} bare />}>
         {({ items }) =>

@@ -1,4 +1,5 @@
 import { hasNavToWatch } from '@hecang/domain/alert/alert.rules';
+import { reasonNoBacktest } from '@hecang/domain/backtest/backtest.rules';
 import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,9 @@ export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
         label={t('rules.title')}
         onPress={() => navigation.navigate('FundRules', { code })}
       />
+      {reasonNoBacktest(fund) === null && (
+        <ListRow label={t('backtest')} onPress={() => navigation.navigate('Backtest', { code })} />
+      )}
       <FundBoardRow code={code} />
     </RowsCard>
   );

@@ -3,6 +3,7 @@ export const fundTexts = {
   compare: '对比',
   buy: '买入',
   plan: '定投',
+  backtest: '定投回测',
   subscribe: '申请认购',
   search: '搜索基金',
   searchHint: '名称 / 代码 / 拼音',

@@ -63,7 +63,7 @@ export function ScheduleFields({ value, onChange }: ScheduleProps): ReactNode {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text>{t('frequency')}</Text>
+        <Text className="py-2.5">{t('frequency')}</Text>
         <ChipGroup
           on="card"
           label={t('frequency')}

@@ -5,7 +5,7 @@ export const planTexts = {
   list: {
     add: '新建',
     empty: '还没有定投计划',
-    emptyHint: '定期自动买入，分批摊平成本，随时可以暂停',
+    emptyHint: '定期自动买入，随时可以暂停',
     note: '遇休市顺延至下一交易日。定投不能避免亏损',
   },
   schedule: {
@@ -38,7 +38,7 @@ export const planTexts = {
     nextRun: '下次扣款',
     whenResumed: '恢复后确定',
     backtest: '看看这样定投过去的表现',
-    note: '扣款日早上自动买入，按当日净值成交，15:00 前可撤单；遇休市顺延',
+    note: '扣款日早上自动买入，遇休市顺延\n按当日净值成交，15:00 前可撤单',
     fundFirst: '请选择要定投的基金',
     amountFirst: '请输入每期金额',
     confirm: '确认定投',
@@ -76,7 +76,7 @@ export const planTexts = {
   },
   pause: {
     action: '暂停',
-    change: '修改恢复条件',
+    change: '恢复条件',
     title: '暂停后，何时恢复？',
     rules: { manual: '我自己恢复', date: '到指定日期', navBelow: '净值低于设定值' },
     navHint: '每个交易日收盘后检查，当前净值 {{nav}}',
@@ -87,13 +87,13 @@ export const planTexts = {
     save: '保存',
   },
   skip: {
-    action: '跳过下一期',
+    action: '跳过一期',
     title: '跳过下一期？',
     text: '{{day}}不扣款，之后也不补扣。下次扣款为 {{run}}。',
     confirm: '确认跳过',
   },
   resume: {
-    action: '恢复定投',
+    action: '恢复',
     title: '恢复定投？',
     text: '下次扣款为 {{run}}，暂停期间错过的不会补扣。',
     confirm: '确认恢复',

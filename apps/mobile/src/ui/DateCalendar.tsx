@@ -17,6 +17,10 @@ const GLYPHS: Record<string, LucideIcon> = {
   'chevron-right': ChevronRight,
   'menu-up': ChevronUp,
 };
+const FONTS = {
+  bodySmall: { fontSize: 15, lineHeight: 22 },
+  titleSmall: { fontSize: 17, lineHeight: 24 },
+};
 const PAPER_SETTINGS = {
   icon: ({ name }: { name: string }) => <Icon glyph={GLYPHS[name] ?? ChevronDown} />,
 };
@@ -40,12 +44,13 @@ export default function DateCalendar({ value, min, max, onChange }: DateCalendar
     primaryContainer: palette['primary-tint'],
     surface: palette.card,
     onSurface: palette.ink,
-    onSurfaceVariant: palette.secondary,
+    // The month's name is drawn in this, and then faded.
+    onSurfaceVariant: palette.ink,
     elevation: { ...MD3LightTheme.colors.elevation, level3: palette.card },
   };
   const [startDate, endDate] = [toLocal(min), toLocal(max)];
   return (
-    <PaperProvider theme={{ colors }} settings={PAPER_SETTINGS}>
+    <PaperProvider theme={{ colors, fonts: FONTS }} settings={PAPER_SETTINGS}>
       <Calendar
         mode="single"
         locale="zh"
