@@ -4,6 +4,7 @@ import { alertSteps } from './steps/alert.steps';
 import { cashSteps } from './steps/cash.steps';
 import { communitySteps } from './steps/community.steps';
 import { depositSteps } from './steps/deposit.steps';
+import { planSteps } from './steps/plan.steps';
 import { privateFundSteps } from './steps/private-fund.steps';
 import { supportSteps } from './steps/support.steps';
 import { tradingSteps } from './steps/trading.steps';
@@ -16,6 +17,7 @@ export const STORY: DemoStep[][] = [
   cashSteps,
   tradingSteps,
   depositSteps,
+  planSteps,
   privateFundSteps,
   alertSteps,
   watchlistSteps,
