@@ -12,6 +12,8 @@ import { user } from '../stand-in-server/canned-investor';
 import { StandInServer } from '../stand-in-server/stand-in-server';
 
 const ROUNDS = 5;
+const linking = { screens: screenPaths };
+const blank = { key: 'blank', name: 'NotFound' };
 const layout = { x: 0, y: 0, width: 320, height: 150 };
 
 export const server = new StandInServer();
@@ -38,8 +40,8 @@ export const signOut = () => settleAfter(() => setSession(null));
 
 /** Shows the screen at one of the app's URLs, over one that asks for nothing. */
 export function open(path) {
-  const { routes } = getStateFromPath(path, { screens: screenPaths });
-  return settleAfter(() => navigationRef.resetRoot({ routes: [{ name: 'NotFound' }, ...routes] }));
+  const { routes } = getStateFromPath(path, linking);
+  return settleAfter(() => navigationRef.resetRoot({ routes: [blank, ...routes] }));
 }
 
 export const tap = (name) =>
@@ -69,9 +71,11 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   server.reset();
-  await settleAfter(recheckConnectivity);
-  await open('/nowhere');
-  await signOut();
+  await settleAfter(() => {
+    navigationRef.resetRoot({ routes: [blank] });
+    setSession(null);
+    recheckConnectivity();
+  });
   queryClient.clear();
   server.reset();
 });

@@ -6,6 +6,12 @@ import { NOW } from './canned-market';
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
+const within = (ms, reply) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new AxiosError('timeout', AxiosError.ECONNABORTED)), ms);
+    reply.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
 export const refuse = (status, code, detail) => async () => ({
   status,
   data: problemSchema.parse({
@@ -61,10 +67,10 @@ export class StandInServer {
   adapter = async (config) => {
     const { method, url, headers, data, timeout } = config;
     const body = typeof data === 'string' ? JSON.parse(data) : data;
-    const reply = await Promise.race([
-      this.receive({ route: `${method.toUpperCase()} ${url}`, headers, body }),
-      pause(timeout).then(() => Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED))),
-    ]).catch((error) => Promise.reject(Object.assign(error, { config })));
+    const call = { route: `${method.toUpperCase()} ${url}`, headers, body };
+    const reply = await within(timeout, this.receive(call)).catch((error) =>
+      Promise.reject(Object.assign(error, { config })),
+    );
 
     const response = { ...reply, headers: { [BUSINESS_TIME_HEADER]: NOW }, config };
     if (reply.status < 400) return response;
