@@ -45,7 +45,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     addDevRoutes(sandbox, timekeeper, options.env?.OFFICE_URL);
     addMailRoutes(sandbox, mail);
     options.addRoutes?.(app);
-    await app.get(Outbox).start();
+    app.get(Outbox).start();
     timekeeper.start();
     await app.listen(port, app.get<Settings>(SETTINGS).HOST);
   } catch (error) {

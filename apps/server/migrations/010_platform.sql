@@ -24,3 +24,9 @@ CREATE TABLE investors_set_aside (
   work text NOT NULL,
   PRIMARY KEY (user_id, work)
 );
+
+-- Job workers report here, so that the jobs of one that has fallen silent go to the others.
+CREATE TABLE outbox_workers (
+  id text PRIMARY KEY,
+  seen_at timestamptz NOT NULL DEFAULT now()
+);

@@ -21,7 +21,7 @@ async function start(): Promise<void> {
   serveWebApp(app, '/office', builtApp('backoffice'));
   if (settings.METRICS_PORT) await serveMetrics(app, settings.METRICS_PORT, settings.METRICS_HOST);
   await app.enableShutdownHooks().listen(settings.PORT, settings.HOST);
-  await app.get(Outbox).start();
+  app.get(Outbox).start();
   app.get(DayTicker).start();
 }
 

@@ -3,10 +3,11 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import { Refusal } from '../platform/http/refusal';
+import { Turns } from '../platform/turns';
 import { Vault } from '../platform/vault';
 import { matchDeviceSecret } from './device-secret.queries';
 import { SecurityChanges } from './security-changes';
-import { lockTradePassword, saveAttempts } from './trade-password.queries';
+import { lockTradePassword, readTradePassword, saveAttempts } from './trade-password.queries';
 import {
   afterFailure,
   lockReason,
@@ -18,6 +19,8 @@ import {
 /** Checks the trade password or device secret of an investor who has an account. */
 @Injectable()
 export class CheckTradeProofUseCase {
+  private readonly turns = new Turns();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -26,18 +29,24 @@ export class CheckTradeProofUseCase {
   ) {}
 
   async execute(userId: string, { tradePassword, deviceSecret }: TradeProof): Promise<void> {
-    if (tradePassword) return this.checkPassword(userId, tradePassword);
+    if (tradePassword) {
+      return this.turns.take(userId, () => this.checkPassword(userId, tradePassword));
+    }
     if (deviceSecret) return this.checkDeviceSecret(userId, deviceSecret);
     throw new Refusal('TRADE_PASSWORD_REQUIRED', '请输入交易密码', 400);
   }
 
   private async checkPassword(userId: string, password: string): Promise<void> {
     const now = this.clock.now();
-    // A transaction of its own: tries take turns, and a failure counts although it is refused.
+    const before = await readTradePassword(this.db, userId);
+    requireUnlocked(before, now);
+    // Hashing is slow, so it holds no connection.
+    const matches = await this.vault.verifyPassword(before.hash, password);
+    // A transaction of its own: all servers count in turn, and a refused try still counts.
     const failure = await this.db.transaction(async (tx) => {
       const stored = await lockTradePassword(tx, userId);
       requireUnlocked(stored, now);
-      if (await this.vault.verifyPassword(stored.hash, password)) {
+      if (matches && stored.hash === before.hash) {
         if (stored.failures > 0) await saveAttempts(tx, userId, NO_FAILURES);
         return undefined;
       }

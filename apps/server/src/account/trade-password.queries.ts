@@ -5,6 +5,10 @@ export interface Attempts {
   lockedUntil: string | null;
 }
 
+type StoredPassword = Attempts & { hash: string };
+
+const STORED = 'SELECT hash, failures, locked_until FROM trade_passwords WHERE user_id = $1';
+
 /** A new password lifts the lock and revokes every device secret. */
 export async function saveTradePassword(
   tx: Transaction,
@@ -19,15 +23,11 @@ export async function saveTradePassword(
   );
 }
 
-export function lockTradePassword(
-  tx: Transaction,
-  userId: string,
-): Promise<Attempts & { hash: string }> {
-  return tx.one(
-    'SELECT hash, failures, locked_until FROM trade_passwords WHERE user_id = $1 FOR UPDATE',
-    [userId],
-  );
-}
+export const readTradePassword = (sql: Sql, userId: string): Promise<StoredPassword> =>
+  sql.one(STORED, [userId]);
+
+export const lockTradePassword = (tx: Transaction, userId: string): Promise<StoredPassword> =>
+  tx.one(`${STORED} FOR UPDATE`, [userId]);
 
 export async function saveAttempts(sql: Sql, userId: string, attempts: Attempts): Promise<void> {
   await sql.run('UPDATE trade_passwords SET failures = $2, locked_until = $3 WHERE user_id = $1', [

@@ -38,7 +38,6 @@ export class DeviceController {
     if ((await deleteDevice(this.db, userId, id)) === 0) {
       throw new Refusal('NOT_FOUND', '该设备已不在登录状态', 404);
     }
-    // If its app is open, it reads the user again and so learns that it is signed out.
-    await this.live.toInvestors(this.db, [userId], '/me');
+    await this.live.toInvestors(this.db, [userId], '/me/devices');
   }
 }

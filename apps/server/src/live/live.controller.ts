@@ -13,6 +13,13 @@ export class LiveController {
   @Get()
   @GuestOrSignedIn()
   followEvents(@Res() reply: FastifyReply, @CurrentSession() session?: Session): void {
-    this.streams.open(reply, { audience: session?.userId, until: session?.expiresAt });
+    this.streams.open(
+      reply,
+      session && {
+        audience: session.userId,
+        signIn: `devices ${session.deviceId}`,
+        until: session.expiresAt,
+      },
+    );
   }
 }

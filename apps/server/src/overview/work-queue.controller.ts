@@ -31,6 +31,10 @@ export class WorkQueueController {
   @Get('events')
   @ApiExcludeEndpoint()
   followStaffEvents(@Res() reply: FastifyReply, @CurrentStaff() { session }: StaffActor): void {
-    this.streams.open(reply, { audience: 'staff', until: session.expiresAt });
+    this.streams.open(reply, {
+      audience: 'staff',
+      signIn: `staff_sessions ${session.id}`,
+      until: session.expiresAt,
+    });
   }
 }

@@ -1,6 +1,7 @@
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import { SETTINGS, type DatabaseSettings } from '../settings';
+import { Turns } from '../turns';
 import { columnTypes } from './column-types';
 import { Sql, type Transaction } from './sql';
 
@@ -8,6 +9,8 @@ const CONNECT_TIMEOUT_MS = 8_000;
 
 @Injectable()
 export class Database extends Sql<pg.Pool> implements OnApplicationShutdown {
+  private readonly turns = new Turns();
+
   constructor(@Inject(SETTINGS) settings: DatabaseSettings) {
     super(
       new pg.Pool({
@@ -36,14 +39,16 @@ export class Database extends Sql<pg.Pool> implements OnApplicationShutdown {
 
   /** Runs `work` on one server at a time. The lock ends with its connection if the holder dies. */
   exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
-    return this.withClient(async (client) => {
+    const locked = async (client: pg.PoolClient): Promise<Result> => {
       await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
       try {
         return await work();
       } finally {
         await client.query('SELECT pg_advisory_unlock(hashtext($1))', [name]);
       }
-    });
+    };
+    // Waiters with a connection each could leave the holder none to work with.
+    return this.turns.take(name, () => this.withClient(locked));
   }
 
   async onApplicationShutdown(): Promise<void> {
