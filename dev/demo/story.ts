@@ -5,6 +5,7 @@ import { cashSteps } from './steps/cash.steps';
 import { communitySteps } from './steps/community.steps';
 import { depositSteps } from './steps/deposit.steps';
 import { planSteps } from './steps/plan.steps';
+import { portfolioSteps } from './steps/portfolio.steps';
 import { privateFundSteps } from './steps/private-fund.steps';
 import { supportSteps } from './steps/support.steps';
 import { tradingSteps } from './steps/trading.steps';
@@ -18,6 +19,7 @@ export const STORY: DemoStep[][] = [
   tradingSteps,
   depositSteps,
   planSteps,
+  portfolioSteps,
   privateFundSteps,
   alertSteps,
   watchlistSteps,
