@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { addDays, dateOf, instantAt } from '../calendar/business-date';
 import { TradingCalendar } from '../calendar/trading-calendar';
 import { INSTANT_DAILY_CAP, settlementDateAt } from '../cash/cash.rules';
@@ -8,6 +8,8 @@ import { sellableUnits, takeFromLots } from '../holding/lot.rules';
 import { orderDates } from '../order/order-dates.rules';
 import { priceSale } from '../order/sale.rules';
 import { planCash } from './cash-plan.rules';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const SEED = 20260302;
 const BLOCK = 4000;

@@ -60,7 +60,7 @@ export const cashPlanSchema = z
     steps: z.array(z.union([saleStepSchema, withdrawalStepSchema, incomingSchema])),
     /** What can only arrive late, and the first day by which all of that can. */
     late: z.object({ amount: decimalSchema, date: dateSchema }).nullable(),
-    /** What cannot arrive on any day of the published calendar. */
+    /** What is still missing when everything has been taken out. */
     lacking: decimalSchema,
     /** False when the search stopped at its limit, with the best mix found by then. */
     isProvenCheapest: z.boolean(),

@@ -47,14 +47,15 @@ export function offerOf(timing: Timing, stock: Stock): Offer {
 export function salesOf(mix: Mix, { stock, days, cappedDay }: Offer): PlannedSale[] {
   const { fund, nav } = stock;
   const parts = mix.placements.filter((one) => one.tranche.fundCode === fund.code).flatMap(partsOf);
-  let [lots, value, sold] = [stock.lots, 0, Big(0)];
+  let [value, sold] = [0, Big(0)];
   return days.flatMap((dates, day) => {
     for (const part of parts) if (part.day === day) value += part.value;
     const through = Big(Math.max(value / Number(nav) - UNIT_DUST, 0)).round(2, Big.roundUp);
     if (through.eq(sold)) return [];
     const units = toUnits(through.minus(sold));
+    const lots = sold.eq(0) ? stock.lots : takeFromLots(stock.lots, sold).left;
     const sale = priceSale(lots, { ...dates, units, nav, ladder: fund.redemptionLadder });
-    [lots, sold] = [takeFromLots(lots, units).left, through];
+    sold = through;
     return { ...sale, stock, units, dates, isCapped: day === cappedDay };
   });
 }

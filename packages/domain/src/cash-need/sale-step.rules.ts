@@ -1,7 +1,8 @@
-import type { BusinessDate } from '../calendar/business-date';
+import { addDays, type BusinessDate } from '../calendar/business-date';
 import { CUT_OFF, unlessUnpublished } from '../calendar/trading-calendar';
 import { orderDates, type OrderDates } from '../order/order-dates.rules';
 import type { SaleStep } from './cash-need.schema';
+import { firstDayWhen } from './first-day-when';
 import type { PlannedSale } from './offer.rules';
 import { shareKept } from './stock.rules';
 import type { Timing } from './withdrawal.rules';
@@ -12,11 +13,15 @@ function soonestAtSameFee({ calendar }: Timing, sale: PlannedSale, from: Busines
   const newestFirst = sale.soldLots
     .map((lot) => ({ lot, kept: shareKept(fund, lot, sale.dates) }))
     .reverse();
-  for (let day = from; day < sale.dates.tradeDate; day = calendar.addTradingDays(day, 1)) {
-    const dates = orderDates(calendar, day, { fund });
-    if (newestFirst.every(({ lot, kept }) => shareKept(fund, lot, dates) === kept)) return dates;
-  }
-  return sale.dates;
+  const datesOn = (day: BusinessDate): OrderDates =>
+    orderDates(calendar, calendar.onOrAfter(day), { fund });
+  const costsTheSame = (day: BusinessDate): boolean => {
+    const dates = datesOn(day);
+    return newestFirst.every(({ lot, kept }) => shareKept(fund, lot, dates) === kept);
+  };
+  return datesOn(
+    firstDayWhen(costsTheSame, { failing: addDays(from, -1), passing: sale.dates.tradeDate }),
+  );
 }
 
 /** A payout straight to the bank is slower than one through cash, but saves a step. */

@@ -1,9 +1,10 @@
 import type Big from 'big.js';
-import { addDays, daysBetween, type BusinessDate } from '../calendar/business-date';
+import type { BusinessDate } from '../calendar/business-date';
 import { takeFromLots, unitsIn } from '../holding/lot.rules';
 import { toMoney } from '../number/decimal';
 import type { CashPlan } from './cash-need.schema';
-import { proceedsOf, raise, type Raised, type Sources } from './raise.rules';
+import { firstDayWhen } from './first-day-when';
+import { canRaise, proceedsOf, raise, type Raised, type Sources } from './raise.rules';
 import type { Timing } from './withdrawal.rules';
 
 function afterSales({ inflows, stocks }: Sources, { sales }: Raised): Sources {
@@ -17,6 +18,11 @@ function afterSales({ inflows, stocks }: Sources, { sales }: Raised): Sources {
   };
 }
 
+const withoutFees = ({ inflows, stocks }: Sources): Sources => ({
+  inflows,
+  stocks: stocks.map((stock) => ({ ...stock, fund: { ...stock.fund, redemptionLadder: [] } })),
+});
+
 /** What becomes of the part that misses the deadline, once the plan's own sales are made. */
 export function shortfallOf(
   timing: Timing,
@@ -28,16 +34,15 @@ export function shortfallOf(
   const left = afterSales(sources, raised);
   const mostBy = (deadline: BusinessDate): Big =>
     raise({ ...timing, deadline }, left, wanted).amount;
-  let [tooSoon, enough] = [timing.deadline, timing.calendar.lastKnownDate];
-  const most = mostBy(enough);
-  const lacking = toMoney(wanted.minus(most));
-  if (most.eq(raised.amount)) return { late: null, lacking };
+  const bounds = { failing: timing.deadline, passing: timing.calendar.lastKnownDate };
+  const most = mostBy(bounds.passing);
+  if (most.eq(raised.amount)) return { late: null, lacking: toMoney(wanted.minus(most)) };
 
-  // The answer is mostly a day or two away, so the stride starts small and doubles.
-  for (let stride = 1; daysBetween(tooSoon, enough) > 1; stride *= 2) {
-    const day = addDays(tooSoon, Math.min(stride, Math.floor(daysBetween(tooSoon, enough) / 2)));
-    if (mostBy(day).gte(most)) enough = day;
-    else tooSoon = day;
-  }
-  return { late: { amount: toMoney(most.minus(raised.amount)), date: enough }, lacking };
+  // When no wait is long enough, the day to name is the first by which everything can be out.
+  const isEnough = most.eq(wanted);
+  const tested = isEnough ? left : withoutFees(left);
+  const date = firstDayWhen((deadline) => canRaise({ ...timing, deadline }, tested, most), bounds);
+  const byThen = isEnough ? wanted : mostBy(date);
+  const amount = toMoney(byThen.minus(raised.amount));
+  return { late: { amount, date }, lacking: toMoney(wanted.minus(byThen)) };
 }
