@@ -15,6 +15,7 @@ it('refuses an overdraft', async () => {
   await expect(post(id, 'orderFrozen', '10.01')).rejects.toThrow('balances_cash_check');
   await post(id, 'orderFrozen', '4.00');
   expect(await findBalances(db, id)).toMatchObject({ cash: '6.00', frozen: '4.00' });
+  await post(id, 'orderReleased', '4.00');
 });
 
 it('refuses to make the same move twice, or to change an entry', async () => {
