@@ -55,7 +55,9 @@ export function PlanForm({ children, ...subject }: PropsWithChildren<PlanSubject
         <AmountField
           {...amount.binding}
           label={t('amount')}
-          placeholder={fund && t('minimum', { amount: formatYuan(fund.minAmount) })}
+          placeholder={
+            fund ? t('minimum', { amount: formatYuan(fund.minAmount) }) : t('amountFirst')
+          }
           presets={USUAL_AMOUNTS}
           onChange={trade.clearError}
           onSubmitEditing={submit}
