@@ -1,16 +1,10 @@
-import { userInfo } from 'node:os';
+import { readDatabaseSettings } from '@hecang/server/platform/settings';
 import pg from 'pg';
 
 const DEFAULT_URL = 'postgres://localhost:5432/hecang_dev';
 
-/** `DATABASE_URL`, as the OS user unless it names one. */
-export function configuredDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_URL);
-  if (!url.username && !url.searchParams.has('user')) {
-    url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
-  }
-  return url.href;
-}
+export const configuredDatabaseUrl = (): string =>
+  readDatabaseSettings({ DATABASE_URL: process.env.DATABASE_URL || DEFAULT_URL }).DATABASE_URL;
 
 export const databaseNameOf = (url: string): string =>
   decodeURIComponent(new URL(url).pathname.slice(1));

@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import { z } from 'zod';
 
 const required = z.string('is not set');
@@ -8,8 +9,16 @@ const list = z
   .transform((text) => text.split(',').map((item) => item.trim()))
   .default([]);
 
+/** An address that names no user means the OS user, as it does to psql. */
+function asOsUser(address: string): string {
+  const url = new URL(address);
+  if (url.username || url.searchParams.has('user')) return address;
+  url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  return url.href;
+}
+
 const databaseSchema = z.object({
-  DATABASE_URL: required,
+  DATABASE_URL: required.refine(URL.canParse, 'must be a postgres:// URL').transform(asOsUser),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(6).default(12),
 });
 

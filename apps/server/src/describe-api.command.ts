@@ -1,0 +1,3 @@
+import { describeApi } from './openapi';
+
+console.log(JSON.stringify(await describeApi(), null, 2));
