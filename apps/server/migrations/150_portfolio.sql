@@ -42,11 +42,14 @@ CREATE TABLE portfolio_follows (
   confirmed_risk_level text,
   -- What they were last told held auto-follow up, so that each morning does not repeat it.
   last_warning text,
+  -- The day of a lower fee, on which they asked to be reminded to follow.
+  remind_on date,
   PRIMARY KEY (user_id, portfolio_id)
 );
 CREATE INDEX portfolio_followers ON portfolio_follows (portfolio_id, user_id) WHERE following;
 CREATE INDEX portfolio_auto_followers ON portfolio_follows (portfolio_id, followed_version)
   WHERE auto_follow;
+CREATE INDEX portfolio_reminders ON portfolio_follows (remind_on) WHERE remind_on IS NOT NULL;
 
 -- Its legs are the orders of kind `portfolio` that have it as their parent. They give its status.
 CREATE TABLE portfolio_trades (

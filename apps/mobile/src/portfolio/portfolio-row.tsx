@@ -37,7 +37,7 @@ export function PortfolioRow({ portfolio, brief, children }: PortfolioRowProps):
         </View>
       </View>
       {!brief && (
-        <Caption tone="secondary" numberOfLines={1} className="-mt-1.5 mb-3">
+        <Caption tone="secondary" numberOfLines={2} className="-mt-1.5 mb-3">
           {portfolio.description}
         </Caption>
       )}

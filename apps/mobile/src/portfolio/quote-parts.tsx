@@ -1,7 +1,7 @@
 import type { MovesQuote, PricedMove } from '@hecang/domain/portfolio/portfolio-trade.schema';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount, formatYuan } from '../format/figures';
@@ -19,12 +19,20 @@ interface QuoteProps {
   quote: MovesQuote;
 }
 
-export function WaitAndSaveBanner({ of, quote: { cheaperDay } }: QuoteProps): ReactNode {
+export function WaitAndSaveBanner({
+  of,
+  quote: { cheaperDay },
+  children,
+}: PropsWithChildren<QuoteProps>): ReactNode {
   const { t } = useTranslation('portfolio');
   const dayText = useDayText();
   if (!cheaperDay) return null;
   const words = { day: dayText(cheaperDay.tradeDate), saving: formatYuan(cheaperDay.saving) };
-  return <Banner icon={Lightbulb} text={t(`${of}.cheaper`, words)} />;
+  return (
+    <Banner icon={Lightbulb} text={t(`${of}.cheaper`, words)}>
+      {children}
+    </Banner>
+  );
 }
 
 function MoveRow({ of, move }: Pick<QuoteProps, 'of'> & { move: PricedMove }): ReactNode {

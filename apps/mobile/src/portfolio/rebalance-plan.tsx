@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Fact } from '../ui/Fact';
 import { MovesCard, WaitAndSaveBanner } from './quote-parts';
+import { RebalanceReminderBox } from './rebalance-reminder-box';
 import { useOwnPortfolio } from './use-own-portfolios';
 
 interface PlanProps {
@@ -46,7 +47,11 @@ function Trades({ id, preview: { quote, note } }: PlanProps): ReactNode {
       ) : (
         <Banner tone="primary" icon={Info} text={t('nothing')} />
       )}
-      {quote && <WaitAndSaveBanner of="rebalance" quote={quote} />}
+      {quote?.cheaperDay && (
+        <WaitAndSaveBanner of="rebalance" quote={quote}>
+          <RebalanceReminderBox id={id} day={quote.cheaperDay.tradeDate} />
+        </WaitAndSaveBanner>
+      )}
       {quote?.cheaperDay && isAutomatic && (
         <Banner tone="primary" icon={Info} text={t('automatic')} />
       )}

@@ -16,6 +16,7 @@ import { RunPlansUseCase } from '../plan/run-plans.usecase';
 import { WarnOfShortfallsUseCase } from '../plan/warn-of-shortfalls.usecase';
 import { AdvanceSubscriptionsUseCase } from '../private-fund/advance-subscriptions.usecase';
 import { AutoFollowUseCase } from '../portfolio/auto-follow.usecase';
+import { RebalanceReminders } from '../portfolio/rebalance-reminders';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
 import { SettleDayUseCase } from '../settlement/settle-day.usecase';
@@ -48,6 +49,7 @@ export class DaySteps {
     private readonly runPlans: RunPlansUseCase,
     private readonly warnOfShortfalls: WarnOfShortfallsUseCase,
     private readonly autoFollow: AutoFollowUseCase,
+    private readonly rebalanceReminders: RebalanceReminders,
     private readonly fireAlerts: FireAlertsUseCase,
     private readonly sendSaleReminders: SendSaleRemindersUseCase,
     private readonly remindOfSteps: RemindOfStepsUseCase,
@@ -67,6 +69,7 @@ export class DaySteps {
       redemptions: () => this.payRedemptions.execute(day.date),
       ...(day.isTradingDay && { autoFollow: () => this.autoFollow.execute(day.date) }),
       plans: () => this.runPlans.execute(day.date),
+      rebalanceReminders: () => this.rebalanceReminders.send(day.date),
       saleReminders: () => this.sendSaleReminders.execute(day.date),
       ...(day.isLatest && {
         cashNeeds: () => this.remindOfSteps.execute(day.date),

@@ -4,6 +4,7 @@ import { lockInvestors } from '../ledger/ledger.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
+import { InvestorBatches } from '../platform/investor-batches';
 import {
   findDueFollows,
   listDueFollowerIds,
@@ -22,16 +23,17 @@ const INVESTORS_PER_CHUNK = 200;
 export class AutoFollowUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly rebalances: Rebalances,
     private readonly notify: NotifyUseCase,
   ) {}
 
   async execute(day: BusinessDate): Promise<void> {
-    const userIds = await listDueFollowerIds(this.db, day);
-    for (let start = 0; start < userIds.length; start += INVESTORS_PER_CHUNK) {
-      const chunk = userIds.slice(start, start + INVESTORS_PER_CHUNK);
-      await this.db.transaction((tx) => this.follow(tx, day, chunk));
-    }
+    await this.batches.run(await listDueFollowerIds(this.db, day), {
+      name: 'autoFollow',
+      chunkSize: INVESTORS_PER_CHUNK,
+      apply: (tx, userIds) => this.follow(tx, day, userIds),
+    });
   }
 
   private async follow(tx: Transaction, day: BusinessDate, userIds: string[]): Promise<void> {

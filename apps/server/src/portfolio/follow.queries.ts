@@ -42,7 +42,7 @@ export async function setFollowedVersions(
 ): Promise<void> {
   if (follows.length === 0) return;
   await sql.run(
-    `UPDATE portfolio_follows own SET followed_version = new.version
+    `UPDATE portfolio_follows own SET followed_version = new.version, remind_on = NULL
      FROM unnest($1::bigint[], $2::bigint[], $3::int[]) AS new (user_id, portfolio_id, version)
      WHERE (own.user_id, own.portfolio_id) = (new.user_id, new.portfolio_id)`,
     columnsOf(follows, ['userId', 'portfolioId', 'version']),

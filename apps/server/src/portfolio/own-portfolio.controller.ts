@@ -7,10 +7,12 @@ import {
   followRequestSchema,
   ownPortfolioSchema,
   portfolioFollowSchema,
+  rebalanceReminderSchema,
   stakeSchema,
   type FollowRequest,
   type OwnPortfolio,
   type PortfolioFollow,
+  type RebalanceReminder,
   type Stake,
 } from '@hecang/domain/portfolio/portfolio.schema';
 import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
@@ -22,6 +24,7 @@ import { IdParam, Replies, RepliesNothing } from '../platform/http/route.decorat
 import { Follows } from './follows';
 import { listOwnPortfolios } from './portfolio.queries';
 import { PreviewRebalanceUseCase } from './preview-rebalance.usecase';
+import { RebalanceReminders } from './rebalance-reminders';
 import { Stakes } from './stakes';
 import { TrackRecords } from './track-records';
 
@@ -33,6 +36,7 @@ export class OwnPortfolioController {
     private readonly stakes: Stakes,
     private readonly follows: Follows,
     private readonly preview: PreviewRebalanceUseCase,
+    private readonly reminders: RebalanceReminders,
   ) {}
 
   @Get('mine')
@@ -57,6 +61,17 @@ export class OwnPortfolioController {
     @IdParam() portfolioId: string,
   ): Promise<RebalancePreview> {
     return this.preview.execute({ userId, portfolioId });
+  }
+
+  @Put(':id/rebalance/reminder')
+  @ActiveInvestor()
+  @RepliesNothing()
+  setRebalanceReminder(
+    @UserId() userId: string,
+    @IdParam() portfolioId: string,
+    @Body({ schema: rebalanceReminderSchema }) { remindOn }: RebalanceReminder,
+  ): Promise<void> {
+    return this.reminders.set({ userId, portfolioId }, remindOn);
   }
 
   @Put(':id/follow')

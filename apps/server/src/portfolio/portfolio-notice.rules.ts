@@ -30,6 +30,12 @@ export function newVersionNotice(
   return { ...toPreview(follow), title: `「${name}」发布调仓`, body: `${next}调仓理由：${reason}` };
 }
 
+export const reminderNotice = (follow: StakeKey & { name: string }): NewNotice => ({
+  ...toPreview(follow),
+  title: '跟随调仓提醒',
+  body: `已到您约定跟随「${follow.name}」调仓的日子，点击核对最新费用后提交。`,
+});
+
 export const heldUpNotice = (follower: Follower, reason: string): NewNotice => ({
   ...toPreview(follower),
   title: '自动跟随暂未执行',

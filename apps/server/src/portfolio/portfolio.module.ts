@@ -20,6 +20,7 @@ import { PortfolioController } from './portfolio.controller';
 import { PreviewRebalanceUseCase } from './preview-rebalance.usecase';
 import { PublishVersionUseCase } from './publish-version.usecase';
 import { ReadPortfolioUseCase } from './read-portfolio.usecase';
+import { RebalanceReminders } from './rebalance-reminders';
 import { Rebalances } from './rebalances';
 import { SellPortfolioUseCase } from './sell-portfolio.usecase';
 import { StaffInstitutionController } from './staff-institution.controller';
@@ -52,9 +53,10 @@ import { TrackRecords } from './track-records';
     PreviewRebalanceUseCase,
     FollowRebalanceUseCase,
     AutoFollowUseCase,
+    RebalanceReminders,
     PublishVersionUseCase,
     PortfolioEditor,
   ],
-  exports: [AutoFollowUseCase],
+  exports: [AutoFollowUseCase, RebalanceReminders],
 })
 export class PortfolioModule {}

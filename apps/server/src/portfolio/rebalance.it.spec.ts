@@ -23,7 +23,7 @@ async function holderOf(portfolio, { autoFollow = false, riskLevel = 'R5', ...mo
   return investor;
 }
 
-it('tells followers, charges what the preview said, and trades once', async () => {
+it('tells followers, charges what the preview said, trades once, and reminds one who waits', async () => {
   const portfolio = await addPortfolio({ [a]: '0.6', [b]: '0.4' });
   const [investor, gone] = [await holderOf(portfolio), await holderOf(portfolio)];
   await gone.delete(`${portfolio.path}/follow`);
@@ -40,6 +40,9 @@ it('tells followers, charges what the preview said, and trades once', async () =
     settleDate: '2026-03-05',
     cheaperDay: { tradeDate: '2026-03-09', saving: '30.00' },
   });
+  for (const holder of [investor, gone]) {
+    await holder.put(`${portfolio.path}/rebalance/reminder`, { remindOn: '2026-03-09' });
+  }
   const [first, second] = await Promise.all([investor, investor].map(portfolio.rebalance));
   expect(second.id).toBe(first.id);
   await travelTo('2026-03-05 10:00');
@@ -51,6 +54,8 @@ it('tells followers, charges what the preview said, and trades once', async () =
   });
 
   await travelTo('2026-03-09 10:00');
+  expect(await titlesOf(investor)).not.toContain('跟随调仓提醒');
+  expect(await titlesOf(gone)).toEqual(['组合买入已完成', '跟随调仓提醒']);
   await portfolio.rebalance(gone);
   await travelTo('2026-03-10 10:00');
   expect((await portfolio.tradesOf(gone))[0]).toMatchObject({ status: 'settled', fee: '3.00' });

@@ -89,6 +89,8 @@ export const portfolioFollowSchema = z
     autoFollow: z.boolean(),
     /** The version that the investor's units were last brought to. */
     followedVersion: z.number(),
+    /** When the investor wants to be reminded to follow the latest version. */
+    remindOn: dateSchema.nullable(),
   })
   .meta({ id: 'PortfolioFollow' });
 export type PortfolioFollow = z.infer<typeof portfolioFollowSchema>;
@@ -103,6 +105,9 @@ export const followRequestSchema = passwordProofSchema.extend({
   autoFollow: z.boolean('请选择是否自动跟随调仓'),
 });
 export type FollowRequest = z.infer<typeof followRequestSchema>;
+
+export const rebalanceReminderSchema = portfolioFollowSchema.pick({ remindOn: true });
+export type RebalanceReminder = z.infer<typeof rebalanceReminderSchema>;
 
 /** What one investor has in one portfolio. */
 export const stakeSchema = z
