@@ -32,7 +32,7 @@ export const backtestTexts = {
     share: '盈利概率',
     average: '平均收益',
     worst: '最差收益',
-    note: '在过去任意一天买入并持有到期的结果，分红再投资，已扣除{{fees}}。历史不足时显示 --。',
+    note: '在过去任意一天买入并持有到期的结果，分红再投资，已扣除{{fees}}。',
     bothFees: '买入费和赎回费',
     redemptionFee: '赎回费（买入费未公布）',
   },
