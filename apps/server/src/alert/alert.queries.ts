@@ -40,20 +40,29 @@ export async function deleteOwnAlerts(tx: Transaction, userId: string): Promise<
   await tx.run('DELETE FROM alerts WHERE user_id = $1', [userId]);
 }
 
-/** Alerts whose fund has a NAV, dated up to `date`, that they have not seen. */
+/** Alerts whose fund has a NAV, dated up to $1, that they have not seen. */
+const UNCHECKED = `alerts CROSS JOIN LATERAL (
+    SELECT FROM navs WHERE navs.fund_code = alerts.fund_code AND NOT flagged
+      AND date > checked_through AND date <= $1 LIMIT 1
+  ) AS unseen`;
+
+export async function listOwnersOfUncheckedAlerts(sql: Sql, date: BusinessDate): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(`SELECT DISTINCT user_id FROM ${UNCHECKED}`, [
+    date,
+  ]);
+  return rows.map((row) => row.userId);
+}
+
 export function lockUncheckedAlerts(
   tx: Transaction,
   date: BusinessDate,
-  chunk: { afterId: string; size: number },
+  userIds: readonly string[],
 ): Promise<StoredAlert[]> {
   return tx.rows(
     `SELECT alerts.*, name AS fund_name, type AS fund_type
-     FROM alerts JOIN funds ON code = fund_code, LATERAL (
-       SELECT FROM navs WHERE navs.fund_code = alerts.fund_code AND NOT flagged
-         AND date > checked_through AND date <= $1 LIMIT 1
-     ) AS unseen
-     WHERE id > $2 ORDER BY id LIMIT $3 FOR UPDATE OF alerts`,
-    [date, chunk.afterId, chunk.size],
+     FROM ${UNCHECKED} JOIN funds ON code = fund_code
+     WHERE user_id = ANY($2) ORDER BY id FOR UPDATE OF alerts`,
+    [date, userIds],
   );
 }
 

@@ -6,35 +6,36 @@ import { NotifyUseCase } from '../notification/notify.usecase';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
+import { InvestorBatches } from '../platform/investor-batches';
 import { LiveEvents } from '../platform/live-events';
-import { listNavsSinceChecked, lockUncheckedAlerts, updateAlerts } from './alert.queries';
-import { checkAlert, type StoredAlert } from './alert.rules';
+import {
+  listNavsSinceChecked,
+  listOwnersOfUncheckedAlerts,
+  lockUncheckedAlerts,
+  updateAlerts,
+} from './alert.queries';
+import { checkAlert } from './alert.rules';
 import { findHoldingReturns } from './holding-returns';
-
-const CHUNK_SIZE = 2_000;
 
 /** An alert remembers the last NAV that it saw, so a repeated close fires nothing twice. */
 @Injectable()
 export class FireAlertsUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly notify: NotifyUseCase,
     private readonly live: LiveEvents,
   ) {}
 
   async execute(date: BusinessDate): Promise<void> {
-    let alerts: StoredAlert[] = [];
-    do {
-      const chunk = { afterId: alerts.at(-1)?.id ?? '0', size: CHUNK_SIZE };
-      alerts = await this.db.transaction(async (tx) => {
-        const unchecked = await lockUncheckedAlerts(tx, date, chunk);
-        if (unchecked.length > 0) await this.check(tx, unchecked, date);
-        return unchecked;
-      });
-    } while (alerts.length === CHUNK_SIZE);
+    await this.batches.run(await listOwnersOfUncheckedAlerts(this.db, date), {
+      name: 'alerts',
+      apply: (tx, userIds) => this.check(tx, date, userIds),
+    });
   }
 
-  private async check(tx: Transaction, alerts: StoredAlert[], date: BusinessDate): Promise<void> {
+  private async check(tx: Transaction, date: BusinessDate, owners: string[]): Promise<void> {
+    const alerts = await lockUncheckedAlerts(tx, date, owners);
     const codeOf = (row: { fundCode: string }): string => row.fundCode;
     const navs = groupBy(await listNavsSinceChecked(tx, alerts, date), codeOf);
     const distributions = groupBy(await listDistributions(tx, [...navs.keys()]), codeOf);

@@ -53,17 +53,31 @@ export async function deleteNeed(sql: Sql, userId: string): Promise<void> {
   await sql.run('DELETE FROM cash_needs WHERE user_id = $1', [userId]);
 }
 
+export type NoticeSpan = Record<'today' | 'until', BusinessDate>;
+
+const NEAR = 'date BETWEEN $1 AND $2 AND reminded_through < $1';
+
+export async function listOwnersOfNearNeeds(
+  sql: Sql,
+  { today, until }: NoticeSpan,
+): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(`SELECT user_id FROM cash_needs WHERE ${NEAR}`, [
+    today,
+    until,
+  ]);
+  return rows.map((row) => row.userId);
+}
+
 /** Needs dated from `today` through `until`. Each is given out once a day. */
 export function claimNearNeeds(
   tx: Transaction,
-  { today, until }: Record<'today' | 'until', BusinessDate>,
-  limit: number,
+  { today, until }: NoticeSpan,
+  userIds: readonly string[],
 ): Promise<OwnNeed[]> {
   return tx.rows(
-    `UPDATE cash_needs need SET reminded_through = $1 WHERE user_id IN (
-       SELECT user_id FROM cash_needs WHERE date BETWEEN $1 AND $2 AND reminded_through < $1 LIMIT $3
-     ) RETURNING ${WITH_SENT}`,
-    [today, until, limit],
+    `UPDATE cash_needs need SET reminded_through = $1 WHERE ${NEAR} AND user_id = ANY($3)
+     RETURNING ${WITH_SENT}`,
+    [today, until, userIds],
   );
 }
 

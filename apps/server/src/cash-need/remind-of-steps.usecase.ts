@@ -8,7 +8,8 @@ import type { NewNotice } from '../notification/notice.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
-import { claimNearNeeds } from './cash-need.queries';
+import { InvestorBatches } from '../platform/investor-batches';
+import { claimNearNeeds, listOwnersOfNearNeeds, type NoticeSpan } from './cash-need.queries';
 import { PlanCashUseCase } from './plan-cash.usecase';
 
 const CHUNK_SIZE = 50;
@@ -29,6 +30,7 @@ function noticesOf(userId: string, plan: CashPlan, today: BusinessDate): NewNoti
 export class RemindOfStepsUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly calendar: Calendar,
     private readonly planCash: PlanCashUseCase,
     private readonly notify: NotifyUseCase,
@@ -37,22 +39,20 @@ export class RemindOfStepsUseCase {
   async execute(today: BusinessDate): Promise<void> {
     // A morning that is being caught up is too late to act on.
     if (today !== this.calendar.today()) return;
-    let claimed: number;
-    do claimed = await this.db.transaction((tx) => this.remindSome(tx, today));
-    while (claimed === CHUNK_SIZE);
+    const span = { today, until: addDays(today, NOTICE_DAYS) };
+    await this.batches.run(await listOwnersOfNearNeeds(this.db, span), {
+      name: 'cashNeeds',
+      chunkSize: CHUNK_SIZE,
+      apply: (tx, userIds) => this.remind(tx, span, userIds),
+    });
   }
 
-  private async remindSome(tx: Transaction, today: BusinessDate): Promise<number> {
-    const needs = await claimNearNeeds(
-      tx,
-      { today, until: addDays(today, NOTICE_DAYS) },
-      CHUNK_SIZE,
-    );
+  private async remind(tx: Transaction, span: NoticeSpan, userIds: string[]): Promise<void> {
+    const needs = await claimNearNeeds(tx, span, userIds);
     const notices: NewNotice[] = [];
     for (const need of needs) {
-      notices.push(...noticesOf(need.userId, await this.planCash.execute(tx, need), today));
+      notices.push(...noticesOf(need.userId, await this.planCash.execute(tx, need), span.today));
     }
     await this.notify.execute(tx, notices);
-    return needs.length;
   }
 }

@@ -20,7 +20,8 @@ function confirm(books: Books, submitted: FundOrder, figures: Figures): OrderCha
   const confirmDate = books.day;
   books.positions.of(submitted)[side]({ orderId, date: tradeDate, confirmDate, units, amount });
 
-  const toBank = destination === 'bank';
+  // A sale that brings under a fen leaves nothing to send.
+  const toBank = destination === 'bank' && Big(amount).gt(0);
   const settleDate = toBank
     ? payoutDate(books.calendar, books.fundOf(fundCode), { tradeDate, confirmDate })
     : confirmDate;
@@ -58,6 +59,7 @@ export function confirmBuy(books: Books, order: FundOrder, nav: Decimal): OrderC
 
 export function confirmSale(books: Books, order: FundOrder, nav: Decimal): OrderChange {
   const units = known(order, 'units');
+  if (Big(units).eq(0)) return failOrder(books, order, '份额折算后不足 0.01 份');
   const ladder = books.fundOf(order.fundCode).redemptionLadder;
   const terms = { units, nav, ladder, confirmDate: books.day };
   const { proceeds, fee, soldLots } = priceSale(books.positions.of(order).lots, terms);

@@ -182,3 +182,26 @@ it('takes no flagged NAV, and confirms once it is accepted', async () => {
     '买入已确认',
   ]);
 });
+
+it('settles a sale that brings under a fen, and sends the bank nothing', async () => {
+  const fund = await addFund({ navs: daily('2026-02-06', '2026-03-13', '0.4') });
+  const investor = await holderOf(fund);
+  const order = await redeem(investor, fund, '0.01', 'bank');
+  await travelTo('2026-02-26 10:00');
+  const settled = { status: 'settled', amount: '0.00', bankStatus: null };
+  expect(await reread(investor, order)).toMatchObject(settled);
+});
+
+it('fails a sale that a reverse split has rounded to no units', async () => {
+  const fund = await addFund();
+  await market.distribute(fund, '2026-02-13', { splitRatio: '0.5' });
+  const investor = await holderOf(fund);
+  const [most, rest] = [
+    await redeem(investor, fund, '999.99'),
+    await redeem(investor, fund, '0.01'),
+  ];
+  await travelTo('2026-02-24 10:00');
+  expect(await reread(investor, most)).toMatchObject({ status: 'settled', units: '500.00' });
+  expect(await reread(investor, rest)).toMatchObject({ status: 'failed', units: '0.00' });
+  expect(await holdingOf(investor, fund)).toMatchObject({ units: '0.00', cost: '0.00' });
+});
