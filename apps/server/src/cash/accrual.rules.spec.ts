@@ -50,6 +50,15 @@ it.each([
     '05555444',
   ],
   [
+    'it leaves first also when a missed run has paid in older money after it',
+    [
+      entry('topUp', 2, 5),
+      entry('depositMatured', 5, '5 10:01', 4),
+      entry('instantWithdrawal', 2, '5 11:00'),
+    ],
+    '00055555',
+  ],
+  [
     'money that leaves before it starts never earns',
     [monday, entry('normalWithdrawal', 5, '2 11:00', 3)],
     '00000000',

@@ -16,6 +16,7 @@ export interface Tranche {
 /** An investor's cash, as their ledger entries up to some point describe it. */
 export interface Pool {
   earning: Decimal;
+  /** In order of arrival. */
   tranches: Tranche[];
 }
 
@@ -42,7 +43,9 @@ function arrive(pool: Pool, { amount, valueDate, postedAt }: PostedEntry): Pool 
   // What a run posts while catching up arrived on the day of that run.
   const late = valueDate !== null && valueDate < dateOf(postedAt);
   const arrivedAt = late ? instantAt(valueDate, '00:00').toISOString() : postedAt;
-  return { earning: pool.earning, tranches: [...pool.tranches, { amount, arrivedAt }] };
+  const place = pool.tranches.findLastIndex((other) => (other.arrivedAt ?? '') <= arrivedAt) + 1;
+  const tranches = pool.tranches.toSpliced(place, 0, { amount, arrivedAt });
+  return { earning: pool.earning, tranches };
 }
 
 /** The latest arrivals leave first, so money that is not yet earning goes before any that is. */
