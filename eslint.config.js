@@ -53,6 +53,17 @@ export default defineConfig(
     },
   },
   {
+    files: ['test/simulation/model/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^(?!\\./)', message: 'The model shares no code with the product.' }],
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/server/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
