@@ -10,8 +10,6 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './core/api/query-client';
 import { useLiveEvents } from './core/api/use-live-events';
@@ -19,6 +17,7 @@ import { AppNavigator } from './core/navigation/app-navigator';
 import type { PushGateway } from './core/push-gateway.port';
 import { startUp } from './core/start-up';
 import { PushListener } from './notification/push-listener';
+import { KeyboardProvider } from './ui/keyboard';
 import { ToastHost } from './ui/Toast';
 import { useWatchlistSync } from './watchlist/use-watchlist-sync';
 
@@ -49,17 +48,15 @@ export function createApp({ apiUrl, push }: AppParts): ComponentType<PropsWithCh
     const [ready, setReady] = useState(false);
     useEffect(() => void started.then(() => setReady(true)), []);
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <QueryClientProvider client={queryClient}>
-              {ready && <RunningApp />}
-              {ready && push && <PushListener gateway={push} />}
-              {ready && children}
-            </QueryClientProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            {ready && <RunningApp />}
+            {ready && push && <PushListener gateway={push} />}
+            {ready && children}
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     );
   };
 }

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../theme/use-wide';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Text } from './Text';
 
 const FILL = { flex: 1 };

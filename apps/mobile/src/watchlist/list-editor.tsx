@@ -4,6 +4,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Footnote } from '../ui/Footnote';
@@ -37,46 +38,48 @@ export default function ListEditor({ funds }: { funds: Fund[] }): ReactNode {
     watchlist.move(code, funds[index]?.code ?? code);
 
   return (
-    <Animated.ScrollView ref={scroller} showsVerticalScrollIndicator={false}>
-      <View className="rounded-2xl bg-card p-1">
-        <Sortable.Grid
-          data={funds}
-          keyExtractor={(fund) => fund.code}
-          renderItem={({ item: fund, index }) => (
-            <EditorRow
-              fund={fund}
-              onMove={() => setMovingCode(fund.code)}
-              onRemove={() => watchlist.remove(fund.code)}
-            >
-              <DragHandle name={fund.name} />
-              {index > 0 && <View className="absolute inset-x-3 top-0 h-px bg-rule" />}
-            </EditorRow>
-          )}
-          customHandle
-          dragActivationDelay={0}
-          // Only the handle drags, so a quick start is never meant as a scroll.
-          dragActivationFailOffset={Infinity}
-          overDrag="vertical"
-          activeItemScale={1}
-          inactiveItemOpacity={0.6}
-          itemEntering={null}
-          scrollableRef={scroller}
-          onOrderChange={() => void selectionAsync()}
-          onDragEnd={({ key, toIndex }) => move(key, toIndex)}
-        />
-      </View>
-      <View className="py-4">
-        <Footnote text={t('editor.hint')} />
-      </View>
-      {moving && (
-        <MoveSheet
-          name={moving.name}
-          index={funds.indexOf(moving)}
-          count={funds.length}
-          onMove={(index) => move(moving.code, index)}
-          onClose={() => setMovingCode(undefined)}
-        />
-      )}
-    </Animated.ScrollView>
+    <GestureHandlerRootView>
+      <Animated.ScrollView ref={scroller} showsVerticalScrollIndicator={false}>
+        <View className="rounded-2xl bg-card p-1">
+          <Sortable.Grid
+            data={funds}
+            keyExtractor={(fund) => fund.code}
+            renderItem={({ item: fund, index }) => (
+              <EditorRow
+                fund={fund}
+                onMove={() => setMovingCode(fund.code)}
+                onRemove={() => watchlist.remove(fund.code)}
+              >
+                <DragHandle name={fund.name} />
+                {index > 0 && <View className="absolute inset-x-3 top-0 h-px bg-rule" />}
+              </EditorRow>
+            )}
+            customHandle
+            dragActivationDelay={0}
+            // Only the handle drags, so a quick start is never meant as a scroll.
+            dragActivationFailOffset={Infinity}
+            overDrag="vertical"
+            activeItemScale={1}
+            inactiveItemOpacity={0.6}
+            itemEntering={null}
+            scrollableRef={scroller}
+            onOrderChange={() => void selectionAsync()}
+            onDragEnd={({ key, toIndex }) => move(key, toIndex)}
+          />
+        </View>
+        <View className="py-4">
+          <Footnote text={t('editor.hint')} />
+        </View>
+        {moving && (
+          <MoveSheet
+            name={moving.name}
+            index={funds.indexOf(moving)}
+            count={funds.length}
+            onMove={(index) => move(moving.code, index)}
+            onClose={() => setMovingCode(undefined)}
+          />
+        )}
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
   );
 }
