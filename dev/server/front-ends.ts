@@ -46,10 +46,23 @@ async function readOnceUp(url: string): Promise<string> {
   }
 }
 
+/** The bundles that a bundle loads with `import()`. */
+const importedBy = (bundle: string): string[] =>
+  bundle.match(/(?<=":")\/[^"]+\.bundle\?[^"]+/g) ?? [];
+
+async function readInTurn(paths: string[], origin: string): Promise<string[]> {
+  const bundles = [];
+  for (const each of paths) bundles.push(await readOnceUp(new URL(each, origin).href));
+  return bundles;
+}
+
 /** Metro builds on the first request, so make it before anybody opens the page. */
 export async function warmFrontEnds(settings: DevSettings): Promise<void> {
   const { app, office } = addressesOf(settings);
   const [page] = await Promise.all([readOnceUp(app), readOnceUp(office)]);
   const script = /<script src="([^"]+)"/.exec(page)?.[1] ?? '';
-  await readOnceUp(new URL(script, app).href);
+  const home = await readOnceUp(new URL(script, app).href);
+  const screens = await readInTurn(importedBy(home), app);
+  // The heavy libraries can wait, but should not wait for the first tap on a chart or an editor.
+  void readInTurn(screens.flatMap(importedBy), app);
 }

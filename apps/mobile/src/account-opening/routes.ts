@@ -1,6 +1,5 @@
 import type { Routes } from '../core/navigation/route';
-import { AccountOpeningScreen } from './account-opening-screen';
 
 export const accountOpeningRoutes = {
-  AccountOpening: { path: 'open-account', screen: AccountOpeningScreen, access: 'investor' },
+  AccountOpening: { path: 'open-account', access: 'investor' },
 } satisfies Routes;

@@ -1,10 +1,7 @@
 import type { Routes } from '../core/navigation/route';
-import { CompareScreen } from './compare-screen';
-import { ManagerScreen } from './manager-screen';
-import { RankingsScreen } from './rankings-screen';
 
 export const catalogueRoutes = {
-  Rankings: { path: 'rankings', screen: RankingsScreen },
-  Manager: { path: 'managers/:name', screen: ManagerScreen },
-  Compare: { path: 'compare', screen: CompareScreen },
+  Rankings: { path: 'rankings' },
+  Manager: { path: 'managers/:name' },
+  Compare: { path: 'compare' },
 } satisfies Routes;

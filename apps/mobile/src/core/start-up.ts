@@ -1,5 +1,6 @@
+// A session may end before the chat's code has loaded, and its unsent messages must go with it.
+import '../help/outgoing-messages';
 import { loadAsync } from 'expo-font';
-import { z } from 'zod';
 import { fonts } from '../theme/fonts';
 import { connectHttp } from './api/connect-http';
 import { watchConnectivity } from './api/connectivity';
@@ -9,7 +10,6 @@ import { useSession } from './session/session-store';
 
 /** The app still starts when a font or a stored cache cannot be read. */
 export async function startUp(apiUrl: string): Promise<void> {
-  z.config(z.locales.zhCN());
   connectHttp(apiUrl);
   watchConnectivity(apiUrl);
   const signedIn = Promise.resolve(useSession.persist.rehydrate());

@@ -1,10 +1,7 @@
 import type { Routes } from '../core/navigation/route';
-import { FundDetailScreen } from './fund-detail-screen';
-import { FundHistoryScreen } from './fund-history-screen';
-import { FundRulesScreen } from './fund-rules-screen';
 
 export const fundRoutes = {
-  FundDetail: { path: 'funds/:code', screen: FundDetailScreen },
-  FundHistory: { path: 'funds/:code/history', screen: FundHistoryScreen },
-  FundRules: { path: 'funds/:code/rules', screen: FundRulesScreen },
+  FundDetail: { path: 'funds/:code' },
+  FundHistory: { path: 'funds/:code/history' },
+  FundRules: { path: 'funds/:code/rules' },
 } satisfies Routes;

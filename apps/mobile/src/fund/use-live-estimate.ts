@@ -1,7 +1,7 @@
 import { getListEstimatesQueryKey, listEstimates } from '@hecang/api-client/fund';
+import { MAX_CODES } from '@hecang/domain/api/limits';
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { cutOffOf } from '@hecang/domain/calendar/trading-calendar';
-import { MAX_CODES } from '@hecang/domain/fund/fund-query.schema';
 import type { Estimate } from '@hecang/domain/fund/quote.schema';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';

@@ -1,5 +1,5 @@
 import { useCountUnreadNotices } from '@hecang/api-client/inbox';
-import { MAX_UNREAD_COUNT } from '@hecang/domain/notification/notification.schema';
+import { MAX_UNREAD_COUNT } from '@hecang/domain/api/limits';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,7 @@
 import type { Routes } from '../core/navigation/route';
-import { OrderResultScreen, OrderScreen } from './order-screen';
-import { OrdersScreen } from './orders-screen';
 
 export const orderRoutes = {
-  Orders: { path: 'orders', screen: OrdersScreen, access: 'signedIn' },
-  Order: { path: 'orders/:id', screen: OrderScreen, access: 'signedIn' },
-  OrderResult: { path: 'orders/:id/result', screen: OrderResultScreen, access: 'signedIn' },
+  Orders: { path: 'orders', access: 'signedIn' },
+  Order: { path: 'orders/:id', access: 'signedIn' },
+  OrderResult: { path: 'orders/:id/result', access: 'signedIn' },
 } satisfies Routes;

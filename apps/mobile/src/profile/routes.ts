@@ -1,6 +1,5 @@
 import type { Routes } from '../core/navigation/route';
-import { PersonalScreen } from './personal-screen';
 
 export const profileRoutes = {
-  Personal: { path: 'profile', screen: PersonalScreen, access: 'signedIn' },
+  Personal: { path: 'profile', access: 'signedIn' },
 } satisfies Routes;

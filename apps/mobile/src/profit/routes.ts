@@ -1,8 +1,6 @@
 import type { Routes } from '../core/navigation/route';
-import { FeeBillScreen } from './fee-bill-screen';
-import { ProfitScreen } from './profit-screen';
 
 export const profitRoutes = {
-  Profits: { path: 'profits', screen: ProfitScreen, access: 'investor' },
-  FeeBill: { path: 'fees', screen: FeeBillScreen, access: 'investor' },
+  Profits: { path: 'profits', access: 'investor' },
+  FeeBill: { path: 'fees', access: 'investor' },
 } satisfies Routes;

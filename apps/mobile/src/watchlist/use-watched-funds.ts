@@ -1,6 +1,6 @@
 import { getListFundsQueryKey, listFunds } from '@hecang/api-client/fund';
+import { MAX_WATCHED } from '@hecang/domain/api/limits';
 import type { Fund } from '@hecang/domain/fund/fund.schema';
-import { MAX_WATCHED } from '@hecang/domain/watchlist/watchlist.schema';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../core/api/query-client';

@@ -1,9 +1,9 @@
+import { MAX_UNREAD_COUNT } from '@hecang/domain/api/limits';
 import type { Page } from '@hecang/domain/api/page.schema';
-import {
-  MAX_UNREAD_COUNT,
-  type Notice,
-  type NoticeQuery,
-  type UnreadCount,
+import type {
+  Notice,
+  NoticeQuery,
+  UnreadCount,
 } from '@hecang/domain/notification/notification.schema';
 import { ABOVE_ALL_IDS, PAGE_LIMIT, pageById } from '../platform/database/page';
 import { columnsOf, type Sql } from '../platform/database/sql';

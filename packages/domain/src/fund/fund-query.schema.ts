@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { RISK_LEVELS } from '../account/risk.rules';
 import { idSchema } from '../api/id.schema';
+import { MAX_CODES } from '../api/limits';
 import { optionalParam } from '../api/page.schema';
 import { dateSchema } from '../calendar/calendar.schema';
 import { FUND_TYPES, fundCodeSchema } from './fund-terms.schema';
@@ -8,7 +9,6 @@ import { BEFORE_ANY_FUND, CHART_PERIODS, RETURN_PERIODS } from './period.rules';
 import { indexCodeSchema } from './quote.schema';
 
 export const MAX_SEARCH_LENGTH = 60;
-export const MAX_CODES = 500;
 export const MAX_COMPARED = 4;
 
 /** A query parameter such as `R1,R2`. */

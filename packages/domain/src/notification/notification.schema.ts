@@ -33,8 +33,5 @@ export const noticeQuerySchema = pageQuerySchema.extend({
 });
 export type NoticeQuery = z.infer<typeof noticeQuerySchema>;
 
-/** Counting stops here. */
-export const MAX_UNREAD_COUNT = 100;
-
 export const unreadCountSchema = z.object({ count: z.number() }).meta({ id: 'UnreadCount' });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;

@@ -1,5 +1,6 @@
+import { MAX_POSITION } from '../api/limits';
 import { stamped, stampOf } from './merge.rules';
-import { MAX_POSITION, type WatchEdit } from './watchlist.schema';
+import type { WatchEdit } from './watchlist.schema';
 
 /** Positions lie far apart, so that a move edits only the fund that moved. */
 const GAP = 4096;

@@ -1,4 +1,5 @@
-import { MAX_WATCHED, type WatchEdit } from './watchlist.schema';
+import { MAX_WATCHED } from '../api/limits';
+import type { WatchEdit } from './watchlist.schema';
 
 export const stampOf = (edit: Pick<WatchEdit, 'updatedAt'>): number => Date.parse(edit.updatedAt);
 

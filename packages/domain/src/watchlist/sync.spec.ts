@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
+import { MAX_POSITION } from '../api/limits';
 import { nextStamp, placing, removal } from './edit.rules';
 import { clampStamps, mergeEdits, stamped, watchedIn } from './merge.rules';
-import { MAX_POSITION } from './watchlist.schema';
 
 vi.setConfig({ testTimeout: 60_000 });
 

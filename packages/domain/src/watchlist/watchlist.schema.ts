@@ -1,12 +1,9 @@
 import { z } from 'zod';
+import { MAX_POSITION, MAX_WATCHED } from '../api/limits';
 import { pageSchema } from '../api/page.schema';
 import { instantSchema } from '../calendar/calendar.schema';
-import { MAX_CODES } from '../fund/fund-query.schema';
 import { fundCodeSchema } from '../fund/fund-terms.schema';
 
-/** As many as one call can quote. */
-export const MAX_WATCHED = MAX_CODES;
-export const MAX_POSITION = 2 ** 31 - 1;
 const MAX_EDITS = 4 * MAX_WATCHED;
 
 export const watchEditSchema = z.object({

@@ -5,7 +5,7 @@ type Module<Props> = { default: ComponentType<Props> };
 type LazyPart<Props> = LazyExoticComponent<ComponentType<Props>> & { preload: () => void };
 
 /** Apart from the app's own client, which is stored, and emptied at sign-out. */
-const downloads = new QueryClient({
+export const downloads = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'offlineFirst', retry: 3, staleTime: Infinity, gcTime: Infinity },
   },

@@ -6,9 +6,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../theme/use-colors';
 import { useWide } from '../../theme/use-wide';
+import { CrashBoundary } from './crash-boundary';
 import { linking } from './linking';
-import { RouteView } from './route-view';
-import { stackRoutes, tabRoutes } from './routes';
+import type { Routes } from './route';
+import { RouteLoader } from './route-loader';
+import { stackRoutes, tabRoutes, type RouteName } from './routes';
 import { BottomBar, SideRail, TAB_NAMES } from './tab-bars';
 import { navigationRef } from './use-app-navigation';
 import { useLinkRequests } from './use-link-requests';
@@ -24,6 +26,17 @@ const documentTitle = {
     [...new Set([options?.title, t('appName')])].filter(Boolean).join(' - '),
 };
 
+const routes: Routes = { ...tabRoutes, ...stackRoutes };
+
+function RouteScreen({ route }: { route: { name: string; params?: object } }): ReactNode {
+  const { name, params } = route;
+  return (
+    <CrashBoundary>
+      <RouteLoader name={name as RouteName} access={routes[name]?.access} params={params} />
+    </CrashBoundary>
+  );
+}
+
 function Tabs(): ReactNode {
   const wide = useWide();
   return (
@@ -33,9 +46,7 @@ function Tabs(): ReactNode {
       tabBar={({ state }) => !wide && <BottomBar current={state.routeNames[state.index]} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name}>
-          {({ route }) => <RouteView route={tabRoutes[name]} params={route.params} />}
-        </Tab.Screen>
+        <Tab.Screen key={name} name={name} component={RouteScreen} />
       ))}
     </Tab.Navigator>
   );
@@ -44,10 +55,8 @@ function Tabs(): ReactNode {
 const screens = (
   <Stack.Navigator screenOptions={STACK_OPTIONS}>
     <Stack.Screen name="Tabs" component={Tabs} />
-    {Object.entries(stackRoutes).map(([name, route]) => (
-      <Stack.Screen key={name} name={name}>
-        {({ route: { params } }) => <RouteView route={route} params={params} />}
-      </Stack.Screen>
+    {Object.keys(stackRoutes).map((name) => (
+      <Stack.Screen key={name} name={name} component={RouteScreen} />
     ))}
   </Stack.Navigator>
 );

@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 
 /** Who may see a screen. Others sign in or open an account first, and then find it in place. */
 export type Access = 'signedIn' | 'investor';
 
+/** Its component has the same name in `screens.ts`. */
 export interface Route {
   path: string;
-  /** Its props are the route's parameters: strings, as a URL holds them. */
-  screen: (params: never) => ReactNode;
   access?: Access;
 }
 
@@ -16,8 +14,6 @@ export type TabRoutes = Record<string, Route & { icon: LucideIcon }>;
 
 type ParamsOf<Props> = object extends Props ? (Props & object) | undefined : Props;
 
-export type ParamListOf<Table extends Routes> = {
-  [Name in keyof Table]: Table[Name]['screen'] extends (params: infer Props) => unknown
-    ? ParamsOf<Props>
-    : never;
+export type ParamListOf<Screens, Names extends keyof Screens> = {
+  [Name in Names]: Screens[Name] extends (params: infer Props) => unknown ? ParamsOf<Props> : never;
 };

@@ -13,14 +13,11 @@ import { backtestRoutes } from '../../backtest/routes';
 import { bankCardRoutes } from '../../bank-card/routes';
 import { cashNeedRoutes } from '../../cash-need/routes';
 import { cashRoutes } from '../../cash/routes';
-import { CatalogueScreen } from '../../catalogue/catalogue-screen';
 import { catalogueRoutes } from '../../catalogue/routes';
 import { communityRoutes } from '../../community/routes';
 import { depositRoutes } from '../../deposit/routes';
-import { DiscoverScreen } from '../../discover/discover-screen';
 import { fundRoutes } from '../../fund/routes';
 import { helpRoutes } from '../../help/routes';
-import { HomeScreen } from '../../home/home-screen';
 import { marketIndexRoutes } from '../../market-index/routes';
 import { newsRoutes } from '../../news/routes';
 import { notificationRoutes } from '../../notification/routes';
@@ -28,23 +25,21 @@ import { orderRoutes } from '../../order/routes';
 import { planRoutes } from '../../plan/routes';
 import { portfolioRoutes } from '../../portfolio/routes';
 import { privateFundRoutes } from '../../private-fund/routes';
-import { MeScreen } from '../../profile/me-screen';
 import { profileRoutes } from '../../profile/routes';
 import { profitRoutes } from '../../profit/routes';
 import { securityRoutes } from '../../security/routes';
 import { signInRoutes } from '../../sign-in/routes';
 import { statementRoutes } from '../../statement/routes';
 import { tradeRoutes } from '../../trade/routes';
-import { WatchlistScreen } from '../../watchlist/watchlist-screen';
-import { NotFoundScreen } from './not-found-screen';
 import type { ParamListOf, Routes, TabRoutes } from './route';
+import type { screens } from './screens';
 
 export const tabRoutes = {
-  Home: { path: '', screen: HomeScreen, icon: House },
-  Funds: { path: 'funds', screen: CatalogueScreen, icon: ChartLine },
-  Watchlist: { path: 'watchlist', screen: WatchlistScreen, icon: Star },
-  Discover: { path: 'discover', screen: DiscoverScreen, icon: Compass },
-  Me: { path: 'me', screen: MeScreen, icon: UserRound },
+  Home: { path: '', icon: House },
+  Funds: { path: 'funds', icon: ChartLine },
+  Watchlist: { path: 'watchlist', icon: Star },
+  Discover: { path: 'discover', icon: Compass },
+  Me: { path: 'me', icon: UserRound },
 } satisfies TabRoutes;
 
 export const stackRoutes = {
@@ -75,11 +70,12 @@ export const stackRoutes = {
   ...notificationRoutes,
   ...securityRoutes,
   ...privateFundRoutes,
-  NotFound: { path: '*', screen: NotFoundScreen },
+  NotFound: { path: '*' },
 } satisfies Routes;
 
 export type TabName = keyof typeof tabRoutes;
+export type RouteName = TabName | keyof typeof stackRoutes;
 
-export type AppParamList = ParamListOf<typeof stackRoutes> & {
-  Tabs: NavigatorScreenParams<ParamListOf<typeof tabRoutes>> | undefined;
+export type AppParamList = ParamListOf<typeof screens, keyof typeof stackRoutes> & {
+  Tabs: NavigatorScreenParams<ParamListOf<typeof screens, TabName>> | undefined;
 };

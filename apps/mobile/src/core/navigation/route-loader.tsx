@@ -1,0 +1,2 @@
+// A phone has every screen installed.
+export { RouteView as RouteLoader } from './route-view';
