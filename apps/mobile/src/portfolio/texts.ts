@@ -6,7 +6,7 @@ export const portfolioTexts = {
   figure: { year: '近1年', total: '成立以来', drawdown: '最大回撤' },
   list: {
     headline: '专业机构配好一篮子基金',
-    hint: '一笔买入，调仓时一键跟随，不另收服务费',
+    hint: '一笔买入，一键调仓，不另收服务费',
     own: '我的组合',
     risk: '风险等级',
     institution: '机构',
