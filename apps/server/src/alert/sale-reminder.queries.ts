@@ -42,16 +42,22 @@ export async function deleteSaleReminder(sql: Sql, { userId, fundCode }: OwnFund
   ]);
 }
 
+export async function listInvestorsToRemind(sql: Sql, date: BusinessDate): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(
+    'SELECT DISTINCT user_id FROM sale_reminders WHERE trade_date <= $1',
+    [date],
+  );
+  return rows.map((row) => row.userId);
+}
+
 export function takeDueSaleReminders(
   tx: Transaction,
   date: BusinessDate,
-  limit: number,
+  userIds: readonly string[],
 ): Promise<DueSaleReminder[]> {
   return tx.rows(
     `WITH due AS (
-       DELETE FROM sale_reminders WHERE trade_date <= $1 AND (user_id, fund_code) IN (
-         SELECT user_id, fund_code FROM sale_reminders WHERE trade_date <= $1 LIMIT $2
-       ) RETURNING *
+       DELETE FROM sale_reminders WHERE trade_date <= $1 AND user_id = ANY($2) RETURNING *
      )
      SELECT due.*, name AS fund_name, holdings.units - frozen_units AS units_left, ARRAY(
          SELECT rate::text FROM unit_entries entry
@@ -60,6 +66,6 @@ export function takeDueSaleReminders(
        ) AS split_ratios
      FROM due JOIN holdings USING (user_id, fund_code) JOIN funds ON code = fund_code
      WHERE portfolio_id IS NULL`,
-    [date, limit],
+    [date, userIds],
   );
 }

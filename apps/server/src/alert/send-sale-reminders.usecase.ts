@@ -7,9 +7,12 @@ import Big from 'big.js';
 import type { NewNotice } from '../notification/notice.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
 import { Database } from '../platform/database/database';
-import { takeDueSaleReminders, type DueSaleReminder } from './sale-reminder.queries';
-
-const CHUNK_SIZE = 2_000;
+import { InvestorBatches } from '../platform/investor-batches';
+import {
+  listInvestorsToRemind,
+  takeDueSaleReminders,
+  type DueSaleReminder,
+} from './sale-reminder.queries';
 
 function noticeOf(reminder: DueSaleReminder): NewNotice {
   const { userId, fundName, tradeDate, splitRatios, unitsLeft } = reminder;
@@ -30,18 +33,18 @@ function noticeOf(reminder: DueSaleReminder): NewNotice {
 export class SendSaleRemindersUseCase {
   constructor(
     private readonly db: Database,
+    private readonly batches: InvestorBatches,
     private readonly notify: NotifyUseCase,
   ) {}
 
   async execute(date: BusinessDate): Promise<void> {
-    let taken: number;
-    do {
-      taken = await this.db.transaction(async (tx) => {
-        const due = await takeDueSaleReminders(tx, date, CHUNK_SIZE);
+    await this.batches.run(await listInvestorsToRemind(this.db, date), {
+      name: 'saleReminders',
+      apply: async (tx, userIds) => {
+        const due = await takeDueSaleReminders(tx, date, userIds);
         const stillHeld = due.filter(({ unitsLeft }) => Big(unitsLeft).gt(0));
         await this.notify.execute(tx, stillHeld.map(noticeOf));
-        return due.length;
-      });
-    } while (taken === CHUNK_SIZE);
+      },
+    });
   }
 }

@@ -1,5 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { CashNeed, Incoming } from '@hecang/domain/cash-need/cash-need.schema';
+import type { Lot } from '@hecang/domain/holding/lot.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql, Transaction } from '../platform/database/sql';
 
@@ -92,6 +93,15 @@ export function listIncoming(sql: Sql, userId: string): Promise<Incoming[]> {
      WHERE user_id = $1 AND orders.status = 'submitted' AND destination = 'cash'
        AND reason IS NULL AND estimated_amount > 0
      ORDER BY date, amount DESC`,
+    [userId],
+  );
+}
+
+/** Oldest first. Units inside a portfolio are left out, since the redeem form cannot sell them. */
+export function listDirectLots(sql: Sql, userId: string): Promise<(Lot & { fundCode: string })[]> {
+  return sql.rows(
+    `SELECT fund_code, confirm_date, units, cost FROM lots
+     WHERE user_id = $1 AND portfolio_id IS NULL ORDER BY fund_code, id`,
     [userId],
   );
 }

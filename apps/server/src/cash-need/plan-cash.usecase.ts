@@ -8,22 +8,20 @@ import { Calendar } from '../calendar/calendar';
 import { findCashFigures } from '../cash/cash-account.queries';
 import { findInstantRemaining } from '../cash/cash-move.queries';
 import { listHoldings } from '../holding/holding.queries';
-import { findLots } from '../holding/lot.queries';
 import { findFundTerms } from '../market/fund-terms.queries';
 import { Clock } from '../platform/clock.port';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { orNotFound } from '../platform/http/refusal';
-import { listIncoming, type OwnNeed } from './cash-need.queries';
+import { listDirectLots, listIncoming, type OwnNeed } from './cash-need.queries';
 
-/** Units inside a portfolio are left out, since the redeem form cannot sell them. */
 async function listHeldFunds(
   tx: Transaction,
   userId: string,
   today: BusinessDate,
 ): Promise<HeldFund[]> {
   const direct = (await listHoldings(tx, userId)).filter(({ portfolioId }) => portfolioId === null);
-  const lotsByFund = groupBy(await findLots(tx, direct), (lot) => lot.fundCode);
+  const lotsByFund = groupBy(await listDirectLots(tx, userId), (lot) => lot.fundCode);
   const funds = await findFundTerms(tx, [...lotsByFund.keys()], today);
   return direct.flatMap(({ fundCode, frozenUnits }) => {
     const lots = lotsByFund.get(fundCode);
