@@ -22,7 +22,7 @@ export const alertTexts = {
     inPercent: '{{label}}（%）',
     off: '不提醒',
     noun: '提醒值',
-    note: '每个交易日净值公布后检查，每越过一次提醒一次。留空即不提醒。',
+    note: '净值公布后检查，每次达到只提醒一次，留空即不提醒',
     clear: '清空',
     save: '保存',
     saved: '提醒已保存',

@@ -52,7 +52,7 @@ export function alertFault(alert: AlertSetting, reading: Reading): string | null
   if (!isMet(alert, reading)) return null;
   const now = alertFigureText(kind, figure);
   if (kind === 'targetReturn') return `目标须高于当前持有收益率 ${now}`;
-  return `提醒净值须${kind === 'navBelow' ? '低' : '高'}于最新净值 ${now}`;
+  return `须${kind === 'navBelow' ? '低' : '高'}于最新净值 ${now}`;
 }
 
 export const isAmong = (
