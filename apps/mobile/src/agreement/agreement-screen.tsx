@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
+import { Heading } from '../ui/Heading';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -33,9 +34,7 @@ export function AgreementScreen({ slug, version }: { slug: string; version?: str
         {(agreement) => (
           <Card className="gap-5">
             <View className="gap-1">
-              <Text role="heading" aria-level={2} size="title" strong>
-                {agreement.title}
-              </Text>
+              <Heading size="title">{agreement.title}</Heading>
               <Caption>{t('version', { version: agreement.version })}</Caption>
             </View>
             {agreement.body.split('\n\n').map((text) => (

@@ -1,10 +1,10 @@
 import { useListAcceptedAgreements, useListAgreements } from '@hecang/api-client/agreement';
 import type { Agreement } from '@hecang/domain/account/agreement.schema';
-import { dateOf, timeOf } from '@hecang/domain/calendar/business-date';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { hasAccount, useUser } from '../core/session/use-user';
+import { formatTimestamp } from '../format/moments';
 import { FailureBanner } from '../ui/Banner';
 import { RowsCard } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
@@ -23,7 +23,7 @@ function AgreementRow({
   const { t } = useTranslation('agreement');
   const navigation = useAppNavigation();
   const hint = acceptedAt
-    ? t('accepted', { version, time: `${dateOf(acceptedAt)} ${timeOf(acceptedAt)}` })
+    ? t('accepted', { version, time: formatTimestamp(acceptedAt) })
     : t('version', { version });
   return (
     <ListRow

@@ -4,12 +4,13 @@ import { useListHoldings } from '@hecang/api-client/holding';
 import type { Fund } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
 import { FundTitle } from '../ui/FundTitle';
-import { allOf, QueryView } from '../ui/QueryView';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
 import { ThresholdCard } from './threshold-card';
@@ -46,13 +47,7 @@ function FundAlerts({ fund, ...facts }: AlertFacts & { fund: Fund }): ReactNode 
 export function FundAlertsScreen({ code }: { code: string }): ReactNode {
   const { t } = useTranslation('alert');
   const query = allOf(useGetFund(code), useListAlerts(), useListHoldings());
-  if (!query.data) {
-    return (
-      <Screen title={t('entry')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!query.data) return <AwaitingScreen title={t('entry')} query={query} />;
   const [fund, alerted, holdings] = query.data;
   const held = holdings.items.find((one) => one.fundCode === code && one.portfolioId === null);
   const saved = alerted.items.find((one) => one.code === code)?.alerts ?? [];

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { formatNav, formatReturn } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Heading } from '../ui/Heading';
 import { TextField } from '../ui/TextField';
 import type { AlertForm } from './use-alert-form';
 
@@ -25,9 +25,7 @@ export function ThresholdCard({ figure, reading, form }: ThresholdCardProps): Re
   return (
     <Card className="gap-2">
       <View className="flex-row items-center justify-between">
-        <Text role="heading" aria-level={2} size="heading" strong>
-          {t(`form.${figure}`)}
-        </Text>
+        <Heading>{t(`form.${figure}`)}</Heading>
         <Caption>{t('form.now', { figure: format(reading[figure]) })}</Caption>
       </View>
       <View className="flex-row gap-3">

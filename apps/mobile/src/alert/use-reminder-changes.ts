@@ -3,16 +3,13 @@ import type { ReminderRequest } from '@hecang/domain/alert/alert.schema';
 import { monthDay } from '@hecang/domain/calendar/date-text';
 import { useTranslation } from 'react-i18next';
 import { refresh } from '../core/api/query-client';
-import { reasonOf } from '../core/api/reason-of';
-import { toast } from '../ui/Toast';
+import { toast, toastFailure } from '../ui/Toast';
 
 interface ReminderChanges {
   set: (request: ReminderRequest) => void;
   cancel: () => void;
   busy: boolean;
 }
-
-const onError = (error: unknown): void => toast(reasonOf(error));
 
 function announce(text: string): Promise<void> {
   toast(text);
@@ -24,11 +21,11 @@ export function useReminderChanges(code: string): ReminderChanges {
   const set = useSetSaleReminder({
     mutation: {
       onSuccess: (_reply, { data }) => announce(t('saved', { day: monthDay(data.tradeDate) })),
-      onError,
+      onError: toastFailure,
     },
   });
   const cancel = useCancelSaleReminder({
-    mutation: { onSuccess: () => announce(t('cancelled')), onError },
+    mutation: { onSuccess: () => announce(t('cancelled')), onError: toastFailure },
   });
   return {
     set: (data) => set.mutate({ code, data }),

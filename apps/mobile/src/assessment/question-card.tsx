@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
 import { RadioList } from '../ui/RadioList';
@@ -15,9 +16,7 @@ export function QuestionCard({ index, answers, answer }: Questionnaire): ReactNo
   return (
     <>
       <Card className="gap-1 pb-1">
-        <Text size="caption" tone="muted">
-          {t('progress', { number: index + 1, total: questions.length })}
-        </Text>
+        <Caption>{t('progress', { number: index + 1, total: questions.length })}</Caption>
         <Text role="heading" aria-level={2} aria-live="polite" size="title" strong>
           {question.text}
         </Text>

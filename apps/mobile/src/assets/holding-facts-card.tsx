@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatAmount, formatNav, formatYuan } from '../format/figures';
+import { formatUnits } from '../format/amount-words';
+import { formatNav, formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { RowsCard } from '../ui/Card';
 import { Return } from '../ui/Change';
@@ -22,7 +23,7 @@ function HoldingFacts({ holding }: { holding: HoldingDetail }): ReactNode {
   const { t } = useTranslation('assets', { keyPrefix: 'holding' });
   const mask = useMask();
   const { cost, units, frozenUnits, nav, navDate } = holding;
-  const counted = (count: Decimal): string => t('unitCount', { units: mask(formatAmount(count)) });
+  const counted = (count: Decimal): string => mask(formatUnits(count));
   return (
     <View className="py-2">
       <Fact label={t('return')}>

@@ -6,11 +6,12 @@ import { redemptionRate } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyRow } from '../cash/money-row';
 import { useToday } from '../core/time/business-time';
+import { formatUnits } from '../format/amount-words';
 import { formatAmount, formatPercent } from '../format/figures';
 import { formatPastDay } from '../format/moments';
 import { useMask } from '../ui/Amount';
+import { MoneyRow } from '../ui/MoneyRow';
 
 interface LotRowProps {
   lot: Lot;
@@ -36,7 +37,7 @@ export function LotRow({ lot, fund, saleDates }: LotRowProps): ReactNode {
     <MoneyRow
       label={t('lots.confirmed', { day: lot.confirmDate })}
       hint={`${t('lots.held', { days: daysBetween(lot.confirmDate, today) })} · ${costOfSelling()}`}
-      amount={t('holding.unitCount', { units: formatAmount(lot.units) })}
+      amount={formatUnits(lot.units)}
       note={t('lots.cost', { amount: useMask()(formatAmount(lot.cost)) })}
     />
   );

@@ -1,7 +1,8 @@
 import type { Holding } from '@hecang/domain/holding/holding.schema';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatAmount, formatProfit, type Figure } from '../format/figures';
+import { useNarrow } from '../theme/use-narrow';
 import { Amount, useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Profit, Return } from '../ui/Change';
@@ -10,8 +11,6 @@ import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
 const PROFIT_COLUMN = 'min-w-[84px] items-end';
-/** Below this, a name beside two figures would keep only its first few characters. */
-const ROOMY_WIDTH = 360;
 
 export function PositionColumns(titles: {
   name: string;
@@ -46,8 +45,8 @@ export function PositionRow({ name, tag, profit, held, onPress }: PositionRowPro
     held && mask(formatAmount(held.marketValue)),
     mask(formatProfit(profit)),
   ];
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = held !== undefined && width / fontScale < ROOMY_WIDTH;
+  // Beside two figures, a name would keep only its first few characters.
+  const isStacked = useNarrow() && held !== undefined;
   return (
     <Touchable label={spoken.filter(Boolean).join(' ')} onPress={onPress} className="py-3">
       {isStacked && <FundName name={name} />}

@@ -2,16 +2,16 @@ import type { ReceivedDistribution } from '@hecang/domain/holding/holding.schema
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyRow } from '../cash/money-row';
 import { formatAmount, formatProfit } from '../format/figures';
 import { useMask } from '../ui/Amount';
+import { MoneyRow } from '../ui/MoneyRow';
 
 export function ReceivedRow({ kind, date, rate, amount, units }: ReceivedDistribution): ReactNode {
-  const { t } = useTranslation('assets');
+  const { t } = useTranslation(['assets', 'core']);
   const mask = useMask();
   const hint = `${date} · ${t(`received.rate.${kind}`, { rate })}`;
   if (kind === 'split') {
-    const added = t('holding.unitCount', { units: formatProfit(units) });
+    const added = t('core:unitCount', { units: formatProfit(units) });
     return (
       <MoneyRow
         label={t('received.split')}

@@ -41,7 +41,6 @@ export const assetsTexts = {
     units: '持有份额',
     sellable: '可卖份额',
     frozen: '卖出中份额',
-    unitCount: '{{units}} 份',
     soldOut: '这只基金已全部卖出，收益仍计入您的累计收益。',
     subscribe: '追加认购',
     inPortfolio: '这是组合内的持仓，随组合一起买卖。',

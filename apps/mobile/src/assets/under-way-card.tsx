@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
 import { RowsCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -39,9 +40,7 @@ function UnderWayRow({ kind, count, amount, arrivalDate, latestId: id }: UnderWa
       <Text size="label" className="flex-1">
         {words}
       </Text>
-      <Text size="caption" tone="muted">
-        {when}
-      </Text>
+      <Caption>{when}</Caption>
     </Touchable>
   );
 }

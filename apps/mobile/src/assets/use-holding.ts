@@ -11,8 +11,8 @@ import type { ProfitSource } from '@hecang/domain/insight/profit.schema';
 import type { Span } from '@hecang/domain/insight/span.rules';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../core/api/query-client';
+import { moneyKey, useMoneyQuery } from '../core/api/use-money-query';
 import { usePages, type Pages } from '../core/api/use-pages';
-import { moneyKey, useMoneyQuery } from './use-money-query';
 
 export interface HoldingParams {
   code: string;

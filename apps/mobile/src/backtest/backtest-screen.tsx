@@ -10,7 +10,6 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { draftParams, scheduleIn, USUAL_AMOUNTS, type DraftParams } from '../plan/plan-draft';
 import { ScheduleFields } from '../plan/schedule-fields';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
-import { useQuantityField } from '../trade/use-quantity-field';
 import { AmountField } from '../ui/AmountField';
 import { Button } from '../ui/Button';
 import { Caption } from '../ui/Caption';
@@ -21,7 +20,8 @@ import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { SwitchRow } from '../ui/SwitchRow';
-import { useSearchWords } from '../ui/use-search-words';
+import { useQuantityField } from '../ui/use-quantity-field';
+import { useSettledText } from '../ui/use-settled-text';
 import { ComparisonCard } from './comparison-card';
 import { formatMonths } from './format-months';
 import { ResultView } from './result-view';
@@ -40,7 +40,7 @@ export function BacktestScreen({ code, ...draft }: DraftParams & { code: string 
   const [months, setMonths] = useState(USUAL_SPAN);
   const [reinvests, setReinvests] = useState(false);
 
-  const amount = useSearchWords(field.value ?? '') ?? '';
+  const amount = useSettledText(field.value ?? '') ?? '';
   const placeholderData = useOnline() ? keepPreviousData : undefined;
   const query = useGetBacktest(
     code,

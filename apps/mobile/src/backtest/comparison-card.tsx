@@ -2,9 +2,9 @@ import type { BacktestResult } from '@hecang/domain/backtest/backtest.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount, formatProfit, formatReturn, toneOfChange } from '../format/figures';
-import { TableHead, TableRow } from '../fund/table-row';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
+import { TableHead, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
 
 const SHARES = [3, 5, 5];

@@ -3,12 +3,12 @@ import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../format/figures';
-import { TableHead, TableRow } from '../fund/table-row';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
+import { TableHead, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { formatMonths } from './format-months';
 

@@ -3,8 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatProfit, formatYuan, toneOfChange } from '../format/figures';
-import { LegendChart, type Line } from '../fund/legend-chart';
 import { Caption } from '../ui/Caption';
+import { LegendChart, type Line } from '../ui/chart/LegendChart';
 import { Text } from '../ui/Text';
 
 export function ResultView({ result }: { result: BacktestResult }): ReactNode {

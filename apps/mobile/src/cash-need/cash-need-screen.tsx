@@ -1,8 +1,7 @@
 import { useGetFollowedCashPlan } from '@hecang/api-client/cash-need';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../ui/QueryView';
-import { Screen } from '../ui/Screen';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { DraftPlan } from './draft-plan';
 import { FollowedPlan } from './followed-plan';
 import { KEPT_FRESH } from './kept-fresh';
@@ -11,9 +10,5 @@ export function CashNeedScreen(): ReactNode {
   const { t } = useTranslation('cashNeed');
   const query = useGetFollowedCashPlan({ query: KEPT_FRESH });
   if (query.data) return query.data.plan ? <FollowedPlan plan={query.data.plan} /> : <DraftPlan />;
-  return (
-    <Screen title={t('title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <AwaitingScreen title={t('title')} query={query} />;
 }

@@ -3,13 +3,14 @@ import { MAX_DAYS_AHEAD } from '@hecang/domain/cash-need/need-date.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../core/time/business-time';
-import type { QuantityField } from '../trade/use-quantity-field';
+import { presetsOf } from '../ui/amount-presets';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { DateRow } from '../ui/DateRow';
+import type { QuantityField } from '../ui/use-quantity-field';
 
-const ROUND_AMOUNTS = ['10,000', '30,000', '50,000'].map((value) => ({ label: value, value }));
+const ROUND_AMOUNTS = presetsOf(['10000', '30000', '50000']);
 const FRIDAY = 5;
 export const WEEK = 7;
 

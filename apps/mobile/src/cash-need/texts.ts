@@ -14,7 +14,6 @@ export const cashNeedTexts = {
   again: '规划下一笔',
   done: '已全部办理',
   doneHint: '最晚 {{day}}到银行卡。若卖出的成交金额不够，这里会补上新的步骤',
-  about: '约 {{amount}}',
   summary: {
     reachable: '截至 {{day}}可到账（元）',
     atMost: '截至 {{day}}最多到账（元）',

@@ -1,8 +1,9 @@
 import type { PlanStep } from '@hecang/domain/cash-need/cash-need.schema';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
+import { formatEstimate } from '../format/amount-words';
 import { formatAmount, formatYuan } from '../format/figures';
-import { useDayText } from '../trade/use-order-dates';
 import { useMask } from '../ui/Amount';
 
 interface StepWords {
@@ -15,9 +16,8 @@ interface StepWords {
 export function useStepWords(step: PlanStep): StepWords {
   const { t } = useTranslation('cashNeed');
   const [dayText, mask] = [useDayText(), useMask()];
-  const exact = mask(formatYuan(step.amount));
   const isEstimate = step.kind === 'redeem' || step.kind === 'proceeds';
-  const amount = isEstimate ? t('about', { amount: exact }) : exact;
+  const amount = mask(isEstimate ? formatEstimate(step.amount) : formatYuan(step.amount));
   if (!('isDue' in step)) {
     const title = t(`step.${step.kind}`, { name: step.name });
     return { when: dayText(step.date), title, amount, notes: [t('step.automatic')] };

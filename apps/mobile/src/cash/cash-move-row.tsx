@@ -6,7 +6,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatAmount } from '../format/figures';
 import { formatMoment } from '../format/moments';
-import { MoneyRow } from './money-row';
+import { MoneyRow } from '../ui/MoneyRow';
 
 export function CashMoveRow({ move }: { move: CashMove }): ReactNode {
   const { t } = useTranslation('cash');

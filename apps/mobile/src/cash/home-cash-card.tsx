@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssets } from '../assets/use-assets';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatAmount, formatPercent, formatProfit } from '../format/figures';
+import { formatAmount, formatProfit, formatYield } from '../format/figures';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
 import { Button } from '../ui/Button';
 import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
@@ -34,7 +34,7 @@ export function HomeCashCard(): ReactNode {
               { label: t('yesterdayIncome'), value: formatProfit(cash.yesterdayIncome) },
               {
                 label: t('sevenDayYield'),
-                value: formatPercent(cash.sevenDayYield, 3),
+                value: formatYield(cash.sevenDayYield),
                 isPublic: true,
               },
               {

@@ -7,7 +7,7 @@ import { useToday } from '../core/time/business-time';
 import { formatAmount, formatProfit } from '../format/figures';
 import { formatMoment } from '../format/moments';
 import { useMask } from '../ui/Amount';
-import { MoneyRow } from './money-row';
+import { MoneyRow } from '../ui/MoneyRow';
 
 /** The screen that a line's reference opens. */
 const SCREENS: Partial<

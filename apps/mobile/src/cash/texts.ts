@@ -2,7 +2,6 @@ export const cashTexts = {
   title: '活钱仓',
   balance: '余额（元）',
   homeBalance: '活钱仓余额（元）',
-  all: '全部',
   yesterdayIncome: '昨日收益',
   totalIncome: '累计收益',
   incomePer10k: '万份收益',

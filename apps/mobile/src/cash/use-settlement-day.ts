@@ -1,6 +1,6 @@
 import { addDays } from '@hecang/domain/calendar/business-date';
 import { dayText } from '@hecang/domain/calendar/date-text';
-import { BeyondCalendarError } from '@hecang/domain/calendar/trading-calendar';
+import { unlessUnpublished } from '@hecang/domain/calendar/trading-calendar';
 import { settlementDateAt } from '@hecang/domain/cash/cash.rules';
 import { useNow, useToday } from '../core/time/business-time';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
@@ -18,12 +18,7 @@ export function useSettlementDay(at?: string | null): [Day, Day] {
   const [now, today] = [useNow(), useToday()];
   const calendar = useTradingCalendar().data;
   const dayOf = (date: string): Day => ({ text: dayText(date, today), hasCome: date <= today });
-  try {
-    const date = calendar && settlementDateAt(calendar, at ?? now);
-    if (date) return [dayOf(date), dayOf(addDays(date, 1))];
-  } catch (error) {
-    // Top-ups and instant withdrawals must work while next year's calendar is awaited.
-    if (!(error instanceof BeyondCalendarError)) throw error;
-  }
-  return [UNKNOWN_DAY, UNKNOWN_DAY];
+  // Top-ups and instant withdrawals must work while next year's calendar is awaited.
+  const date = calendar && unlessUnpublished(() => settlementDateAt(calendar, at ?? now));
+  return date ? [dayOf(date), dayOf(addDays(date, 1))] : [UNKNOWN_DAY, UNKNOWN_DAY];
 }

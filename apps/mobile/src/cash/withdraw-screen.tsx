@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { withAmount } from '../format/amount-words';
 import { formatYuan } from '../format/figures';
 import { TradeFooter } from '../trade-proof/trade-footer';
 import { useMask } from '../ui/Amount';
+import { amountPresets } from '../ui/amount-presets';
 import { AmountField } from '../ui/AmountField';
 import { Banner } from '../ui/Banner';
 import { Card, RowsCard } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { RadioList } from '../ui/RadioList';
 import { Screen } from '../ui/Screen';
-import { amountPresets, withAmount } from './amount-labels';
 import { CardChoice } from './card-choice';
 import { NoFeeFact } from './no-fee-fact';
 import { useSettlementDay } from './use-settlement-day';

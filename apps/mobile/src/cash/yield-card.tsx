@@ -4,7 +4,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNav, formatPercent } from '../format/figures';
+import { formatNav, formatPercent, formatYield } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { TrendChart } from '../ui/chart/TrendChart';
@@ -31,7 +31,7 @@ function YieldHistory({ days, children }: PropsWithChildren<{ days: CashYield[] 
         <Text size="heading" strong>
           {t('sevenDayYield')}{' '}
           <Text size="heading" tone="rise" strong>
-            {formatPercent(day?.sevenDayYield, 3)}
+            {formatYield(day?.sevenDayYield)}
           </Text>
         </Text>
         {children}

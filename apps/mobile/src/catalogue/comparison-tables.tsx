@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { formatPercent, formatRate } from '../format/figures';
 import { formatRank, formatSize } from '../fund/fund-formats';
-import { LegendKey } from '../fund/legend-chart';
 import { RatingStars } from '../fund/rating-stars';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { LegendKey } from '../ui/chart/LegendChart';
 import { toneOfCompared } from './compared-tones';
 
 const COLUMN_WIDTH = 62;

@@ -1,4 +1,4 @@
-import { RISK_LEVELS, type RiskLevel } from '@hecang/domain/account/risk.rules';
+import { RISK_LEVELS } from '@hecang/domain/account/risk.rules';
 import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../ui/Chip';
 import { DropdownChip } from '../ui/DropdownChip';
+import { MenuFilter } from '../ui/MenuFilter';
 import type { FundFilters } from './fund-filters';
 import { TypeChips } from './type-chips';
 
@@ -22,13 +23,11 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
     <View className="-mt-1.5">
       <TypeChips value={type} onChange={(value) => onChange({ type: value })} />
       <View className="flex-row flex-wrap gap-x-2">
-        <DropdownChip<RiskLevel | 'any'>
+        <MenuFilter
           label={t('filter.risk')}
-          text={risk ? t(`core:productRisk.${risk}`) : t('filter.risk')}
-          active={risk !== undefined}
-          options={[{ value: 'any', label: t('filter.anyRisk') }, ...risks]}
-          value={risk ?? 'any'}
-          onChange={(value) => onChange({ risk: value === 'any' ? undefined : value })}
+          options={risks}
+          value={risk}
+          onChange={(value) => onChange({ risk: value })}
         />
         <DropdownChip
           label={t('filter.period')}

@@ -29,7 +29,7 @@ function Place({ place }: { place: number | null }): ReactNode {
 }
 
 export function RankingsScreen(params: RankingsParams): ReactNode {
-  const { t } = useTranslation(['catalogue', 'fund']);
+  const { t } = useTranslation(['catalogue', 'core']);
   const setParams = useSetParams<RankingsParams>();
   const narrow = useNarrow();
   const { type, period = 'year' } = filtersIn(params);
@@ -41,7 +41,7 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
           label={t('filter.period')}
           options={RETURN_PERIODS.map((value) => ({
             value,
-            label: t(`fund:shortPeriod.${value}`),
+            label: t(`core:shortPeriod.${value}`),
           }))}
           value={period}
           onChange={(value) => setParams({ period: value })}

@@ -5,7 +5,6 @@ export const catalogueTexts = {
     type: '基金类型',
     all: '全部',
     risk: '风险等级',
-    anyRisk: '不限风险',
     period: '业绩区间',
     discounted: '费率1折',
     clear: '清除筛选',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSetParams } from '../core/navigation/use-set-params';
-import { useSearchWords } from '../ui/use-search-words';
+import { useSettledText } from '../ui/use-settled-text';
 
 interface Search {
   text: string;
@@ -12,7 +12,7 @@ interface Search {
 export function useSearchParam(param: string | undefined): Search {
   const setParams = useSetParams<{ q: string }>();
   const [text, setText] = useState(param ?? '');
-  const q = useSearchWords(text);
+  const q = useSettledText(text);
   useEffect(() => setParams({ q }), [q, setParams]);
 
   const [lastParam, setLastParam] = useState(param);

@@ -9,7 +9,7 @@ import { Footnote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { SearchBar } from '../ui/SearchBar';
-import { useSearchWords } from '../ui/use-search-words';
+import { useSettledText } from '../ui/use-settled-text';
 import { BOARD_ICONS } from './board-chips';
 import { postCountText, subjectText } from './board-words';
 import { useBoardPages } from './use-board-pages';
@@ -23,7 +23,7 @@ export function BoardFinder({ on, onPick }: BoardFinderProps): ReactNode {
   const { t } = useTranslation('community', { keyPrefix: 'board' });
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState<BoardKind>();
-  const q = useSearchWords(typed);
+  const q = useSettledText(typed);
   const pages = useBoardPages({ q, kind });
   const options = [undefined, ...BOARD_KINDS].map((value) => ({
     value,

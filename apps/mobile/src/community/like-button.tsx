@@ -4,8 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reasonOf } from '../core/api/reason-of';
-import { toast } from '../ui/Toast';
+import { toastFailure } from '../ui/Toast';
 import { CountButton } from './count-button';
 import { showChanged } from './post-cache';
 import { useSignedInAction } from './use-signed-in-action';
@@ -21,7 +20,7 @@ export function LikeButton({ post }: { post: BoardPost }): ReactNode {
       showChanged(id, { liked: !liked, likes: likes + (liked ? -1 : 1) }),
     onError: (error, { id, liked, likes }) => {
       showChanged(id, { liked, likes });
-      toast(reasonOf(error));
+      toastFailure(error);
     },
   });
   return (

@@ -14,7 +14,7 @@ export function NewPostScreen({ boardId = '' }: { boardId?: string }): ReactNode
   const { t } = useTranslation('community');
   const navigation = useAppNavigation();
   const setParams = useSetParams<{ boardId: string }>();
-  const board = useGetBoard(boardId, { query: { enabled: boardId !== '' } }).data;
+  const board = useGetBoard(boardId).data;
   const form = usePostForm();
   const [choosing, setChoosing] = useState(false);
 

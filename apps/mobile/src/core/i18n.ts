@@ -18,6 +18,7 @@ import { homeTexts } from '../home/texts';
 import { marketIndexTexts } from '../market-index/texts';
 import { newsTexts } from '../news/texts';
 import { notificationTexts } from '../notification/texts';
+import { oneTimeCodeTexts } from '../one-time-code/texts';
 import { orderTexts } from '../order/texts';
 import { planTexts } from '../plan/texts';
 import { portfolioTexts } from '../portfolio/texts';
@@ -52,6 +53,7 @@ const texts = {
   marketIndex: marketIndexTexts,
   news: newsTexts,
   notification: notificationTexts,
+  oneTimeCode: oneTimeCodeTexts,
   order: orderTexts,
   plan: planTexts,
   portfolio: portfolioTexts,

@@ -1,5 +1,3 @@
-import type { BusinessDate } from '@hecang/domain/calendar/business-date';
-import { dayText } from '@hecang/domain/calendar/date-text';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import { t } from 'i18next';
@@ -14,9 +12,3 @@ export function formatRates(terms: readonly { rate: Decimal }[]): string {
 /** `7–13 天`, or `60 天`. */
 export const formatDays = (from: number, to = from): string =>
   from === to ? t('deposit:days', { days: from }) : t('deposit:dayRange', { from, to });
-
-/** A term can end years away, so a date outside this year states its year. */
-export function formatTermDay(date: BusinessDate, today: BusinessDate): string {
-  const [year, day] = [date.slice(0, 4), dayText(date, today)];
-  return today.startsWith(year) ? day : t('deposit:dayOfYear', { year, day });
-}

@@ -2,12 +2,14 @@ import { interestOf, maturityOf, TERM_PRODUCT } from '@hecang/domain/deposit/dep
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { amountPresets, withAmount } from '../cash/amount-labels';
 import { NoFeeFact } from '../cash/no-fee-fact';
 import { useToday } from '../core/time/business-time';
+import { withAmount } from '../format/amount-words';
 import { formatPercent, formatYuan, UNKNOWN } from '../format/figures';
+import { formatFarDay } from '../format/moments';
 import { CashTradeFooter } from '../trade-proof/cash-trade-footer';
 import { useMask } from '../ui/Amount';
+import { amountPresets } from '../ui/amount-presets';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
@@ -15,7 +17,7 @@ import { Fact } from '../ui/Fact';
 import { Footnote } from '../ui/Footnote';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
-import { formatDays, formatTermDay } from './deposit-format';
+import { formatDays } from './deposit-format';
 import {
   useDepositForm,
   type DepositForm,
@@ -59,7 +61,7 @@ function Preview({ form: { amount, termDays, rate } }: { form: DepositForm }): R
   const interest =
     amount && termDays && rate ? interestOf({ principal: amount, rate, termDays }) : null;
   const maturity = termDays
-    ? formatTermDay(maturityOf({ startDate: today, termDays }), today)
+    ? formatFarDay(maturityOf({ startDate: today, termDays }), today)
     : UNKNOWN;
   return (
     <>

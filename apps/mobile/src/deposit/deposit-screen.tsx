@@ -9,6 +9,7 @@ import { NoFeeFact } from '../cash/no-fee-fact';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatPercent } from '../format/figures';
+import { formatFarDay } from '../format/moments';
 import { useMask } from '../ui/Amount';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,14 +19,14 @@ import { Outcome } from '../ui/Outcome';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Timeline } from '../ui/Timeline';
-import { formatDays, formatTermDay } from './deposit-format';
+import { formatDays } from './deposit-format';
 
 function DepositDetails({ deposit }: { deposit: Deposit }): ReactNode {
   const { t } = useTranslation('deposit');
   const [mask, today] = [useMask(), useToday()];
   const { principal, interest, maturityDate } = deposit;
   const matured = deposit.status === 'matured';
-  const day = formatTermDay(maturityDate, today);
+  const day = formatFarDay(maturityDate, today);
   const days = daysBetween(today, maturityDate);
   return (
     <>
@@ -37,7 +38,7 @@ function DepositDetails({ deposit }: { deposit: Deposit }): ReactNode {
       />
       <Timeline
         steps={[
-          { title: t('detail.started'), hint: formatTermDay(deposit.startDate, today), done: true },
+          { title: t('detail.started'), hint: formatFarDay(deposit.startDate, today), done: true },
           {
             title: t('detail.paid'),
             hint: days > 0 ? t('detail.daysLeft', { day, days }) : day,

@@ -7,17 +7,18 @@ import type { Deposit } from '@hecang/domain/deposit/deposit.schema';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyRow } from '../cash/money-row';
 import { usePages } from '../core/api/use-pages';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatAmount, formatPercent, formatProfit } from '../format/figures';
+import { formatFarDay } from '../format/moments';
 import { useMask } from '../ui/Amount';
 import { ChipGroup } from '../ui/Chip';
 import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
+import { MoneyRow } from '../ui/MoneyRow';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
-import { formatDays, formatTermDay } from './deposit-format';
+import { formatDays } from './deposit-format';
 
 const STATUSES = ['active', 'matured'] as const;
 
@@ -40,7 +41,7 @@ function TotalsCard(): ReactNode {
 function DepositRow({ deposit }: { deposit: Deposit }): ReactNode {
   const { t } = useTranslation('deposit', { keyPrefix: 'mine' });
   const navigation = useAppNavigation();
-  const maturity = t('maturesOn', { day: formatTermDay(deposit.maturityDate, useToday()) });
+  const maturity = t('maturesOn', { day: formatFarDay(deposit.maturityDate, useToday()) });
   return (
     <MoneyRow
       label={deposit.productName}

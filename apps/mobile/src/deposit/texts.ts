@@ -1,7 +1,6 @@
 export const depositTexts = {
   days: '{{days}} 天',
   dayRange: '{{from}}–{{to}} 天',
-  dayOfYear: '{{year}}年{{day}}',
   rate: '约定年化',
   termLength: '期限',
   caution: '理财非存款，产品有风险，投资须谨慎',

@@ -2,7 +2,7 @@ import type { ThreadSort } from '@hecang/domain/community/post.schema';
 import type { NewsCategory } from '@hecang/domain/news/news.rules';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BusiestBoardsCard } from '../community/busiest-boards-card';
 import { ThreadList } from '../community/thread-list';
@@ -11,17 +11,10 @@ import { useThreads } from '../community/use-threads';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { ArticleScreen } from '../news/article-screen';
 import { NewsFeed } from '../news/news-feed';
-import type { ReadingPane } from '../news/news-row';
 import { useNewsFeed } from '../news/use-news';
-import { useWide } from '../theme/use-wide';
 import { IconButton } from '../ui/IconButton';
+import { useReadingPane } from '../ui/SplitView';
 import { DiscoverFrame, type Section } from './discover-frame';
-
-/** Undefined where the window has no room for one. */
-function useReadingPane(topId: string | undefined): ReadingPane | undefined {
-  const [chosenId, show] = useState<string>();
-  return useWide() ? { shownId: chosenId ?? topId, show } : undefined;
-}
 
 function NewsSection({ category }: { category?: NewsCategory }): ReactNode {
   const { t } = useTranslation('news');

@@ -24,6 +24,8 @@ export const formatNav = (value: Figure): string => shown(value, (nav) => withTh
 export const formatPercent = (value: Figure, places = 2): string =>
   shown(value, (fraction) => `${withThousands(fraction.times(100), places)}%`);
 
+export const formatYield = (value: Figure): string => formatPercent(value, 3);
+
 /** A rate that prices something keeps every digit: `0.00125` → `0.125%` */
 export const formatRate = (value: Figure): string =>
   formatPercent(value, 6).replace(/0{1,4}%$/, '%');

@@ -5,13 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../ui/Card';
+import { useChartPeriod } from '../ui/chart/use-chart-period';
 import { ChipGroup } from '../ui/Chip';
 import { DropdownChip } from '../ui/DropdownChip';
 import { QueryView } from '../ui/QueryView';
 import type { ChoiceProps } from '../ui/RadioList';
 import { Skeleton } from '../ui/Skeleton';
 import { FundTrend, type ChartView } from './fund-trend';
-import { useChartPeriod } from './use-chart-period';
 
 const NAV_VIEWS = ['totalReturn', 'nav'] as const;
 const MONEY_VIEWS = ['sevenDayYield', 'totalReturn'] as const;

@@ -2,13 +2,13 @@ import type { FundDay } from '@hecang/domain/fund/fund-history.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNav } from '../format/figures';
+import { formatNav, formatYield } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
+import { TableHead, TableRow } from '../ui/Table';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { describeDistribution, formatYield } from './fund-formats';
-import { TableHead, TableRow } from './table-row';
+import { describeDistribution } from './fund-formats';
 
 const SHARES = [10, 7, 7, 8];
 const NAV_COLUMNS = ['nav', 'accumulatedNav', 'dayChange'] as const;

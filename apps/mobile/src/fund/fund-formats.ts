@@ -3,12 +3,10 @@ import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import { withThousands, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import { t } from 'i18next';
-import { formatAmount, formatPercent, UNKNOWN, type Figure } from '../format/figures';
+import { formatAmount, UNKNOWN } from '../format/figures';
 
 /** `01-07` */
 export const formatNavDate = (date: BusinessDate | null): string => date?.slice(5) ?? '';
-
-export const formatYield = (value: Figure): string => formatPercent(value, 3);
 
 /** `36/1,480` */
 export const formatRank = (rank: number | null, count: number): string =>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchBar } from '../ui/SearchBar';
 import { Sheet } from '../ui/Sheet';
-import { useSearchWords } from '../ui/use-search-words';
+import { useSettledText } from '../ui/use-settled-text';
 import { FundList } from './fund-list';
 import { useFundPages } from './use-fund-pages';
 
@@ -24,7 +24,7 @@ export function FundPickerSheet(props: FundPickerSheetProps): ReactNode {
   const { title, except, anyFund, onPick, onClose } = props;
   const { t } = useTranslation('fund');
   const [text, setText] = useState('');
-  const q = useSearchWords(text);
+  const q = useSettledText(text);
   // A search also shows what cannot be bought, so that the investor learns why it cannot be picked.
   const pages = useFundPages({ q, buyable: q || anyFund ? undefined : 'true' });
 

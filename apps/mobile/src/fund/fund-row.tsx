@@ -32,7 +32,7 @@ export interface FundRowProps {
 export function FundRow(props: FundRowProps): ReactNode {
   const { fund, period = 'year', onPress, selected, disabled, leading } = props;
   const { middle = <LatestValue fund={fund} /> } = props;
-  const { t } = useTranslation('fund');
+  const { t } = useTranslation(['fund', 'core']);
   const navigation = useAppNavigation();
   const narrow = useNarrow();
   const status = fund.reasonNotBuyable === null ? null : t(`status.${fund.status}`);
@@ -54,7 +54,7 @@ export function FundRow(props: FundRowProps): ReactNode {
         <Return value={fund.returns[period]} strong />
         {period !== 'year' && (
           <Caption>
-            {t('shortPeriod.year')} {formatReturn(fund.returns.year)}
+            {t('core:shortPeriod.year')} {formatReturn(fund.returns.year)}
           </Caption>
         )}
       </View>

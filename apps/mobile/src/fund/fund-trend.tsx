@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
+import { LegendChart, LegendKey, type Line } from '../ui/chart/LegendChart';
 import { describeDistribution } from './fund-formats';
-import { LegendChart, LegendKey, type Line } from './legend-chart';
 import { useOwnTrades } from './use-own-trades';
 
 const MARK_TONES = { distribution: 'chart-plum', buy: 'rise', sell: 'fall' } as const;

@@ -2,10 +2,11 @@ import type { Fund } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNav } from '../format/figures';
+import { formatNav, formatYield } from '../format/figures';
+import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { Text } from '../ui/Text';
-import { formatNavDate, formatYield } from './fund-formats';
+import { formatNavDate } from './fund-formats';
 import { useLiveEstimate } from './use-live-estimate';
 
 function EstimateOrDate({ fund }: { fund: Fund }): ReactNode {
@@ -28,13 +29,13 @@ export function LatestValue({ fund }: { fund: Fund }): ReactNode {
   return (
     <View className="items-end gap-0.5">
       <Text size="label">{isMoney ? formatYield(fund.sevenDayYield) : formatNav(fund.nav)}</Text>
-      <Text size="caption" tone="muted">
+      <Caption>
         {isMoney ? (
           t('list.income', { income: formatNav(fund.incomePer10k) })
         ) : (
           <EstimateOrDate fund={fund} />
         )}
-      </Text>
+      </Caption>
     </View>
   );
 }

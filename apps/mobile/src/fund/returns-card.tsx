@@ -8,9 +8,9 @@ import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { Fact } from '../ui/Fact';
+import { TableHead, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { formatRank } from './fund-formats';
-import { TableHead, TableRow } from './table-row';
 
 const SHARES = [7, 8, 8, 9];
 

@@ -3,14 +3,15 @@ import type { Fund } from '@hecang/domain/fund/fund.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNav } from '../format/figures';
+import { formatNav, formatYield } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { Heading } from '../ui/Heading';
 import { Stat } from '../ui/Stat';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { formatNavDate, formatRank, formatYield } from './fund-formats';
+import { formatNavDate, formatRank } from './fund-formats';
 import { RatingStars } from './rating-stars';
 import { useLiveEstimate } from './use-live-estimate';
 
@@ -81,9 +82,7 @@ export function SummaryCard({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation(['core', 'fund']);
   return (
     <Card className="gap-1">
-      <Text role="heading" aria-level={2} size="heading" strong selectable>
-        {fund.name}
-      </Text>
+      <Heading selectable>{fund.name}</Heading>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Caption selectable>{fund.code}</Caption>
         <Tag label={t(`fundType.${fund.type}`)} />

@@ -17,17 +17,6 @@ export const fundTexts = {
     threeYear: '近3年',
     ytd: '今年以来',
   },
-  shortPeriod: {
-    week: '1周',
-    month: '1月',
-    quarter: '3月',
-    halfYear: '6月',
-    year: '1年',
-    twoYear: '2年',
-    threeYear: '3年',
-    ytd: '今年',
-    all: '全部',
-  },
   figure: {
     nav: '单位净值',
     accumulatedNav: '累计净值',
@@ -60,10 +49,8 @@ export const fundTexts = {
   },
   chart: {
     view: '图表类型',
-    period: '时间范围',
     benchmark: '对比指数',
     fund: '本基金',
-    empty: '数据不足，暂无走势',
     marks: { buy: '我的买入', sell: '我的卖出', distribution: '分红 / 拆分' },
   },
   distribution: { dividend: '每份分红 {{cash}} 元', split: '每份拆分为 {{ratio}} 份' },
@@ -135,7 +122,6 @@ export const fundTexts = {
     unknown: '待核实',
   },
   holdings: { title: '十大重仓', total: '合计占净值' },
-  asOf: '截至 {{date}}',
   profile: {
     title: '基金档案',
     manager: '基金经理',

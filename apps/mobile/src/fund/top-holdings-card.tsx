@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 /** Takes the largest first. */
 export function TopHoldingsCard({ holdings }: { holdings: TopHolding[] }): ReactNode {
-  const { t } = useTranslation('fund');
+  const { t } = useTranslation(['fund', 'core']);
   const [largest] = holdings;
   if (!largest) return null;
   const total = sum(holdings.map(({ weight }) => weight)).toFixed();
@@ -36,7 +36,7 @@ export function TopHoldingsCard({ holdings }: { holdings: TopHolding[] }): React
       <View className="mt-2 border-t border-rule pt-2">
         <Fact label={t('holdings.total')} value={formatPercent(total)} strong />
         {largest.reportDate !== null && (
-          <Caption>{t('asOf', { date: largest.reportDate })}</Caption>
+          <Caption>{t('core:asOf', { date: largest.reportDate })}</Caption>
         )}
       </View>
     </Card>

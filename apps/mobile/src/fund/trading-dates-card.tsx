@@ -2,8 +2,9 @@ import { CUT_OFF, type TradingCalendar } from '@hecang/domain/calendar/trading-c
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
+import { useOrderDates } from '../core/time/use-order-dates';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
-import { useDayText, useOrderDates } from '../trade/use-order-dates';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { QueryView } from '../ui/QueryView';

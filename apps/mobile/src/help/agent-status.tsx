@@ -5,16 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { refresh } from '../core/api/query-client';
-import { reasonOf } from '../core/api/reason-of';
 import { Icon } from '../ui/Icon';
 import { TINTS } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { toast } from '../ui/Toast';
+import { toastFailure } from '../ui/Toast';
 
 const mutation = {
   onSuccess: () => refresh('/support'),
-  onError: (error: unknown) => toast(reasonOf(error)),
+  onError: toastFailure,
 };
 
 const LOOKS = {

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatAmount, formatYuan } from '../format/figures';
+import { formatUnits } from '../format/amount-words';
+import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -15,9 +17,7 @@ export function AttachedOrder({ id, className }: { id: string; className: string
   const navigation = useAppNavigation();
   const mask = useMask();
   const order = useGetOrder(id).data;
-  const size = order?.amount
-    ? formatYuan(order.amount)
-    : t('units', { units: formatAmount(order?.units) });
+  const size = order?.amount ? formatYuan(order.amount) : formatUnits(order?.units);
   return (
     <Touchable
       label={t('openOrder', { id })}
@@ -31,10 +31,10 @@ export function AttachedOrder({ id, className }: { id: string; className: string
             {order.name}
           </Text>
         )}
-        <Text size="caption" tone="muted">
+        <Caption>
           {t('order', { id })}
           {order && ` · ${mask(size)}`}
-        </Text>
+        </Caption>
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from '../ui/Caption';
 import { FieldError } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -59,9 +60,7 @@ export function MessageBubble({ line }: { line: ChatLine }): ReactNode {
   }
   return (
     <View className="items-start gap-1">
-      <Text size="caption" tone="muted">
-        {line.sender === 'auto' ? t('auto') : t('agent', { name: line.agentName })}
-      </Text>
+      <Caption>{line.sender === 'auto' ? t('auto') : t('agent', { name: line.agentName })}</Caption>
       <View className={`${BUBBLE} rounded-tl bg-card`}>
         {line.sender === 'auto' ? (
           <AutomaticAnswer text={line.text} />

@@ -37,6 +37,5 @@ export const helpTexts = {
     order: '订单 {{id}}',
     openOrder: '查看订单 {{id}}',
     detach: '不发送订单',
-    units: '{{units}} 份',
   },
 };

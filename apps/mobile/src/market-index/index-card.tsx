@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount, formatProfit, formatReturn, toneOfChange } from '../format/figures';
-import { LegendChart } from '../fund/legend-chart';
-import { useChartPeriod } from '../fund/use-chart-period';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { LegendChart } from '../ui/chart/LegendChart';
+import { useChartPeriod } from '../ui/chart/use-chart-period';
+import { Heading } from '../ui/Heading';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -22,9 +23,7 @@ function LatestLevel({ code }: { code: string }): ReactNode {
   const tone = toneOfChange(points);
   return (
     <View className="mb-3">
-      <Text role="heading" aria-level={2} size="heading" strong>
-        {index.name}
-      </Text>
+      <Heading>{index.name}</Heading>
       <CodeAndTime index={index} />
       <View className="mt-1 flex-row flex-wrap items-baseline gap-x-3">
         <Text size="display" tone={tone} strong>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { FundList } from '../fund/fund-list';
 import { useFundPages } from '../fund/use-fund-pages';
+import { Heading } from '../ui/Heading';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { IndexCard } from './index-card';
 
 export function IndexScreen({ code }: { code: string }): ReactNode {
@@ -18,9 +18,7 @@ export function IndexScreen({ code }: { code: string }): ReactNode {
         header={
           <>
             <IndexCard code={code} />
-            <Text role="heading" aria-level={2} size="heading" strong className="mt-1 px-1">
-              {t('tracking')}
-            </Text>
+            <Heading className="mt-1 px-1">{t('tracking')}</Heading>
           </>
         }
         empty={{

@@ -1,19 +1,18 @@
 import { INDEX_REGIONS, type IndexQuote } from '@hecang/domain/fund/quote.schema';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatAmount } from '../format/figures';
-import { useWide } from '../theme/use-wide';
 import { Card, Divided, RowsCard } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow, ROW } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
-import { SplitView } from '../ui/SplitView';
+import { SplitView, useReadingPane, type ReadingPane } from '../ui/SplitView';
 import { Text } from '../ui/Text';
 import { CodeAndTime } from './code-and-time';
 import { IndexLink } from './index-link';
@@ -23,11 +22,10 @@ import { useIndexQuotes } from './use-index-quotes';
 interface RegionCardProps {
   title: string;
   indices: IndexQuote[];
-  /** On a computer: the index beside the list, and how to show another there. */
-  beside?: { code?: string; show: (code: string) => void };
+  pane?: ReadingPane;
 }
 
-function RegionCard({ title, indices, beside }: RegionCardProps): ReactNode {
+function RegionCard({ title, indices, pane }: RegionCardProps): ReactNode {
   if (indices.length === 0) return null;
   return (
     <Card title={title} className="pb-1">
@@ -36,8 +34,8 @@ function RegionCard({ title, indices, beside }: RegionCardProps): ReactNode {
           <IndexLink
             key={index.code}
             index={index}
-            onPress={beside && (() => beside.show(index.code))}
-            className={`${ROW} -mx-2 rounded-xl px-2 ${index.code === beside?.code ? 'bg-primary-tint' : ''}`}
+            onPress={pane && (() => pane.show(index.code))}
+            className={`${ROW} -mx-2 rounded-xl px-2 ${index.code === pane?.shownId ? 'bg-primary-tint' : ''}`}
           >
             <View className="flex-1">
               <Text>{index.name}</Text>
@@ -58,8 +56,8 @@ export function IndicesScreen(): ReactNode {
   const { t } = useTranslation('marketIndex');
   const navigation = useAppNavigation();
   const query = useIndexQuotes();
-  const [code = query.data?.items[0]?.code, show] = useState<string>();
-  const beside = useWide() ? { code, show } : undefined;
+  const pane = useReadingPane(query.data?.items[0]?.code);
+  const code = pane?.shownId;
   return (
     <SplitView detail={code !== undefined && <IndexScreen key={code} code={code} />}>
       <Screen title={t('title')}>
@@ -80,7 +78,7 @@ export function IndicesScreen(): ReactNode {
                 key={region}
                 title={t(`region.${region}`)}
                 indices={items.filter((index) => index.region === region)}
-                beside={beside}
+                pane={pane}
               />
             ))
           }

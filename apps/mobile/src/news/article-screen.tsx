@@ -5,9 +5,9 @@ import { FundRow } from '../fund/fund-row';
 import { Caption } from '../ui/Caption';
 import { Card, Divided, Divider } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
+import { Heading } from '../ui/Heading';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { ArticleBody } from './article-body';
 import { Byline } from './news-row';
 
@@ -20,9 +20,9 @@ export function ArticleScreen({ id }: { id: string }): ReactNode {
         {(article) => (
           <>
             <Card className="gap-3">
-              <Text role="heading" aria-level={2} size="title" strong selectable>
+              <Heading size="title" selectable>
                 {article.title}
-              </Text>
+              </Heading>
               <Byline item={article} tagged />
               <Divider />
               <ArticleBody body={article.body} />

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useOnline } from '../core/api/connectivity';
 import { ChipGroup } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
+import type { ReadingPane } from '../ui/SplitView';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { NewsList } from './news-list';
-import type { ReadingPane } from './news-row';
 import type { NewsFeedState } from './use-news';
 
 function NewItemsPill({ count, onPress }: { count: number; onPress: () => void }): ReactNode {

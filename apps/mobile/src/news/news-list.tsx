@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { Footnote } from '../ui/Footnote';
 import { PagedList } from '../ui/PagedList';
-import { NewsRow, type ReadingPane } from './news-row';
+import type { ReadingPane } from '../ui/SplitView';
+import { NewsRow } from './news-row';
 import type { NewsPages } from './use-news';
 
 interface NewsListProps {

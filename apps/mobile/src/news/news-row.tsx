@@ -6,6 +6,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatMoment } from '../format/moments';
 import { Caption } from '../ui/Caption';
+import type { ReadingPane } from '../ui/SplitView';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -23,12 +24,6 @@ export function Byline({ item, tagged }: { item: NewsItem; tagged?: boolean }): 
       <Caption>{formatMoment(item.publishedAt, today)}</Caption>
     </View>
   );
-}
-
-/** Where an article opens beside its list, in place of a screen of its own. */
-export interface ReadingPane {
-  shownId: string | undefined;
-  show: (id: string) => void;
 }
 
 interface NewsRowProps {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { SearchBar } from '../ui/SearchBar';
-import { useSearchWords } from '../ui/use-search-words';
+import { useSettledText } from '../ui/use-settled-text';
 import { NewsList } from './news-list';
 import { useNewsPages } from './use-news';
 
@@ -25,7 +25,7 @@ function Results({ q, onClear }: { q: string; onClear: () => void }): ReactNode 
 export function NewsSearchScreen(): ReactNode {
   const { t } = useTranslation('news', { keyPrefix: 'search' });
   const [typed, setTyped] = useState('');
-  const q = useSearchWords(typed);
+  const q = useSettledText(typed);
   return (
     <Screen title={t('title')} scroll={false}>
       <SearchBar

@@ -9,14 +9,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refresh } from '../core/api/query-client';
-import { reasonOf } from '../core/api/reason-of';
 import { usePages } from '../core/api/use-pages';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { ChipGroup } from '../ui/Chip';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
-import { toast } from '../ui/Toast';
+import { toastFailure } from '../ui/Toast';
 import { NoticeRow } from './notice-row';
 import { openNotice } from './open-notice';
 
@@ -26,7 +25,7 @@ function ReadAllButton(): ReactNode {
   const readAll = useMarkAllNoticesRead({
     mutation: {
       onSuccess: () => refresh('/notifications'),
-      onError: (error) => toast(reasonOf(error)),
+      onError: toastFailure,
     },
   });
   if (!unread) return null;

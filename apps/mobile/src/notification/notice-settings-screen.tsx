@@ -7,14 +7,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refresh } from '../core/api/query-client';
-import { reasonOf } from '../core/api/reason-of';
 import { Banner } from '../ui/Banner';
 import { Card, Divided } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { SwitchRow } from '../ui/SwitchRow';
-import { toast } from '../ui/Toast';
+import { toastFailure } from '../ui/Toast';
 
 function SettingRow({ topic, channel, enabled }: NoticeSetting): ReactNode {
   const { t } = useTranslation('notification');
@@ -23,7 +22,7 @@ function SettingRow({ topic, channel, enabled }: NoticeSetting): ReactNode {
       // Quick taps reach the server in the order that they were made.
       scope: { id: `${channel}-${topic}` },
       onSuccess: () => refresh('/notice-settings'),
-      onError: (error) => toast(reasonOf(error)),
+      onError: toastFailure,
     },
   });
   return (

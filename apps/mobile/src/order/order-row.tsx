@@ -6,6 +6,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatMoment } from '../format/moments';
 import { useMask } from '../ui/Amount';
+import { Caption } from '../ui/Caption';
 import { FundName } from '../ui/FundTitle';
 import { ROW } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
@@ -38,9 +39,7 @@ export function OrderRow({ order }: { order: Order }): ReactNode {
         <FundName name={order.name} />
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Tag label={action} tone={order.side === 'buy' ? 'primary' : 'gold'} />
-          <Text size="caption" tone="muted">
-            {placedAt}
-          </Text>
+          <Caption>{placedAt}</Caption>
         </View>
       </View>
       <View className="items-end gap-0.5">

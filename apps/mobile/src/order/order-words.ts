@@ -1,7 +1,8 @@
 import type { Order } from '@hecang/domain/order/order.schema';
 import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
 import { t } from 'i18next';
-import { formatAmount, formatYuan } from '../format/figures';
+import { formatEstimate, formatUnits } from '../format/amount-words';
+import { formatYuan } from '../format/figures';
 import type { orderTexts } from './texts';
 
 /** A status as the investor knows it, which depends on what the order is for. */
@@ -22,16 +23,10 @@ export function actionOf({ kind, side, source, linkedOrderId }: Order): string {
   return t(`order:action.${source === 'fund' ? 'convertIn' : kind}`);
 }
 
-export const unitCount = (units: string | null): string =>
-  t('order:unitCount', { units: formatAmount(units) });
-
-export const estimateOf = (order: Order): string =>
-  t('order:about', { amount: formatYuan(order.estimatedAmount) });
-
 /** The money once it is known, and until then what was asked for. */
 export function sizeOf(order: Order): string {
   if (order.amount !== null) return formatYuan(order.amount);
-  return order.side === 'sell' ? unitCount(order.units) : estimateOf(order);
+  return order.side === 'sell' ? formatUnits(order.units) : formatEstimate(order.estimatedAmount);
 }
 
 /** The card or the cash account that pays, or is paid. */

@@ -3,8 +3,8 @@ import type { Order, SoldLot } from '@hecang/domain/order/order.schema';
 import { valueOfUnits } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
 import { getFixedT } from 'i18next';
+import { formatUnits } from '../format/amount-words';
 import { formatAmount, formatRate, formatYuan } from '../format/figures';
-import { unitCount } from './order-words';
 
 const SHOWN_PLACES = 4;
 const t = getFixedT(null, 'order', 'receipt');
@@ -35,7 +35,7 @@ function purchaseLines({ amount, fee, feeRate, nav, units }: ConfirmedOrder): Re
   const [exactFee, exactUnits] = [Big(amount).times(feeRate ?? 0), Big(amount).minus(fee).div(nav)];
   return [
     { label: t('fee'), result: formatYuan(fee), working: [worked(charged, exactFee)] },
-    { label: t('units'), result: unitCount(units), working: [worked(bought, exactUnits)] },
+    { label: t('units'), result: formatUnits(units), working: [worked(bought, exactUnits)] },
   ];
 }
 

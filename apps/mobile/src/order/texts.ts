@@ -3,8 +3,6 @@ export const orderTexts = {
   result: '交易结果',
   detail: '交易详情',
   cash: '活钱仓',
-  unitCount: '{{units}} 份',
-  about: '约 {{amount}}',
   action: {
     buy: '买入',
     redeem: '卖出',

@@ -16,7 +16,7 @@ import { PlanForm } from './plan-form';
 export function NewPlanScreen({ code = '', ...draft }: DraftParams & { code?: string }): ReactNode {
   const { t } = useTranslation('plan', { keyPrefix: 'form' });
   const setParams = useSetParams<{ code: string }>();
-  const query = useGetFund(code, { query: { enabled: code !== '' } });
+  const query = useGetFund(code);
   const [picking, setPicking] = useState(false);
   const pick = (): void => setPicking(true);
   return (

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssessmentReminder } from '../assessment/assessment-reminder';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { formatUnits } from '../format/amount-words';
 import { formatAmount, formatNav } from '../format/figures';
-import { unitCount } from '../order/order-words';
 import { useMask } from '../ui/Amount';
 import { RowsCard } from '../ui/Card';
 import { Fact } from '../ui/Fact';
@@ -54,7 +54,7 @@ export function PlanCards({ plan }: { plan: PlanDetail }): ReactNode {
             label={t('form.source')}
             value={card ? cardLabel(card) : t(`source.${plan.source}`)}
           />
-          <Fact label={t('detail.units')} value={mask(unitCount(plan.units))} />
+          <Fact label={t('detail.units')} value={mask(formatUnits(plan.units))} />
         </View>
       </RowsCard>
       <TotalsCard plan={plan} />

@@ -1,13 +1,11 @@
 import { weekdayName } from '@hecang/domain/calendar/date-text';
 import { FREQUENCIES, hasValidDay, type Schedule } from '@hecang/domain/plan/schedule.rules';
 import { t } from 'i18next';
+import { presetsOf } from '../ui/amount-presets';
 
 const USUAL_SCHEDULE: Schedule = { frequency: 'weekly', day: 1 };
 
-export const USUAL_AMOUNTS = ['200', '500', '1,000', '2,000'].map((value) => ({
-  label: value,
-  value,
-}));
+export const USUAL_AMOUNTS = presetsOf(['200', '500', '1000', '2000']);
 
 /** How a plan in the making travels in a URL, between its form and its backtest. */
 export type DraftParams = Partial<Record<'amount' | keyof Schedule, string>>;

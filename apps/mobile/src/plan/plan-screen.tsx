@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../core/api/use-pages';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { Heading } from '../ui/Heading';
 import { PagedList } from '../ui/PagedList';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { PlanActions } from './plan-actions';
 import { PlanCards } from './plan-cards';
@@ -34,11 +34,7 @@ export function PlanScreen({ id }: { id: string }): ReactNode {
           <PagedList
             pages={runs}
             header={<PlanCards plan={plan} />}
-            columns={
-              <Text role="heading" aria-level={2} size="heading" strong className="pt-4">
-                {t('runs.title')}
-              </Text>
-            }
+            columns={<Heading className="pt-4">{t('runs.title')}</Heading>}
             keyOf={(run) => run.id}
             renderRow={(run) => <RunRow run={run} />}
             empty={{

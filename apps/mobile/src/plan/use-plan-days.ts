@@ -8,8 +8,8 @@ import {
 } from '@hecang/domain/plan/schedule.rules';
 import { useToday } from '../core/time/business-time';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
-import { formatTermDay } from '../deposit/deposit-format';
 import { UNKNOWN } from '../format/figures';
+import { formatFarDay } from '../format/moments';
 
 /** Each gives a day in words, by the rules that the server will apply. */
 interface PlanDays {
@@ -26,7 +26,7 @@ export function usePlanDays(): PlanDays {
   const calendar = useTradingCalendar().data;
   if (!calendar) return { tradingDayFrom: unknown, runAfter: unknown, runOnResuming: unknown };
   const tradingDayFrom = (date: BusinessDate): string =>
-    formatTermDay(rolledForward(calendar, date), today);
+    formatFarDay(rolledForward(calendar, date), today);
   return {
     tradingDayFrom,
     runAfter: (schedule, date) => tradingDayFrom(scheduledAfter(schedule, date)),

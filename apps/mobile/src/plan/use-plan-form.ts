@@ -11,8 +11,8 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatYuan } from '../format/figures';
 import { useRiskMatch, type RiskMatch } from '../trade-proof/use-risk-match';
 import { useTrade, type Trade } from '../trade-proof/use-trade';
-import { useQuantityField, type QuantityField } from '../trade/use-quantity-field';
 import { toast } from '../ui/Toast';
+import { useQuantityField, type QuantityField } from '../ui/use-quantity-field';
 import { formatSchedule, scheduleIn, type DraftParams } from './plan-draft';
 import { showPlan } from './show-plan';
 

@@ -6,19 +6,22 @@ import { sum } from '@hecang/domain/number/decimal';
 import type { PortfolioDetail } from '@hecang/domain/portfolio/portfolio.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
+import { useOrderDates } from '../core/time/use-order-dates';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
+import { withAmount } from '../format/amount-words';
 import { formatYuan } from '../format/figures';
 import { TradeFooter } from '../trade-proof/trade-footer';
-import { ROUND_AMOUNTS } from '../trade/buy-amount-card';
 import { NavDateFact } from '../trade/nav-date-fact';
 import { PaymentChoice } from '../trade/payment-choice';
-import { useDayText, useOrderDates } from '../trade/use-order-dates';
 import type { Means } from '../trade/use-payment';
+import { amountPresets } from '../ui/amount-presets';
 import { AmountField } from '../ui/AmountField';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Footnote } from '../ui/Footnote';
-import { allOf, QueryView } from '../ui/QueryView';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { PortfolioTitle } from './portfolio-title';
 import { PurchaseSplitCard, splitPurchase } from './purchase-split-card';
@@ -49,9 +52,7 @@ function Purchase({ portfolio, calendar, ...means }: PurchaseProps): ReactNode {
   const amount = form.amount.value;
   const legs = amount ? splitPurchase(portfolio.funds, amount) : undefined;
   const fee = legs && sum(legs.map((leg) => leg.fee)).toFixed();
-  const label = t(amount ? 'trade:buy.confirmAmount' : 'trade:buy.confirm', {
-    amount: formatYuan(amount),
-  });
+  const label = withAmount(t('trade:buy.confirm'), amount);
   return (
     <Screen
       title={t('buy.title')}
@@ -65,7 +66,7 @@ function Purchase({ portfolio, calendar, ...means }: PurchaseProps): ReactNode {
           {...form.amount.binding}
           label={t('trade:buy.amount')}
           placeholder={t('detail.minimum', { amount: formatYuan(portfolio.minAmount) })}
-          presets={ROUND_AMOUNTS}
+          presets={amountPresets(undefined, portfolio.minAmount)}
           onChange={trade.clearError}
           onSubmitEditing={submit}
         />
@@ -84,13 +85,7 @@ function Purchase({ portfolio, calendar, ...means }: PurchaseProps): ReactNode {
 export function BuyPortfolioScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('portfolio');
   const query = allOf(useGetPortfolio(id), useGetCash(), useListCards(), useTradingCalendar());
-  if (!query.data) {
-    return (
-      <Screen title={t('buy.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!query.data) return <AwaitingScreen title={t('buy.title')} query={query} />;
   const [portfolio, { balance }, { items: cards }, calendar] = query.data;
   return <Purchase key={id} {...{ portfolio, balance, cards, calendar }} />;
 }

@@ -2,10 +2,10 @@ import type { PortfolioDetail } from '@hecang/domain/portfolio/portfolio.schema'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TypeAllocationBar } from '../assets/type-allocation-bar';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatPercent } from '../format/figures';
 import { Card, Divided } from '../ui/Card';
+import { TypeAllocationBar } from '../ui/chart/TypeAllocationBar';
 import { FundTitle } from '../ui/FundTitle';
 import { ROW } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';

@@ -6,6 +6,7 @@ import { formatPercent, formatYuan } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { Heading } from '../ui/Heading';
 import { Stat } from '../ui/Stat';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -15,9 +16,7 @@ export function PortfolioSummaryCard({ portfolio }: { portfolio: Portfolio }): R
   const minimum = t('detail.minimum', { amount: formatYuan(portfolio.minAmount) });
   return (
     <Card className="gap-1">
-      <Text role="heading" aria-level={2} size="heading" strong>
-        {portfolio.name}
-      </Text>
+      <Heading>{portfolio.name}</Heading>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Caption>{portfolio.institution}</Caption>
         <Tag label={t(`core:productRisk.${portfolio.riskLevel}`)} />

@@ -7,8 +7,8 @@ import { reasonNotCancellableTogether } from '@hecang/domain/order/cancellation.
 import type { PortfolioTrade } from '@hecang/domain/portfolio/portfolio-trade.schema';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoneyQuery } from '../assets/use-money-query';
 import { refresh } from '../core/api/query-client';
+import { useMoneyQuery } from '../core/api/use-money-query';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useNow } from '../core/time/business-time';
 import { formatYuan } from '../format/figures';

@@ -7,9 +7,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { useDayText } from '../core/time/use-day-text';
+import { formatEstimate } from '../format/amount-words';
 import { NavDateFact } from '../trade/nav-date-fact';
-import { about } from '../trade/sale-facts';
-import { useDayText } from '../trade/use-order-dates';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,9 +28,9 @@ function CostsCard({ quote }: { quote: MovesQuote }): ReactNode {
   const total = toMoney(sum([quote.redemptionFee, quote.subscriptionFee]));
   return (
     <Card className="py-2.5">
-      <Fact label={t('trade:redeem.fee')} value={about(quote.redemptionFee)} />
-      <Fact label={t('quote.subscriptionFee')} value={about(quote.subscriptionFee)} />
-      <Fact label={t('quote.total')} value={about(total)} strong />
+      <Fact label={t('trade:redeem.fee')} value={formatEstimate(quote.redemptionFee)} />
+      <Fact label={t('quote.subscriptionFee')} value={formatEstimate(quote.subscriptionFee)} />
+      <Fact label={t('quote.total')} value={formatEstimate(total)} strong />
       <NavDateFact tradeDate={quote.tradeDate} />
       <Fact label={t('trade:buy.confirmedOn')} value={useDayText()(quote.settleDate)} />
     </Card>

@@ -3,9 +3,8 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refresh } from '../core/api/query-client';
-import { reasonOf } from '../core/api/reason-of';
 import { Checkbox } from '../ui/Checkbox';
-import { toast } from '../ui/Toast';
+import { toastFailure } from '../ui/Toast';
 import { useOwnPortfolio } from './use-own-portfolios';
 
 export function RebalanceReminderBox({ id, day }: { id: string; day: BusinessDate }): ReactNode {
@@ -14,7 +13,7 @@ export function RebalanceReminderBox({ id, day }: { id: string; day: BusinessDat
   const { mutate } = useSetRebalanceReminder({
     mutation: {
       onSuccess: () => refresh('/portfolios/mine'),
-      onError: (error) => toast(reasonOf(error)),
+      onError: toastFailure,
     },
   });
   const onChange = (on: boolean): void => mutate({ id, data: { remindOn: on ? day : null } });

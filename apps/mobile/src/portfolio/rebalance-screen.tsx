@@ -6,7 +6,7 @@ import type { RebalancePreview } from '@hecang/domain/portfolio/portfolio-trade.
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { moneyKey } from '../assets/use-money-query';
+import { moneyKey } from '../core/api/use-money-query';
 import { useNow } from '../core/time/business-time';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { TradeFooter } from '../trade-proof/trade-footer';

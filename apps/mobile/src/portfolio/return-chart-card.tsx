@@ -2,11 +2,11 @@ import { useGetPortfolioChart } from '@hecang/api-client/portfolio';
 import type { PortfolioChart } from '@hecang/domain/portfolio/portfolio.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegendChart, LegendKey, type Line } from '../fund/legend-chart';
-import { useChartPeriod } from '../fund/use-chart-period';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
+import { LegendChart, LegendKey, type Line } from '../ui/chart/LegendChart';
 import type { Mark } from '../ui/chart/TrendChart';
+import { useChartPeriod } from '../ui/chart/use-chart-period';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 

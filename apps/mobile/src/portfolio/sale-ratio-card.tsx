@@ -3,9 +3,9 @@ import { valueOfUnits } from '@hecang/domain/order/sale.rules';
 import type { MovesQuote } from '@hecang/domain/portfolio/portfolio-trade.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEstimate } from '../format/amount-words';
 import { formatYuan } from '../format/figures';
 import { NavDateFact } from '../trade/nav-date-fact';
-import { about } from '../trade/sale-facts';
 import { useMask } from '../ui/Amount';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
@@ -31,8 +31,8 @@ export function SaleRatioCard({ form, quote }: { form: SaleForm; quote?: MovesQu
         onChange={form.trade.clearError}
         onSubmitEditing={form.submit}
       />
-      <Fact label={t('trade:redeem.fee')} value={about(typed?.redemptionFee)} />
-      <Fact label={t('trade:redeem.proceeds')} value={about(typed?.proceeds)} strong />
+      <Fact label={t('trade:redeem.fee')} value={formatEstimate(typed?.redemptionFee)} />
+      <Fact label={t('trade:redeem.proceeds')} value={formatEstimate(typed?.proceeds)} strong />
       <NavDateFact tradeDate={quote?.tradeDate} />
     </Card>
   );

@@ -5,12 +5,13 @@ import Big from 'big.js';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { TradeFooter } from '../trade-proof/trade-footer';
-import { useDayText } from '../trade/use-order-dates';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { Banner } from '../ui/Banner';
 import { Card, RowsCard } from '../ui/Card';
-import { allOf, QueryView } from '../ui/QueryView';
+import { allOf } from '../ui/QueryView';
 import { RadioList } from '../ui/RadioList';
 import { Screen } from '../ui/Screen';
 import { PortfolioTitle } from './portfolio-title';
@@ -71,13 +72,7 @@ function Sale({ cards, ...facts }: SaleFacts & { cards: BankCard[] }): ReactNode
 export function SellPortfolioScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('portfolio');
   const query = allOf(useGetPortfolio(id), useStake(id), useListCards(), useTradingCalendar());
-  if (!query.data) {
-    return (
-      <Screen title={t('sell.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!query.data) return <AwaitingScreen title={t('sell.title')} query={query} />;
   const [portfolio, stake, { items: cards }, calendar] = query.data;
   return <Sale key={id} {...{ portfolio, stake, cards, calendar }} />;
 }

@@ -6,12 +6,12 @@ import {
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { moneyKey } from '../assets/use-money-query';
+import { moneyKey } from '../core/api/use-money-query';
 import { usePages } from '../core/api/use-pages';
+import { Heading } from '../ui/Heading';
 import { PagedList } from '../ui/PagedList';
 import { allOf, QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { PortfolioActions } from './portfolio-actions';
 import { StakeOverview } from './stake-overview';
 import { TradeRow } from './trade-row';
@@ -33,11 +33,7 @@ export function StakeScreen({ id }: { id: string }): ReactNode {
             {([portfolio, stake]) => <StakeOverview portfolio={portfolio} {...stake} />}
           </QueryView>
         }
-        columns={
-          <Text role="heading" aria-level={2} size="heading" strong className="pt-4">
-            {t('order:history')}
-          </Text>
-        }
+        columns={<Heading className="pt-4">{t('order:history')}</Heading>}
         keyOf={(trade) => trade.id}
         renderRow={(trade) => <TradeRow trade={trade} />}
         empty={{ icon: ChartPie, title: t('stake.noTrades') }}

@@ -7,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useNow } from '../core/time/business-time';
+import { formatEstimate } from '../format/amount-words';
 import { formatPercent, formatYuan } from '../format/figures';
 import { OrderRow } from '../order/order-row';
 import { placeOf } from '../order/order-words';
-import { about } from '../trade/sale-facts';
 import { useMask } from '../ui/Amount';
 import { Banner } from '../ui/Banner';
 import { Card, Divided, RowsCard } from '../ui/Card';
@@ -58,7 +58,7 @@ export function TradeDetail({ trade }: { trade: PortfolioTrade }): ReactNode {
   const { navigate } = useAppNavigation();
   const { kind, status, amount, note, legs } = trade;
   const title = t(`trade.action.${kind}`) + t(`trade.status.${status}`);
-  const figure = useMask()(isEstimate(trade) ? about(amount) : formatYuan(amount));
+  const figure = useMask()(isEstimate(trade) ? formatEstimate(amount) : formatYuan(amount));
   const delay = legs.find((leg) => leg.status === 'submitted' && leg.reason !== null)?.reason;
   const wait = legs.some((leg) => leg.bankStatus === 'debiting') ? t('order:awaitingBank') : delay;
   return (

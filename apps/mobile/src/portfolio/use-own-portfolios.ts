@@ -4,7 +4,7 @@ import {
   useListOwnPortfolios,
 } from '@hecang/api-client/own-portfolio';
 import type { OwnPortfolio, Stake } from '@hecang/domain/portfolio/portfolio.schema';
-import { moneyKey } from '../assets/use-money-query';
+import { moneyKey } from '../core/api/use-money-query';
 import { hasAccount, useUser } from '../core/session/use-user';
 import type { QueryState } from '../ui/QueryView';
 

@@ -7,7 +7,7 @@ import { formatYuan } from '../format/figures';
 import { useRiskMatch } from '../trade-proof/use-risk-match';
 import type { BuyForm } from '../trade/use-buy-form';
 import { usePayment, type Means } from '../trade/use-payment';
-import { useQuantityField } from '../trade/use-quantity-field';
+import { useQuantityField } from '../ui/use-quantity-field';
 import { usePortfolioTrade } from './use-portfolio-trade';
 
 export function usePortfolioPurchase(portfolio: PortfolioDetail, means: Means): BuyForm {

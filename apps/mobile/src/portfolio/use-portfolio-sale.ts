@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../core/time/business-time';
 import { formatPercent } from '../format/figures';
 import type { Trade } from '../trade-proof/use-trade';
-import { useQuantityField, type QuantityField } from '../trade/use-quantity-field';
+import { useQuantityField, type QuantityField } from '../ui/use-quantity-field';
 import { usePortfolioTrade } from './use-portfolio-trade';
 
 export interface SaleFacts {

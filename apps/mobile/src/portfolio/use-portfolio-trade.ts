@@ -1,7 +1,7 @@
 import { getGetPortfolioTradeQueryKey } from '@hecang/api-client/portfolio-trade';
 import type { PortfolioTrade } from '@hecang/domain/portfolio/portfolio-trade.schema';
-import { moneyKey } from '../assets/use-money-query';
 import { queryClient } from '../core/api/query-client';
+import { moneyKey } from '../core/api/use-money-query';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useTrade, type Trade, type TradeRequest } from '../trade-proof/use-trade';
 

@@ -3,11 +3,12 @@ import { useGetFund } from '@hecang/api-client/fund';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashTradeFooter } from '../trade-proof/cash-trade-footer';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
 import { FundTitle } from '../ui/FundTitle';
-import { allOf, QueryView } from '../ui/QueryView';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { LockCard } from './lock-card';
 import { QualifiedOnly } from './qualified-only';
@@ -50,11 +51,7 @@ function Subscribe({ code }: { code: string }): ReactNode {
   const { t } = useTranslation('privateFund');
   const query = allOf(useGetFund(code), useGetCash());
   if (query.data) return <Form fund={query.data[0]} balance={query.data[1].balance} />;
-  return (
-    <Screen title={t('subscribe.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <AwaitingScreen title={t('subscribe.title')} query={query} />;
 }
 
 export const SubscribeScreen = ({ code }: { code: string }): ReactNode => (

@@ -3,12 +3,12 @@ import { SUBSCRIPTION_STATUS_NAMES } from '@hecang/domain/private-fund/subscript
 import Gem from 'lucide-react-native/icons/gem';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyRow } from '../cash/money-row';
 import { usePages } from '../core/api/use-pages';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useToday } from '../core/time/business-time';
 import { formatAmount } from '../format/figures';
 import { formatMoment } from '../format/moments';
+import { MoneyRow } from '../ui/MoneyRow';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 

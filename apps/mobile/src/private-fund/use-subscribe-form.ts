@@ -11,7 +11,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatYuan } from '../format/figures';
 import { useRiskMatch } from '../trade-proof/use-risk-match';
 import { useTrade, type Trade } from '../trade-proof/use-trade';
-import { useQuantityField, type QuantityField } from '../trade/use-quantity-field';
+import { useQuantityField, type QuantityField } from '../ui/use-quantity-field';
 
 export interface SubscribeFacts {
   fund: Fund;

@@ -3,11 +3,11 @@ import type { AssetHolding } from '@hecang/domain/insight/assets.schema';
 import { sum, type Decimal } from '@hecang/domain/number/decimal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AllocationBar } from '../assets/allocation-bar';
-import { TypeAllocationBar } from '../assets/type-allocation-bar';
 import type { ColorName } from '../theme/tokens';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
+import { AllocationBar } from '../ui/chart/AllocationBar';
+import { TypeAllocationBar } from '../ui/chart/TypeAllocationBar';
 
 const TONES: Record<RiskLevel, ColorName> = {
   R1: 'chart-grey',

@@ -3,13 +3,13 @@ import Big from 'big.js';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyRow } from '../cash/money-row';
 import { openTab, useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatAmount, formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Card, Divided } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
+import { MoneyRow } from '../ui/MoneyRow';
 import type { Action } from '../ui/Touchable';
 
 function FeeRow({ fees, ...action }: Action & { fees: FeeSum }): ReactNode {

@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Profit } from '../ui/Change';
 import { ChipGroup } from '../ui/Chip';
+import { Heading } from '../ui/Heading';
 import { IconButton } from '../ui/IconButton';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 import { ProfitGrid } from './profit-grid';
 import { SourcesCard } from './sources-card';
 import { PAGE_UNITS, useProfitCalendar, type CalendarState } from './use-profit-calendar';
@@ -36,9 +36,7 @@ function PageHeader({ unit, page, turn, profits }: CalendarState): ReactNode {
   return (
     <View className="-mt-2 min-h-11 flex-row flex-wrap items-center">
       {arrow('previous')}
-      <Text role="heading" aria-level={2} size="heading" strong>
-        {page.name}
-      </Text>
+      <Heading>{page.name}</Heading>
       {arrow('next')}
       <Profit value={profits.data?.total} size="heading" strong className="grow text-right" />
     </View>

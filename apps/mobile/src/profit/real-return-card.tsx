@@ -3,11 +3,11 @@ import type { ReturnComparison } from '@hecang/domain/insight/real-return.schema
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMoneyQuery } from '../assets/use-money-query';
-import { useChartPeriod } from '../fund/use-chart-period';
+import { useMoneyQuery } from '../core/api/use-money-query';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
+import { useChartPeriod } from '../ui/chart/use-chart-period';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';

@@ -4,7 +4,7 @@ import type { Profits } from '@hecang/domain/insight/profit.schema';
 import { spanAround, type Span, type SpanUnit } from '@hecang/domain/insight/span.rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useMoneyQuery } from '../assets/use-money-query';
+import { useMoneyQuery } from '../core/api/use-money-query';
 import { useToday } from '../core/time/business-time';
 import { periodName } from './profit-words';
 

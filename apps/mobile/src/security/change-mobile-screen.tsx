@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useUser } from '../core/session/use-user';
-import { SmsCodeField } from '../sign-in/sms-code-field';
+import { CodeField } from '../one-time-code/code-field';
 import { TradeFooter } from '../trade-proof/trade-footer';
 import { useTrade } from '../trade-proof/use-trade';
 import { Card } from '../ui/Card';
@@ -61,7 +61,7 @@ export function ChangeMobileScreen(): ReactNode {
           placeholder={t('placeholder')}
           inputMode="tel"
         />
-        <SmsCodeField
+        <CodeField
           control={control}
           name="code"
           requestCode={requestCode}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IdentityField } from '../account-opening/identity-field';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useUser } from '../core/session/use-user';
-import { SmsCodeField } from '../sign-in/sms-code-field';
+import { CodeField } from '../one-time-code/code-field';
 import { NewPasswordCard } from '../trade-proof/new-password-card';
 import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -26,7 +26,7 @@ function Evidence({ form: { control, setFocus }, submitEvidence }: PasswordReset
       <Card className="gap-3">
         <IdentityField control={control} name="idNumber" onSubmit={() => setFocus('cardNumber')} />
         <IdentityField control={control} name="cardNumber" onSubmit={() => setFocus('code')} />
-        <SmsCodeField
+        <CodeField
           control={control}
           name="code"
           hint={user ? t('codeHint', { mobile: maskMobile(user.mobile) }) : undefined}

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { AgreementLink } from '../agreement/agreement-link';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { hasAccount, useUser } from '../core/session/use-user';
+import { CodeInput } from '../one-time-code/code-input';
+import { ResendButton } from '../one-time-code/resend-button';
 import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,13 +15,11 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { TextField } from '../ui/TextField';
-import { ResendButton } from './resend-button';
-import { SmsCodeInput } from './sms-code-input';
 import { useSignInForm } from './use-sign-in-form';
 
 /** Also stands in for any screen that a guest may not see, until they have signed in. */
 export function SignIn(): ReactNode {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'oneTimeCode']);
   const form = useSignInForm();
   const mobile = form.awaitingCodeFor;
   return (
@@ -35,7 +35,7 @@ export function SignIn(): ReactNode {
       </View>
       {mobile ? (
         <Card className="gap-3">
-          <SmsCodeInput onEnter={form.verify} />
+          <CodeInput onEnter={form.verify} />
           <FailureBanner error={form.error} />
           <View className="-my-2 flex-row justify-between">
             <TextButton label={t('changeMobile')} onPress={form.changeMobile} />
@@ -56,7 +56,7 @@ export function SignIn(): ReactNode {
             onSubmitEditing={form.sendCode}
           />
           <FailureBanner error={form.error} />
-          <Button label={t('sendCode')} busy={form.busy} onPress={form.sendCode} />
+          <Button label={t('oneTimeCode:send')} busy={form.busy} onPress={form.sendCode} />
         </Card>
       )}
       <View className="flex-row flex-wrap items-center justify-center">

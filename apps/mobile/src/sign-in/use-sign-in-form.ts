@@ -5,8 +5,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { setSession } from '../core/session/session-store';
+import { useCountdown } from '../one-time-code/use-countdown';
 import { deviceName } from './device-name';
-import { useCountdown } from './use-countdown';
 
 interface SignInForm {
   control: Control<CodeRequest>;

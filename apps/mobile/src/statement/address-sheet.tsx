@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { refresh } from '../core/api/query-client';
-import { ResendButton } from '../sign-in/resend-button';
-import { SmsCodeInput } from '../sign-in/sms-code-input';
+import { CodeInput } from '../one-time-code/code-input';
+import { ResendButton } from '../one-time-code/resend-button';
 import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -41,7 +41,7 @@ function CodeStep({ form, email }: { form: AddressForm; email: string }): ReactN
       <Text size="label" tone="secondary">
         {t('sent', { email })}
       </Text>
-      <SmsCodeInput onEnter={(code) => form.verify(email, code)} />
+      <CodeInput onEnter={(code) => form.verify(email, code)} />
       <View className="flex-row justify-between">
         <TextButton label={t('edit')} onPress={form.editAddress} />
         <ResendButton seconds={form.resendIn} onPress={form.sendCode} />

@@ -2,7 +2,7 @@ import { getGetStatementSummaryQueryKey, getStatementSummary } from '@hecang/api
 import type { Span } from '@hecang/domain/insight/span.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoneyQuery } from '../assets/use-money-query';
+import { useMoneyQuery } from '../core/api/use-money-query';
 import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Card } from '../ui/Card';

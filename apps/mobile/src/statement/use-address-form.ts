@@ -11,7 +11,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { queryClient } from '../core/api/query-client';
-import { useCountdown } from '../sign-in/use-countdown';
+import { useCountdown } from '../one-time-code/use-countdown';
 
 export interface AddressForm {
   control: Control<MailCodeRequest>;

@@ -1,6 +1,7 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../ui/Card';
+import { Heading } from '../ui/Heading';
 import { PinInput } from '../ui/PinInput';
 import { Text } from '../ui/Text';
 
@@ -10,9 +11,7 @@ export function PinCard({ hint, children, ...pin }: PinCardProps): ReactNode {
   return (
     <Card className="gap-4 pb-6">
       <View className="gap-1">
-        <Text role="heading" aria-level={2} size="title" strong>
-          {pin.label}
-        </Text>
+        <Heading size="title">{pin.label}</Heading>
         <Text size="label" tone="secondary">
           {hint}
         </Text>

@@ -4,16 +4,15 @@ import type { Decimal } from '@hecang/domain/number/decimal';
 import type { OrderDates } from '@hecang/domain/order/order-dates.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmount, formatRate, formatYuan } from '../format/figures';
+import { useDayText } from '../core/time/use-day-text';
+import { formatRate, formatYuan } from '../format/figures';
+import { amountPresets } from '../ui/amount-presets';
 import { AmountField } from '../ui/AmountField';
+import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
-import { Text } from '../ui/Text';
 import { NavDateFact } from './nav-date-fact';
 import type { BuyFacts, BuyForm } from './use-buy-form';
-import { useDayText } from './use-order-dates';
-
-export const ROUND_AMOUNTS = ['1,000', '5,000', '10,000'].map((value) => ({ label: value, value }));
 
 export function FeeFact({ fund, amount }: { fund: FundTerms; amount?: Decimal }): ReactNode {
   const { t } = useTranslation('trade');
@@ -25,9 +24,7 @@ export function FeeFact({ fund, amount }: { fund: FundTerms; amount?: Decimal })
   return (
     <Fact label={label} value={formatYuan(fees?.fee)} strong>
       {fees?.fee !== fees?.standardFee && (
-        <Text size="caption" tone="muted" className="line-through">
-          {formatYuan(fees?.standardFee)}
-        </Text>
+        <Caption className="line-through">{formatYuan(fees?.standardFee)}</Caption>
       )}
     </Fact>
   );
@@ -41,7 +38,6 @@ interface BuyAmountCardProps extends Pick<BuyFacts, 'fund' | 'balance'> {
 export function BuyAmountCard({ fund, balance, form, dates }: BuyAmountCardProps): ReactNode {
   const { t } = useTranslation('trade', { keyPrefix: 'buy' });
   const dayText = useDayText();
-  const allCash = form.source === 'cash' ? [{ label: t('all'), value: formatAmount(balance) }] : [];
   return (
     <Card className="pb-2.5">
       <AmountField
@@ -49,7 +45,7 @@ export function BuyAmountCard({ fund, balance, form, dates }: BuyAmountCardProps
         label={t('amount')}
         placeholder={t('minimum', { amount: formatYuan(fund.minAmount) })}
         hint={fund.dailyCap ? t('dailyCap', { amount: formatYuan(fund.dailyCap) }) : undefined}
-        presets={[...ROUND_AMOUNTS, ...allCash]}
+        presets={amountPresets(form.source === 'cash' ? balance : undefined, fund.minAmount)}
         onChange={form.trade.clearError}
         onSubmitEditing={form.submit}
       />

@@ -1,12 +1,13 @@
 import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
+import { useOrderDates } from '../core/time/use-order-dates';
 import { FundPickerSheet } from '../fund/fund-picker-sheet';
 import { Card, RowsCard } from '../ui/Card';
 import { FundTitle } from '../ui/FundTitle';
 import { ListRow } from '../ui/ListRow';
 import { RadioList, type RadioOption } from '../ui/RadioList';
-import { useDayText, useOrderDates } from './use-order-dates';
 import type { RedeemFacts, RedeemForm } from './use-redeem-form';
 
 type DestinationProps = RedeemFacts & Pick<RedeemForm, 'destination'>;

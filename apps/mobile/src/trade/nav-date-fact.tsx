@@ -2,8 +2,8 @@ import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayText } from '../core/time/use-day-text';
 import { Fact } from '../ui/Fact';
-import { useDayText } from './use-order-dates';
 
 interface NavDateFactProps {
   /** Absent for a trade in several funds. */

@@ -15,7 +15,7 @@ export function OtherClassBanner({ code, amount }: { code: string; amount?: Deci
   const navigation = useAppNavigation();
   const own = useGetFund(code).data;
   const otherCode = own?.otherClassCode ?? '';
-  const other = useGetFund(otherCode, { query: { enabled: otherCode !== '' } }).data;
+  const other = useGetFund(otherCode).data;
   if (!own || !other || !isBuyable(other)) return null;
 
   const letter = shareClassOf(other.name)?.letter;

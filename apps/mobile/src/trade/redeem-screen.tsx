@@ -8,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { TradeFooter } from '../trade-proof/trade-footer';
+import { AwaitingScreen } from '../ui/AwaitingScreen';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Footnote } from '../ui/Footnote';
 import { FundTitle } from '../ui/FundTitle';
-import { allOf, QueryView } from '../ui/QueryView';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { DestinationCards } from './destination-cards';
 import { CheaperDayBanner, UnsellableBanner } from './sale-banners';
@@ -59,14 +60,14 @@ function NotHeld({ code }: { code: string }): ReactNode {
 export function RedeemScreen({ code, ...initial }: RedeemParams & { code: string }): ReactNode {
   const { t } = useTranslation('trade');
   const query = allOf(useGetHolding(code), useListCards(), useTradingCalendar());
-  if (!query.data) {
-    const isNotHeld = problemOf(query.error)?.code === 'NOT_FOUND';
+  if (problemOf(query.error)?.code === 'NOT_FOUND') {
     return (
       <Screen title={t('redeem.title')}>
-        {isNotHeld ? <NotHeld code={code} /> : <QueryView query={query}>{() => null}</QueryView>}
+        <NotHeld code={code} />
       </Screen>
     );
   }
+  if (!query.data) return <AwaitingScreen title={t('redeem.title')} query={query} />;
   const [holding, { items: cards }, calendar] = query.data;
   return <Redeem key={code} {...{ holding, cards, calendar, initial }} />;
 }

@@ -9,10 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RemindMeBox } from '../alert/remind-me-box';
+import { useDayText } from '../core/time/use-day-text';
 import { formatAmount, formatRate, formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Banner } from '../ui/Banner';
-import { useDayText } from './use-order-dates';
 import type { RedeemForm } from './use-redeem-form';
 
 interface CheaperDayBannerProps {

@@ -7,14 +7,10 @@ import type { Sale } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { formatAmount, formatRate, formatYuan } from '../format/figures';
+import { formatEstimate } from '../format/amount-words';
+import { formatAmount, formatRate } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Fact } from '../ui/Fact';
-
-export const about = (amount: Decimal | undefined): string =>
-  amount && Big(amount).gt(0)
-    ? t('trade:about', { amount: formatYuan(amount) })
-    : formatYuan(amount);
 
 /** Lots that pay the same rate are one line, since a plan makes hundreds. */
 function bandsOf(lots: readonly SoldLot[]): Record<'rate' | 'units' | 'days', string>[] {
@@ -32,11 +28,16 @@ function bandsOf(lots: readonly SoldLot[]): Record<'rate' | 'units' | 'days', st
 export function RedemptionFeeFacts({ sale }: { sale?: Sale | null }): ReactNode {
   const bands = bandsOf(sale?.soldLots ?? []);
   if (bands.length === 1) {
-    return <Fact label={t('trade:redeem.feeAtRate', { ...bands[0] })} value={about(sale?.fee)} />;
+    return (
+      <Fact
+        label={t('trade:redeem.feeAtRate', { ...bands[0] })}
+        value={formatEstimate(sale?.fee)}
+      />
+    );
   }
   return (
     <>
-      <Fact label={t('trade:redeem.fee')} value={about(sale?.fee)} />
+      <Fact label={t('trade:redeem.fee')} value={formatEstimate(sale?.fee)} />
       {bands.map((band) => (
         <Caption key={band.rate} className="pb-1">
           {t('trade:redeem.unitsAtRate', band)}
@@ -54,15 +55,18 @@ interface ProceedsFactsProps {
 
 export function ProceedsFacts({ proceeds, target }: ProceedsFactsProps): ReactNode {
   if (!target?.standardFeeRate) {
-    return <Fact label={t('trade:redeem.proceeds')} value={about(proceeds)} strong />;
+    return <Fact label={t('trade:redeem.proceeds')} value={formatEstimate(proceeds)} strong />;
   }
   const rate = chargedFeeRate({ ...target, standardFeeRate: target.standardFeeRate });
   const fee = proceeds && feeAtRate(proceeds, rate);
   const invested = proceeds && fee && toMoney(Big(proceeds).minus(fee));
   return (
     <>
-      <Fact label={t('trade:convert.fee', { rate: formatRate(rate) })} value={about(fee)} />
-      <Fact label={t('trade:convert.amount')} value={about(invested)} strong />
+      <Fact
+        label={t('trade:convert.fee', { rate: formatRate(rate) })}
+        value={formatEstimate(fee)}
+      />
+      <Fact label={t('trade:convert.amount')} value={formatEstimate(invested)} strong />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { HoldingDetail } from '@hecang/domain/holding/holding.schema';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import { cheaperDay, type CheaperDay } from '@hecang/domain/order/cheaper-day.rules';
 import { estimateSale, type Sale } from '@hecang/domain/order/sale.rules';
-import type { DatesOf } from './use-order-dates';
+import type { DatesOf } from '../core/time/use-order-dates';
 
 interface IntendedSale {
   holding: HoldingDetail;

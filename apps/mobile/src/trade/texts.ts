@@ -1,6 +1,5 @@
 export const tradeTexts = {
   cash: '活钱仓',
-  about: '约 {{amount}}',
   pricedAt: '成交净值',
   closingNav: '{{day}}收盘净值',
   fixedNav: '固定为 1.0000',
@@ -9,7 +8,6 @@ export const tradeTexts = {
     amount: '买入金额',
     minimum: '{{amount}} 起购',
     dailyCap: '每日限购 {{amount}}',
-    all: '全部',
     fee: '手续费 {{rate}}',
     confirmedOn: '确认份额',
     source: '付款方式',
@@ -19,7 +17,6 @@ export const tradeTexts = {
     cashShort: '活钱仓余额不足，可改用银行卡付款',
     cardShort: '超出该卡今日的可支付额度',
     confirm: '确认买入',
-    confirmAmount: '确认买入 {{amount}}',
     summary: '买入 {{name}}',
   },
   otherClass: {
@@ -37,7 +34,6 @@ export const tradeTexts = {
   redeem: {
     title: '卖出',
     units: '卖出份额',
-    unitCount: '{{units}} 份',
     sellable: '可卖 {{units}} 份',
     all: '全部',
     enterUnits: '请输入卖出份额',

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { formatYuan } from '../format/figures';
 import { useRiskMatch, type RiskMatch } from '../trade-proof/use-risk-match';
 import type { Trade } from '../trade-proof/use-trade';
+import { useQuantityField, type QuantityField } from '../ui/use-quantity-field';
 import { useOrderTrade } from './use-order-trade';
 import { usePayment, type Means, type Payment } from './use-payment';
-import { useQuantityField, type QuantityField } from './use-quantity-field';
 
 export interface BuyFacts extends Means {
   fund: Fund;

@@ -4,7 +4,7 @@ import type { BankCard } from '@hecang/domain/payment/bank-card.schema';
 import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QuantityField } from './use-quantity-field';
+import type { QuantityField } from '../ui/use-quantity-field';
 
 export interface Means {
   balance: Decimal;

@@ -9,13 +9,13 @@ import type { BankCard } from '@hecang/domain/payment/bank-card.schema';
 import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmount } from '../format/figures';
+import { useOrderDates } from '../core/time/use-order-dates';
+import { formatUnits } from '../format/amount-words';
 import { useRiskMatch, type RiskMatch } from '../trade-proof/use-risk-match';
 import type { Trade } from '../trade-proof/use-trade';
+import { useQuantityField, type QuantityField } from '../ui/use-quantity-field';
 import { previewSale, type SalePreview } from './sale-preview';
-import { useOrderDates } from './use-order-dates';
 import { useOrderTrade } from './use-order-trade';
-import { useQuantityField, type QuantityField } from './use-quantity-field';
 
 /** What a link can fill in. `target` is the code of the fund to convert to. */
 export interface RedeemParams {
@@ -90,7 +90,7 @@ export function useRedeemForm(facts: RedeemFacts): RedeemForm {
   function submit(): void {
     if (blockedBy || !units.value) return;
     const sale = { fundCode, units: units.value };
-    const figure = t('redeem.unitCount', { units: formatAmount(units.value) });
+    const figure = formatUnits(units.value);
     if (target) {
       const into = { targetFundCode: target.code, riskConfirmed: risk.riskConfirmed };
       const summary = t('convert.summary', { name, target: target.name });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import type { Preset } from './amount-presets';
+import { Caption } from './Caption';
 import { Chip } from './Chip';
 import { FieldError, Input } from './Input';
 import { Text } from './Text';
@@ -10,7 +12,7 @@ interface AmountFieldProps<Values extends FieldValues, Output> extends FieldProp
   /** Units have no currency sign. */
   measure?: 'yuan' | 'units';
   /** Chips that fill the field in. */
-  presets?: readonly { label: string; value: string }[];
+  presets?: readonly Preset[];
 }
 
 /** The large field of a trade. `hint` stands at the end of the label's line. */
@@ -30,9 +32,7 @@ export function AmountField<Values extends FieldValues, Output>({
         <Text size="label" tone="secondary">
           {input.label}
         </Text>
-        <Text size="caption" tone="muted">
-          {hint}
-        </Text>
+        <Caption>{hint}</Caption>
       </View>
       <View className={`flex-row items-center gap-2 border-b-2 ${rule}`}>
         {measure === 'yuan' && (

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { Heading } from './Heading';
 import { TextButton } from './TextButton';
 import type { Action } from './Touchable';
 
@@ -16,9 +16,7 @@ export function Card({ title, more, className = '', children }: CardProps): Reac
     <View className={`rounded-2xl bg-card p-4 ${className}`}>
       {title !== undefined && (
         <View className="mb-2 flex-row items-center justify-between gap-3">
-          <Text role="heading" aria-level={2} size="heading" strong className="shrink">
-            {title}
-          </Text>
+          <Heading className="shrink">{title}</Heading>
           {more && <TextButton {...more} tone="muted" chevron className="-my-3 -mr-1" />}
         </View>
       )}

@@ -2,6 +2,7 @@ import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from './Caption';
 import { Tag } from './Tag';
 import { Text, type TextProps } from './Text';
 
@@ -33,9 +34,7 @@ export function FundTitle({ fund, brief, children }: FundTitleProps): ReactNode 
     <View className="shrink grow gap-0.5">
       <FundName name={fund.name} />
       <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-        <Text size="caption" tone="muted">
-          {fund.code}
-        </Text>
+        <Caption>{fund.code}</Caption>
         {!brief && <Tag label={t(`fundType.${fund.type}`)} />}
         <Tag label={fund.riskLevel} />
         {children}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Tag } from './Tag';
 import { Text } from './Text';
@@ -22,11 +23,7 @@ export function RowLabel({ label, hint, tag }: RowWords): ReactNode {
         <Text className="shrink">{label}</Text>
         {tag !== undefined && <Tag label={tag} tone="gold" />}
       </View>
-      {hint !== undefined && (
-        <Text size="caption" tone="muted">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function MenuFilter<Value extends string>(props: MenuFilterProps<Value>):
       label={label}
       text={options.find((option) => option.value === value)?.label ?? label}
       active={value !== undefined}
-      options={[{ value: ANY, label: t('unfiltered') }, ...options]}
+      options={[{ value: ANY, label: t('all') }, ...options]}
       value={value ?? ANY}
       onChange={(chosen) => onChange(chosen === ANY ? undefined : chosen)}
     />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Heading } from './Heading';
 import { Icon } from './Icon';
 import { TINTS, type TintedTone } from './Tag';
 import { Text } from './Text';
@@ -20,9 +21,7 @@ export function Outcome({ icon, tone = 'primary', title, figure, hint }: Outcome
       <View className={`mb-2.5 h-16 w-16 items-center justify-center rounded-full ${TINTS[tone]}`}>
         <Icon glyph={icon} tone={tone} size={30} />
       </View>
-      <Text role="heading" aria-level={2} size="heading" strong className="text-center">
-        {title}
-      </Text>
+      <Heading className="text-center">{title}</Heading>
       {figure !== undefined && (
         <Text size="display" strong className="text-center">
           {figure}

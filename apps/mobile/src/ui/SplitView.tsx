@@ -1,9 +1,21 @@
-import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWide } from '../theme/use-wide';
 
 /** True for a screen shown beside its list, which then needs no way back. */
 export const InDetailPane = createContext(false);
+
+/** Where an item opens beside its list, in place of a screen of its own. */
+export interface ReadingPane {
+  shownId: string | undefined;
+  show: (id: string) => void;
+}
+
+/** Undefined where the window has no room for one. */
+export function useReadingPane(topId: string | undefined): ReadingPane | undefined {
+  const [chosenId, show] = useState<string>();
+  return useWide() ? { shownId: chosenId ?? topId, show } : undefined;
+}
 
 /** A list screen, with a detail screen beside it where the window is wide enough. */
 export function SplitView({

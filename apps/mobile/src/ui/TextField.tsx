@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
+import { Caption } from './Caption';
 import { FieldError, Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -34,11 +35,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...input}
       />
       <FieldError message={fieldState.error?.message} />
-      {hint !== undefined && !fieldState.error && (
-        <Text size="caption" tone="muted">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && !fieldState.error && <Caption>{hint}</Caption>}
     </View>
   );
 }

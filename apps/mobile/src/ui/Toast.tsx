@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
+import { reasonOf } from '../core/api/reason-of';
 import { Text } from './Text';
 
 const SHOWN_MS = 2_500;
@@ -15,6 +16,9 @@ export function toast(text: string): void {
   clearTimeout(timer);
   timer = setTimeout(() => useToast.setState({ text: undefined }), SHOWN_MS);
 }
+
+/** For a failed change that has no form to show its reason on. */
+export const toastFailure = (error: unknown): void => toast(reasonOf(error));
 
 export function ToastHost(): ReactNode {
   const { text } = useToast();

@@ -7,14 +7,14 @@ import {
   formatAmount,
   formatNav,
   formatReturn,
+  formatYield,
   toneOfChange,
   type Figure,
-} from '../format/figures';
-import type { ColorName } from '../theme/tokens';
-import { Caption } from '../ui/Caption';
-import { Dot } from '../ui/chart/Dot';
-import { TrendChart, type Mark } from '../ui/chart/TrendChart';
-import { formatYield } from './fund-formats';
+} from '../../format/figures';
+import type { ColorName } from '../../theme/tokens';
+import { Caption } from '../Caption';
+import { Dot } from './Dot';
+import { TrendChart, type Mark } from './TrendChart';
 
 const roundPercent = (fraction: number): string => `${Big(fraction).times(100).toFixed()}%`;
 
@@ -62,7 +62,7 @@ export function LegendChart({
   marks,
   renderNote,
 }: LegendChartProps): ReactNode {
-  const { t } = useTranslation('fund');
+  const { t } = useTranslation();
   const [scrubbed, setScrubbed] = useState<number | null>(null);
   const series = useMemo(
     () =>

@@ -2,8 +2,8 @@ import { FUND_TYPES, type FundType } from '@hecang/domain/fund/fund-terms.schema
 import { sum, type Decimal } from '@hecang/domain/number/decimal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ColorName } from '../theme/tokens';
-import { AllocationBar } from './allocation-bar';
+import type { ColorName } from '../../theme/tokens';
+import { AllocationBar } from './AllocationBar';
 
 const TONES: Record<FundType, ColorName> = {
   equity: 'primary',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMask } from '../ui/Amount';
-import { Caption } from '../ui/Caption';
-import { ROW, RowLabel, type RowWords } from '../ui/ListRow';
-import { Text, type Tone } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { useMask } from './Amount';
+import { Caption } from './Caption';
+import { ROW, RowLabel, type RowWords } from './ListRow';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
 
 interface MoneyRowProps extends RowWords {
   amount: string;

@@ -9,7 +9,7 @@ export function ResendButton({
   seconds: number;
   onPress: () => void;
 }): ReactNode {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation('oneTimeCode');
   const label = seconds > 0 ? t('resendIn', { seconds }) : t('resend');
   return <TextButton label={label} disabled={seconds > 0} onPress={() => onPress()} />;
 }

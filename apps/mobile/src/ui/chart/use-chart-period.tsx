@@ -3,8 +3,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOnline } from '../core/api/connectivity';
-import { ChipGroup } from '../ui/Chip';
+import { useOnline } from '../../core/api/connectivity';
+import { ChipGroup } from '../Chip';
 
 interface PeriodChoice {
   period: ChartPeriod;
@@ -15,7 +15,7 @@ interface PeriodChoice {
 }
 
 export function useChartPeriod(): PeriodChoice {
-  const { t } = useTranslation('fund');
+  const { t } = useTranslation();
   const [period, setPeriod] = useState<ChartPeriod>('year');
   const options = CHART_PERIODS.map((value) => ({ value, label: t(`shortPeriod.${value}`) }));
   const periodChips = (

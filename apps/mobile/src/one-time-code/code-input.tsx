@@ -17,12 +17,8 @@ const CELL = {
 };
 
 /** Sends the code at its sixth digit, and empties itself when `onEnter` rejects. */
-export function SmsCodeInput({
-  onEnter,
-}: {
-  onEnter: (code: string) => Promise<unknown>;
-}): ReactNode {
-  const { t } = useTranslation('signIn');
+export function CodeInput({ onEnter }: { onEnter: (code: string) => Promise<unknown> }): ReactNode {
+  const { t } = useTranslation('oneTimeCode');
   const colors = useColors();
   const cells = useRef<OtpTextInput>(null);
   const lastSeen = useRef('');

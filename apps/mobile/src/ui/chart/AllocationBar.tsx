@@ -1,11 +1,11 @@
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatPercent } from '../format/figures';
-import type { ColorName } from '../theme/tokens';
-import { useColors } from '../theme/use-colors';
-import { Dot } from '../ui/chart/Dot';
-import { Text } from '../ui/Text';
+import { formatPercent } from '../../format/figures';
+import type { ColorName } from '../../theme/tokens';
+import { useColors } from '../../theme/use-colors';
+import { Text } from '../Text';
+import { Dot } from './Dot';
 
 const ONE_PERCENT = 0.01;
 

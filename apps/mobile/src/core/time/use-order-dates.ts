@@ -1,13 +1,11 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
-import { dayText } from '@hecang/domain/calendar/date-text';
 import { unlessUnpublished, type TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
 import {
   orderDates,
   type OrderDates,
   type OrderRoute,
 } from '@hecang/domain/order/order-dates.rules';
-import { useNow, useToday } from '../core/time/business-time';
-import { UNKNOWN } from '../format/figures';
+import { useNow } from './business-time';
 
 export type DatesOf = (route: OrderRoute, tradeDate?: BusinessDate) => OrderDates | undefined;
 
@@ -16,9 +14,4 @@ export function useOrderDates(calendar: TradingCalendar): DatesOf {
   const now = useNow();
   return (route, tradeDate) =>
     unlessUnpublished(() => orderDates(calendar, tradeDate ?? calendar.tradeDateAt(now), route));
-}
-
-export function useDayText(): (date: BusinessDate | undefined) => string {
-  const today = useToday();
-  return (date) => (date ? dayText(date, today) : UNKNOWN);
 }

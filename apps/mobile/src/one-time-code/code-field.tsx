@@ -10,17 +10,17 @@ import { TextField, type FieldProps } from '../ui/TextField';
 import { ResendButton } from './resend-button';
 import { useCountdown } from './use-countdown';
 
-type SmsCodeFieldProps<Values extends FieldValues> = Omit<FieldProps<Values, Values>, 'label'> & {
+type CodeFieldProps<Values extends FieldValues> = Omit<FieldProps<Values, Values>, 'label'> & {
   /** Answers with nothing when the form is not ready for a code. */
   requestCode: () => Promise<CodeSent | undefined>;
 };
 
 /** A code as one field of a longer form, beside the button that asks for it. */
-export function SmsCodeField<Values extends FieldValues>({
+export function CodeField<Values extends FieldValues>({
   requestCode,
   ...field
-}: SmsCodeFieldProps<Values>): ReactNode {
-  const { t } = useTranslation('signIn');
+}: CodeFieldProps<Values>): ReactNode {
+  const { t } = useTranslation('oneTimeCode');
   const [seconds, startCountdown] = useCountdown();
   const request = useMutation({
     mutationFn: requestCode,
@@ -32,7 +32,7 @@ export function SmsCodeField<Values extends FieldValues>({
         <View className="flex-1">
           <TextField
             label={t('code')}
-            placeholder={t('codePlaceholder')}
+            placeholder={t('placeholder')}
             inputMode="numeric"
             autoComplete="one-time-code"
             {...field}
@@ -43,7 +43,7 @@ export function SmsCodeField<Values extends FieldValues>({
             <ResendButton seconds={seconds} onPress={request.mutate} />
           ) : (
             <TextButton
-              label={t('sendCode')}
+              label={t('send')}
               disabled={request.isPending}
               onPress={() => request.mutate()}
             />

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Caption } from '../ui/Caption';
+import { Caption } from './Caption';
 
 interface Columns {
   /** Each column's share of the width. */
