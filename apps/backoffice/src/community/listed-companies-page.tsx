@@ -1,10 +1,10 @@
+import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import {
   addListedCompany,
   changeListedCompany,
   getListListedCompaniesQueryKey,
   listListedCompanies,
 } from '@hecang/api-client/listed-company';
-import { MAX_BOARD_SEARCH_LENGTH } from '@hecang/domain/community/board.schema';
 import {
   companyProfileSchema,
   MAX_PROFILE_LENGTH,
@@ -79,7 +79,7 @@ export default function ListedCompaniesPage(): ReactNode {
           allowClear
           aria-label="搜索上市公司"
           placeholder="简称或股票代码"
-          maxLength={MAX_BOARD_SEARCH_LENGTH}
+          maxLength={MAX_SEARCH_LENGTH}
           style={{ width: 280, marginBottom: 16 }}
           onSearch={setQ}
         />

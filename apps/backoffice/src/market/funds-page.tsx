@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import { getListManagedFundsQueryKey, listManagedFunds } from '@hecang/api-client/managed-fund';
 import { FUND_TYPES } from '@hecang/domain/fund/fund-terms.schema';
 import {
@@ -6,7 +7,6 @@ import {
   percentOf,
 } from '@hecang/domain/market-import/fund-settings.rules';
 import {
-  MAX_SEARCH_LENGTH,
   type ManagedFund,
   type ManagedFundQuery,
 } from '@hecang/domain/market-import/fund-settings.schema';

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import {
   correctNews,
   getListNewsForStaffQueryKey,
@@ -6,7 +7,6 @@ import {
   restoreNews,
   withdrawNews,
 } from '@hecang/api-client/staff-news';
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/news/news.rules';
 import {
   newsDraftSchema,
   type NewsQuery,

@@ -1,5 +1,5 @@
+import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import { useListFunds } from '@hecang/api-client/fund';
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/fund/fund-query.schema';
 import type { Fund } from '@hecang/domain/fund/fund.schema';
 import { keepPreviousData } from '@tanstack/react-query';
 import { Select, type SelectProps } from 'antd';

@@ -1,5 +1,4 @@
 import { BOARD_KINDS, type BoardKind } from '@hecang/domain/community/board.rules';
-import { MAX_BOARD_SEARCH_LENGTH } from '@hecang/domain/community/board.schema';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +34,6 @@ export function BoardFinder({ on, onPick }: BoardFinderProps): ReactNode {
         on={on}
         label={t('search')}
         placeholder={t('searchHint')}
-        maxLength={MAX_BOARD_SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
         className={q ? 'mb-1.5' : ''}

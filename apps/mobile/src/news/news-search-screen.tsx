@@ -1,4 +1,3 @@
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/news/news.rules';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -32,7 +31,6 @@ export function NewsSearchScreen(): ReactNode {
         autoFocus
         label={t('title')}
         placeholder={t('placeholder')}
-        maxLength={MAX_SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
         className="mb-1.5"

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ export function SearchBar({ on = 'page', className = '', ...input }: SearchBarPr
       <Input
         role="searchbox"
         enterKeyHint="search"
-        maxLength={40}
+        maxLength={MAX_SEARCH_LENGTH}
         className="h-11 flex-1 font-regular text-body"
         {...input}
       />

@@ -7,14 +7,13 @@ import {
   type BacktestQuery,
   type HoldingOdds,
 } from '@hecang/domain/backtest/backtest.schema';
-import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import { BEFORE_ANY_FUND } from '@hecang/domain/fund/period.rules';
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { GuestOrSignedIn, UserId } from '../auth/session.decorators';
 import { Catalogue } from '../catalogue/catalogue';
 import { Database } from '../platform/database/database';
 import { wholePage } from '../platform/database/page';
-import { Replies } from '../platform/http/route.decorators';
+import { Replies, FundCode } from '../platform/http/route.decorators';
 import { BacktestPlanUseCase } from './backtest-plan.usecase';
 import { readFundPast } from './fund-past';
 import { holdingOdds } from './holding-odds.rules';
@@ -31,7 +30,7 @@ export class BacktestController {
   @Get('backtest')
   @Replies(backtestSchema)
   async getBacktest(
-    @Param('code', { schema: fundCodeSchema }) code: string,
+    @FundCode() code: string,
     @Query({ schema: backtestQuerySchema }) query: BacktestQuery,
     @UserId() userId?: string,
   ): Promise<Backtest> {
@@ -41,7 +40,7 @@ export class BacktestController {
   @Get('holding-odds')
   @Replies(pageSchema(holdingOddsSchema))
   async listHoldingOdds(
-    @Param('code', { schema: fundCodeSchema }) code: string,
+    @FundCode() code: string,
     @UserId() userId?: string,
   ): Promise<Page<HoldingOdds>> {
     const fund = await this.catalogue.require(userId, code);

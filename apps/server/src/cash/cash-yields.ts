@@ -1,6 +1,6 @@
-import { daysBetween, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { CashYield } from '@hecang/domain/cash/cash-yield.schema';
-import { sevenDayYield, YIELD_DAYS } from '@hecang/domain/fund/seven-day-yield.rules';
+import { YIELD_DAYS, yieldOfWeek } from '@hecang/domain/fund/seven-day-yield.rules';
 import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../platform/database/database';
 import { SETTINGS, type Settings } from '../platform/settings';
@@ -9,10 +9,8 @@ import { listLatestYields } from './cash-yield.queries';
 /** A feed may give only the daily income. `days` run newest first. */
 function withSevenDayYield(day: CashYield, index: number, days: CashYield[]): CashYield {
   if (day.sevenDayYield !== null) return day;
-  const incomes = days
-    .slice(index, index + YIELD_DAYS)
-    .flatMap((each) => (daysBetween(each.date, day.date) < YIELD_DAYS ? each.incomePer10k : []));
-  return { ...day, sevenDayYield: sevenDayYield(incomes.reverse()) };
+  const week = days.slice(index, index + YIELD_DAYS).reverse();
+  return { ...day, sevenDayYield: yieldOfWeek(day.date, week) };
 }
 
 /** What the money fund behind the cash account has published. */

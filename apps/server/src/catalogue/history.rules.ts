@@ -1,8 +1,8 @@
-import { daysBetween, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import { type BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Distribution, FundDay } from '@hecang/domain/fund/fund-history.schema';
 import { MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
 import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
-import { sevenDayYield, YIELD_DAYS } from '@hecang/domain/fund/seven-day-yield.rules';
+import { YIELD_DAYS, yieldOfWeek } from '@hecang/domain/fund/seven-day-yield.rules';
 import {
   growthSeries,
   positionAt,
@@ -28,8 +28,8 @@ export function returnsSince(
 }
 
 function yieldOn(day: PublishedDay, latestDays: readonly PublishedDay[]): Decimal | null {
-  const week = latestDays.filter(({ date }) => daysBetween(date, day.date) < YIELD_DAYS);
-  return day.statedYield ?? sevenDayYield(week.map(({ value }) => value));
+  const week = latestDays.map(({ date, value }) => ({ date, incomePer10k: value }));
+  return day.statedYield ?? yieldOfWeek(day.date, week);
 }
 
 /** Takes consecutive days, oldest first. The earliest lack what needs the days before them. */

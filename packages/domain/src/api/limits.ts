@@ -8,3 +8,4 @@ export const MAX_WATCHED = MAX_CODES;
 export const MAX_POSITION = 2 ** 31 - 1;
 /** Counting unread notices stops here. */
 export const MAX_UNREAD_COUNT = 100;
+export const MAX_SEARCH_LENGTH = 60;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SEARCH_LENGTH } from './limits';
 import { idSchema } from './id.schema';
 
 export const PAGE_SIZE = 20;
@@ -25,3 +26,8 @@ export function optionalParam<Value>(
 /** For lists that run newest first and page by id. */
 export const pageQuerySchema = z.object({ cursor: optionalParam(idSchema) });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const searchSchema = z
+  .string()
+  .trim()
+  .max(MAX_SEARCH_LENGTH, `最多输入 ${MAX_SEARCH_LENGTH} 个字`);

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { optionalParam, pageQuerySchema } from '../api/page.schema';
+import { optionalParam, pageQuerySchema, searchSchema } from '../api/page.schema';
 import { BOARD_KINDS } from './board.rules';
-
-export const MAX_BOARD_SEARCH_LENGTH = 40;
 
 export const boardIdSchema = z.string().regex(/^(fund|company)-\d{5,6}$/, '讨论区编号格式不正确');
 
@@ -37,6 +35,6 @@ export const boardQuerySchema = z.object({
 export type BoardQuery = z.infer<typeof boardQuerySchema>;
 
 export const boardSearchSchema = pageQuerySchema.extend({
-  q: z.string().trim().max(MAX_BOARD_SEARCH_LENGTH, '搜索内容过长').default(''),
+  q: searchSchema.default(''),
 });
 export type BoardSearch = z.infer<typeof boardSearchSchema>;

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { dateSchema } from '../calendar/calendar.schema';
-import { decimalSchema } from '../number/decimal.schema';
+import { decimalSchema, figureSchema } from '../number/decimal.schema';
 import { fundDetailSchema } from './fund.schema';
 import { indexNameSchema } from './quote.schema';
-
-const figureSchema = decimalSchema.nullable();
 
 export const distributionSchema = z.object({
   date: dateSchema,

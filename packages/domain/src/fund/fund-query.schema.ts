@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { RISK_LEVELS } from '../account/risk.rules';
 import { idSchema } from '../api/id.schema';
 import { MAX_CODES } from '../api/limits';
-import { optionalParam } from '../api/page.schema';
+import { optionalParam, searchSchema } from '../api/page.schema';
 import { dateSchema } from '../calendar/calendar.schema';
 import { FUND_TYPES, fundCodeSchema } from './fund-terms.schema';
 import { BEFORE_ANY_FUND, CHART_PERIODS, RETURN_PERIODS } from './period.rules';
 import { indexCodeSchema } from './quote.schema';
 
-export const MAX_SEARCH_LENGTH = 60;
 export const MAX_COMPARED = 4;
 
 /** A query parameter such as `R1,R2`. */
@@ -25,17 +24,16 @@ function commaList<Item extends string>(
 }
 
 const flagSchema = z.enum(['true', 'false']).transform((flag) => flag === 'true');
-const wordsSchema = z.string().max(MAX_SEARCH_LENGTH, `最多输入 ${MAX_SEARCH_LENGTH} 个字`);
 
 export const fundQuerySchema = z.object({
-  q: optionalParam(wordsSchema),
+  q: optionalParam(searchSchema),
   type: optionalParam(z.enum(FUND_TYPES)),
   risk: optionalParam(commaList(z.enum(RISK_LEVELS), RISK_LEVELS.length)),
   discounted: optionalParam(flagSchema),
   buyable: optionalParam(flagSchema),
   /** These funds, all on one page. */
   codes: optionalParam(commaList(fundCodeSchema, MAX_CODES)),
-  manager: optionalParam(wordsSchema),
+  manager: optionalParam(searchSchema),
   companyId: optionalParam(idSchema),
   trackedIndex: optionalParam(indexCodeSchema),
   period: optionalParam(z.enum(RETURN_PERIODS)),

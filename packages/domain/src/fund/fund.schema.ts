@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { pageSchema } from '../api/page.schema';
 import { dateSchema } from '../calendar/calendar.schema';
-import { decimalSchema } from '../number/decimal.schema';
+import { decimalSchema, figureSchema } from '../number/decimal.schema';
 import { fundTermsSchema } from './fund-terms.schema';
 import { byPeriod } from './period.rules';
 import { estimateFieldsSchema, indexNameSchema } from './quote.schema';
 
-const figureSchema = decimalSchema.nullable();
 const returnsSchema = z.object(byPeriod(() => figureSchema)).meta({ id: 'PeriodReturns' });
 
 export const fundSchema = fundTermsSchema

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { daysBetween, type BusinessDate } from '../calendar/business-date';
 import type { Decimal } from '../number/decimal';
 
 export const YIELD_DAYS = 7;
@@ -15,4 +16,13 @@ export function sevenDayYield(incomesPer10k: readonly Decimal[]): Decimal | null
   return Big(growth ** (365 / YIELD_DAYS) - 1)
     .round(5)
     .toFixed(5);
+}
+
+/** The yield on `date` from the days up to it, oldest first. A gap in that week makes it unknown. */
+export function yieldOfWeek(
+  date: BusinessDate,
+  days: readonly { date: BusinessDate; incomePer10k: Decimal }[],
+): Decimal | null {
+  const week = days.filter((day) => daysBetween(day.date, date) < YIELD_DAYS);
+  return sevenDayYield(week.map((day) => day.incomePer10k));
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { riskLevelSchema } from '../account/account.schema';
-import { optionalParam } from '../api/page.schema';
+import { optionalParam, searchSchema } from '../api/page.schema';
 import {
   FUND_STATUSES,
   FUND_TYPES,
@@ -61,10 +61,8 @@ export const managedFundSchema = fundTermsSchema
   .meta({ id: 'ManagedFund' });
 export type ManagedFund = z.infer<typeof managedFundSchema>;
 
-export const MAX_SEARCH_LENGTH = 50;
-
 export const managedFundQuerySchema = z.object({
-  q: optionalParam(z.string().trim().max(MAX_SEARCH_LENGTH, '搜索内容过长')),
+  q: optionalParam(searchSchema),
   type: optionalParam(z.enum(FUND_TYPES)),
   status: optionalParam(z.enum(FUND_STATUSES)),
   cursor: optionalParam(fundCodeSchema),

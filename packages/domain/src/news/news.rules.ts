@@ -11,4 +11,3 @@ export type NewsCategory = (typeof NEWS_CATEGORIES)[number];
 
 /** New items are counted up to here. */
 export const MAX_NEW_ITEMS = 99;
-export const MAX_SEARCH_LENGTH = 40;

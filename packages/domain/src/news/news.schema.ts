@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { idSchema } from '../api/id.schema';
-import { optionalParam, pageQuerySchema } from '../api/page.schema';
+import { optionalParam, pageQuerySchema, searchSchema } from '../api/page.schema';
 import { requiredText } from '../api/text.schema';
 import { instantSchema } from '../calendar/calendar.schema';
 import { fundCodeSchema } from '../fund/fund-terms.schema';
 import { fundSchema } from '../fund/fund.schema';
-import { MAX_SEARCH_LENGTH, NEWS_CATEGORIES } from './news.rules';
+import { NEWS_CATEGORIES } from './news.rules';
 
 const MAX_LINKED_FUNDS = 20;
 
@@ -38,7 +38,7 @@ export type StaffNewsItem = z.infer<typeof staffNewsItemSchema>;
 export const newsQuerySchema = pageQuerySchema.extend({
   category: optionalParam(categorySchema),
   fundCode: optionalParam(fundCodeSchema),
-  q: optionalParam(z.string().trim().max(MAX_SEARCH_LENGTH, '搜索内容过长')),
+  q: optionalParam(searchSchema),
 });
 export type NewsQuery = z.infer<typeof newsQuerySchema>;
 

@@ -5,6 +5,9 @@ import type { Decimal } from './decimal';
 /** A decimal string in a reply. */
 export const decimalSchema = z.string();
 
+/** One that may be unknown. */
+export const figureSchema = decimalSchema.nullable();
+
 const UPPER_LIMIT = '1000000000';
 const PLAIN_OR_GROUPED = /^(?=.*\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
 

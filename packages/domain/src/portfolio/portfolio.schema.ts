@@ -7,9 +7,7 @@ import { dateSchema } from '../calendar/calendar.schema';
 import { fundTermsSchema } from '../fund/fund-terms.schema';
 import { indexNameSchema } from '../fund/quote.schema';
 import { holdingDetailSchema } from '../holding/holding.schema';
-import { decimalSchema } from '../number/decimal.schema';
-
-const figureSchema = decimalSchema.nullable();
+import { decimalSchema, figureSchema } from '../number/decimal.schema';
 
 export const institutionSchema = z
   .object({ id: z.string(), name: z.string(), introduction: z.string() })

@@ -1,6 +1,5 @@
 import { pageSchema, type Page } from '@hecang/domain/api/page.schema';
 import { dateSchema } from '@hecang/domain/calendar/calendar.schema';
-import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import {
   flaggedNavQuerySchema,
   flaggedNavSchema,
@@ -13,7 +12,7 @@ import { Body, Controller, Get, Param, Post, Query } from '@nestjs/common';
 import { Calendar } from '../../calendar/calendar';
 import { RefreshFiguresUseCase } from '../../market/refresh-figures.usecase';
 import { Database } from '../../platform/database/database';
-import { Replies, RepliesNothing } from '../../platform/http/route.decorators';
+import { Replies, RepliesNothing, FundCode } from '../../platform/http/route.decorators';
 import type { StaffActor } from '../../staff/staff-actor';
 import { CurrentStaff, Staff } from '../../staff/staff.decorators';
 import { pageFlaggedNavs } from './flagged-nav.queries';
@@ -41,7 +40,7 @@ export class FlaggedNavController {
   @RepliesNothing()
   async reviewNav(
     @CurrentStaff() staff: StaffActor,
-    @Param('code', { schema: fundCodeSchema }) fundCode: string,
+    @FundCode() fundCode: string,
     @Param('date', { schema: dateSchema }) date: string,
     @Body({ schema: navReviewSchema }) review: NavReview,
   ): Promise<void> {

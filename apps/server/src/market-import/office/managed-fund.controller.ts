@@ -1,6 +1,5 @@
 import { pageSchema, type Page } from '@hecang/domain/api/page.schema';
 import { oldestFreshNavDate, reasonNotBuyable } from '@hecang/domain/fund/fund-terms.rules';
-import { fundCodeSchema } from '@hecang/domain/fund/fund-terms.schema';
 import {
   fundSettingsSchema,
   managedFundQuerySchema,
@@ -9,11 +8,11 @@ import {
   type ManagedFund,
   type ManagedFundQuery,
 } from '@hecang/domain/market-import/fund-settings.schema';
-import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Put, Query } from '@nestjs/common';
 import { Calendar } from '../../calendar/calendar';
 import { findFundTerms } from '../../market/fund-terms.queries';
 import { Database } from '../../platform/database/database';
-import { Replies, RepliesNothing } from '../../platform/http/route.decorators';
+import { Replies, RepliesNothing, FundCode } from '../../platform/http/route.decorators';
 import type { StaffActor } from '../../staff/staff-actor';
 import { CurrentStaff, Staff } from '../../staff/staff.decorators';
 import { ChangeFundSettingsUseCase } from './change-fund-settings.usecase';
@@ -51,7 +50,7 @@ export class ManagedFundController {
   @RepliesNothing()
   async changeFundSettings(
     @CurrentStaff() staff: StaffActor,
-    @Param('code', { schema: fundCodeSchema }) code: string,
+    @FundCode() code: string,
     @Body({ schema: fundSettingsSchema }) settings: FundSettings,
   ): Promise<void> {
     await staff.audited(
