@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Banner } from '../ui/Banner';
-import { TextButton } from '../ui/TextButton';
 import { useAssessment } from './use-assessment';
 
 export function AssessmentReminder(): ReactNode {
@@ -13,15 +12,12 @@ export function AssessmentReminder(): ReactNode {
   const assessment = useAssessment();
   if (!assessment?.due) return null;
   const day = monthDay(assessment.validThrough);
+  const action = { label: t('retake'), onPress: () => navigation.navigate('Assessment') };
   return (
-    <Banner icon={TriangleAlert} text={assessment.expired ? t('expired') : t('expiring', { day })}>
-      <TextButton
-        label={t('retake')}
-        tone="gold"
-        chevron
-        className="-mb-3"
-        onPress={() => navigation.navigate('Assessment')}
-      />
-    </Banner>
+    <Banner
+      icon={TriangleAlert}
+      text={assessment.expired ? t('expired') : t('expiring', { day })}
+      action={action}
+    />
   );
 }

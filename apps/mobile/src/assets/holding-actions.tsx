@@ -3,10 +3,8 @@ import type { HoldingDetail } from '@hecang/domain/holding/holding.schema';
 import { reasonNotSellable } from '@hecang/domain/order/sale.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { useTradingBlock } from '../trade-proof/use-trading-block';
-import { Button } from '../ui/Button';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { Footnote } from '../ui/Footnote';
 import { isHeld } from './is-held';
 
@@ -16,29 +14,18 @@ export function HoldingActions({ holding }: { holding: HoldingDetail }): ReactNo
   const code = holding.fundCode;
   const isPrivate = holding.fundType === 'private';
   const fund = useGetFund(code).data;
-  const sellBlock = useTradingBlock() ?? reasonNotSellable(holding.terms);
-  const buyBlock = sellBlock ?? fund?.reasonNotBuyable ?? null;
+  const sell = {
+    label: t('sell'),
+    blockedBy: reasonNotSellable(holding.terms),
+    onPress: () => navigate('Redeem', { code }),
+  };
   if (holding.portfolioId !== null) return <Footnote text={t('inPortfolio')} />;
   return (
-    <>
-      {buyBlock !== null && <Footnote text={buyBlock} />}
-      <View className="flex-row gap-3">
-        {isHeld(holding) && (
-          <Button
-            label={t('sell')}
-            variant="secondary"
-            disabled={sellBlock !== null}
-            onPress={() => navigate('Redeem', { code })}
-            className="flex-1"
-          />
-        )}
-        <Button
-          label={t(isPrivate ? 'subscribe' : 'buy')}
-          disabled={buyBlock !== null}
-          onPress={() => navigate(isPrivate ? 'Subscribe' : 'Buy', { code })}
-          className="flex-1"
-        />
-      </View>
-    </>
+    <TradeButtons
+      label={t(isPrivate ? 'subscribe' : 'buy')}
+      blockedBy={sell.blockedBy ?? fund?.reasonNotBuyable}
+      onPress={() => navigate(isPrivate ? 'Subscribe' : 'Buy', { code })}
+      lesser={isHeld(holding) && sell}
+    />
   );
 }

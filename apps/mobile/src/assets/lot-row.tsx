@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../core/time/business-time';
 import { formatUnits } from '../format/amount-words';
-import { formatAmount, formatPercent } from '../format/figures';
+import { formatAmount, formatRate, UNKNOWN } from '../format/figures';
 import { formatPastDay } from '../format/moments';
 import { useMask } from '../ui/Amount';
 import { MoneyRow } from '../ui/MoneyRow';
@@ -16,8 +16,8 @@ import { MoneyRow } from '../ui/MoneyRow';
 interface LotRowProps {
   lot: Lot;
   fund: FundTerms;
-  /** Those of a sale placed now. */
-  saleDates: OrderDates;
+  /** Those of a sale placed now. Absent while next year's calendar is awaited. */
+  saleDates?: OrderDates;
 }
 
 export function LotRow({ lot, fund, saleDates }: LotRowProps): ReactNode {
@@ -25,12 +25,13 @@ export function LotRow({ lot, fund, saleDates }: LotRowProps): ReactNode {
   const today = useToday();
 
   function costOfSelling(): string {
+    if (!saleDates) return UNKNOWN;
     const from = sellableFrom(lot, fund.holdingDays);
     if (from > saleDates.tradeDate)
       return t('lots.sellableFrom', { day: formatPastDay(from, today) });
     const daysHeld = daysBetween(lot.confirmDate, saleDates.confirmDate);
     const rate = redemptionRate(fund.redemptionLadder, daysHeld);
-    return Big(rate).eq(0) ? t('lots.free') : t('lots.rate', { rate: formatPercent(rate) });
+    return Big(rate).eq(0) ? t('lots.free') : t('lots.rate', { rate: formatRate(rate) });
   }
 
   return (

@@ -1,21 +1,19 @@
 import { useGetBacktest } from '@hecang/api-client/backtest';
 import { useGetFund } from '@hecang/api-client/fund';
 import { amountSchema } from '@hecang/domain/number/decimal.schema';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOnline } from '../core/api/connectivity';
+import { useLastWhileLoading } from '../core/api/use-last-while-loading';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { draftParams, scheduleIn, USUAL_AMOUNTS, type DraftParams } from '../plan/plan-draft';
 import { ScheduleFields } from '../plan/schedule-fields';
-import { useTradingBlock } from '../trade-proof/use-trading-block';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { AmountField } from '../ui/AmountField';
-import { Button } from '../ui/Button';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
-import { Footnote, PastReturnsNote } from '../ui/Footnote';
+import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
@@ -34,14 +32,13 @@ export function BacktestScreen({ code, ...draft }: DraftParams & { code: string 
   const { t } = useTranslation(['backtest', 'plan']);
   const { push } = useAppNavigation();
   const fund = useGetFund(code).data;
-  const block = useTradingBlock() ?? fund?.reasonNotBuyable ?? null;
   const field = useQuantityField(amountSchema, () => null, draft.amount ?? USUAL_AMOUNT);
   const [schedule, setSchedule] = useState(scheduleIn(draft));
   const [months, setMonths] = useState(USUAL_SPAN);
   const [reinvests, setReinvests] = useState(false);
 
   const amount = useSettledText(field.value ?? '') ?? '';
-  const placeholderData = useOnline() ? keepPreviousData : undefined;
+  const placeholderData = useLastWhileLoading();
   const query = useGetBacktest(
     code,
     { ...schedule, amount, months, dividendMode: reinvests ? 'reinvest' : 'cash' },
@@ -54,10 +51,7 @@ export function BacktestScreen({ code, ...draft }: DraftParams & { code: string 
     <Screen
       title={t('title')}
       footer={
-        <>
-          {block !== null && <Footnote text={block} />}
-          <Button label={t('start')} disabled={block !== null} onPress={start} />
-        </>
+        <TradeButtons label={t('start')} blockedBy={fund?.reasonNotBuyable} onPress={start} />
       }
     >
       <Card title={fund?.name} className="pb-2">

@@ -3,8 +3,8 @@ import { MAX_CARDS } from '@hecang/domain/payment/bank-card.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
-import { Button } from '../ui/Button';
 import { Footnote } from '../ui/Footnote';
 import { HeroCard } from '../ui/HeroCard';
 import { QueryView } from '../ui/QueryView';
@@ -18,16 +18,12 @@ export function CardsScreen(): ReactNode {
   const cards = useListCards();
   const block = useTradingBlock();
   const full = cards.data?.items.length === MAX_CARDS;
-  const whyNotAdd = block ?? (full ? t('full', { max: MAX_CARDS }) : null);
   const footer = (
-    <>
-      {whyNotAdd !== null && <Footnote text={whyNotAdd} />}
-      <Button
-        label={t('add')}
-        disabled={whyNotAdd !== null}
-        onPress={() => navigation.navigate('AddCard')}
-      />
-    </>
+    <TradeButtons
+      label={t('add')}
+      blockedBy={full ? t('full', { max: MAX_CARDS }) : null}
+      onPress={() => navigation.navigate('AddCard')}
+    />
   );
   return (
     <Screen title={t('title')} footer={footer}>

@@ -5,11 +5,9 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../core/time/business-time';
-import { useTradingBlock } from '../trade-proof/use-trading-block';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { FailureBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Footnote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { toast } from '../ui/Toast';
@@ -30,7 +28,7 @@ export function DraftPlan(): ReactNode {
   const need = { amount: useSettledText(amount.value ?? '') ?? '', date };
   const enabled = need.amount !== '';
   const query = usePreviewCashPlan(need, { query: { ...KEPT_FRESH, gcTime: 0, enabled } });
-  const [openStep, block] = [useOpenStep(), useTradingBlock()];
+  const openStep = useOpenStep();
   const saving = useFollowCashPlan();
   const follow = (next: () => void): void =>
     saving.mutate(
@@ -45,11 +43,9 @@ export function DraftPlan(): ReactNode {
   const footer = (
     <>
       <FailureBanner error={saving.error} />
-      {block !== null && <Footnote text={block} />}
-      <Button
+      <TradeButtons
         label={t('follow')}
         busy={saving.isPending}
-        disabled={block !== null}
         onPress={() => follow(() => toast(t('followed')))}
       />
     </>

@@ -10,7 +10,6 @@ import { formatAmount, formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Banner } from '../ui/Banner';
 import { HeroCard, HeroStats, HeroTotal, type HeroStat } from '../ui/HeroCard';
-import { TextButton } from '../ui/TextButton';
 
 interface PlanSummaryProps {
   plan: CashPlan;
@@ -24,18 +23,10 @@ function ShortfallBanner({ plan: { late, lacking }, onDate }: PlanSummaryProps):
   const lack = Big(lacking).gt(0) ? t('lacking', { amount: mask(formatYuan(lacking)) }) : '';
   if (!late) return <Banner text={lack} />;
   const words = { amount: mask(formatYuan(late.amount)), day: dayText(late.date) };
-  return (
-    <Banner text={t(lack ? 'partlyLate' : 'late', words) + lack}>
-      {onDate && needDateFault(late.date, today) === null && (
-        <TextButton
-          label={t('useDate', { day: monthDay(late.date) })}
-          chevron
-          onPress={() => onDate(late.date)}
-          className="-mb-2.5"
-        />
-      )}
-    </Banner>
-  );
+  const canMove = onDate && needDateFault(late.date, today) === null;
+  const label = t('useDate', { day: monthDay(late.date) });
+  const action = canMove ? { label, onPress: () => onDate(late.date) } : undefined;
+  return <Banner text={t(lack ? 'partlyLate' : 'late', words) + lack} action={action} />;
 }
 
 export function PlanSummary({ plan, onDate }: PlanSummaryProps): ReactNode {

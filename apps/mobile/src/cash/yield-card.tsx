@@ -1,9 +1,9 @@
 import { useListCashYields } from '@hecang/api-client/cash';
 import type { CashYield } from '@hecang/domain/cash/cash-yield.schema';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLastWhileLoading } from '../core/api/use-last-while-loading';
 import { formatNav, formatPercent, formatYield } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
@@ -56,7 +56,8 @@ function YieldHistory({ days, children }: PropsWithChildren<{ days: CashYield[] 
 export function YieldCard(): ReactNode {
   const { t } = useTranslation('cash', { keyPrefix: 'chart' });
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
-  const yields = useListCashYields({ period }, { query: { placeholderData: keepPreviousData } });
+  const placeholderData = useLastWhileLoading();
+  const yields = useListCashYields({ period }, { query: { placeholderData } });
   const options = PERIODS.map((value) => ({ value, label: t(value) }));
   return (
     <QueryView query={yields}>

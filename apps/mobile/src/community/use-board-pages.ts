@@ -7,7 +7,6 @@ import {
 import type { Page } from '@hecang/domain/api/page.schema';
 import type { BoardKind } from '@hecang/domain/community/board.rules';
 import type { Board } from '@hecang/domain/community/board.schema';
-import { useOnline } from '../core/api/connectivity';
 import { usePages, type Pages } from '../core/api/use-pages';
 
 /** The boards that match `q`, or else the busiest of a kind. */
@@ -18,5 +17,5 @@ export const useBoardPages = ({ q, kind }: { q?: string; kind?: BoardKind }): Pa
       q
         ? searchBoards({ q, cursor }, undefined, signal)
         : listBoards({ kind, cursor }, undefined, signal),
-    { keepWhileLoading: useOnline() },
+    { keepWhileLoading: true },
   );

@@ -3,26 +3,27 @@ import { bandsOf, purchaseFault } from '@hecang/domain/deposit/deposit.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { Card } from '../ui/Card';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { OfferDetails } from './offer-details';
-import { OfferFooter } from './offer-footer';
 import { QuotaBar } from './quota-bar';
 
 export function FixedIncomeProductScreen({ id }: { id: string }): ReactNode {
-  const { t } = useTranslation('deposit', { keyPrefix: 'fixed' });
+  const { t } = useTranslation('deposit');
   const navigation = useAppNavigation();
   const query = useGetFixedIncome(id);
   const footer = query.data && (
-    <OfferFooter
+    <TradeButtons
+      label={t('offer.buy')}
       blockedBy={purchaseFault(query.data)?.reason}
-      onBuy={() => navigation.navigate('BuyFixedIncome', { id })}
+      onPress={() => navigation.navigate('BuyFixedIncome', { id })}
     />
   );
   return (
-    <Screen title={t('productTitle')} footer={footer}>
+    <Screen title={t('fixed.productTitle')} footer={footer}>
       <QueryView query={query}>
         {(product) => (
           <OfferDetails
@@ -31,7 +32,7 @@ export function FixedIncomeProductScreen({ id }: { id: string }): ReactNode {
             terms={bandsOf(product.terms)}
             onChoose={(days) => navigation.navigate('BuyFixedIncome', { id, days: String(days) })}
           >
-            <Card title={t('about')}>
+            <Card title={t('fixed.about')}>
               <Text size="label" tone="secondary" className="mb-3">
                 {product.description}
               </Text>

@@ -1,13 +1,11 @@
 import type { ListFundsParams } from '@hecang/api-client/api.schemas';
 import { getListFundsQueryKey, listFunds } from '@hecang/api-client/fund';
 import type { FundPage } from '@hecang/domain/fund/fund.schema';
-import { useOnline } from '../core/api/connectivity';
 import { usePages, type Pages } from '../core/api/use-pages';
 
 export const useFundPages = (params: ListFundsParams): Pages<FundPage> =>
   usePages(
     getListFundsQueryKey(params),
     (cursor, signal) => listFunds({ ...params, cursor }, undefined, signal),
-    // Offline, the last list would stay for good under filters that it does not meet.
-    { keepWhileLoading: useOnline() },
+    { keepWhileLoading: true },
   );

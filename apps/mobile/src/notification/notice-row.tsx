@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../core/time/business-time';
 import { formatMoment } from '../format/moments';
+import { useSentenceMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -29,7 +30,8 @@ const ICONS: Record<NoticeTopic, LucideIcon> = {
 
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {
   const { t } = useTranslation('notification');
-  const { topic, title, body, read } = notice;
+  const { topic, title, read } = notice;
+  const body = useSentenceMask()(notice.body);
   const time = formatMoment(notice.createdAt, useToday());
   const spoken = [!read && t('unread'), title, body, time].filter(Boolean).join(' ');
   return (

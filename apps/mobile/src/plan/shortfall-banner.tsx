@@ -9,7 +9,6 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Banner } from '../ui/Banner';
-import { TextButton } from '../ui/TextButton';
 
 export function ShortfallBanner({ plan: { source, amount, failures } }: { plan: Plan }): ReactNode {
   const { t } = useTranslation('plan', { keyPrefix: 'detail' });
@@ -21,15 +20,8 @@ export function ShortfallBanner({ plan: { source, amount, failures } }: { plan: 
     return record ? <Banner text={record} /> : null;
 
   const lacking = toMoney(Big(amount).minus(balance));
+  const action = { label: t('topUp'), onPress: () => navigate('TopUp', { amount: lacking }) };
   return (
-    <Banner text={t('short', { amount: mask(formatYuan(lacking)) }) + record}>
-      <TextButton
-        label={t('topUp')}
-        tone="gold"
-        chevron
-        className="-mb-3 -mt-1"
-        onPress={() => navigate('TopUp', { amount: lacking })}
-      />
-    </Banner>
+    <Banner text={t('short', { amount: mask(formatYuan(lacking)) }) + record} action={action} />
   );
 }

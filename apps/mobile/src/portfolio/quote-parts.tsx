@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDayText } from '../core/time/use-day-text';
 import { formatAmount, formatYuan } from '../format/figures';
+import { useMask } from '../ui/Amount';
 import { Banner } from '../ui/Banner';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
@@ -37,17 +38,18 @@ export function WaitAndSaveBanner({
 
 function MoveRow({ of, move }: Pick<QuoteProps, 'of'> & { move: PricedMove }): ReactNode {
   const { t } = useTranslation(['portfolio', 'trade']);
+  const mask = useMask();
   const fees = t(move.targetName ? 'quote.bothFees' : 'quote.redemptionFee', {
-    units: formatAmount(move.units),
-    fee: formatYuan(move.redemptionFee),
-    subscriptionFee: formatYuan(move.subscriptionFee),
+    units: mask(formatAmount(move.units)),
+    fee: mask(formatYuan(move.redemptionFee)),
+    subscriptionFee: mask(formatYuan(move.subscriptionFee)),
   });
   return (
     <View className="gap-0.5 py-3">
       <View className="flex-row items-center justify-between gap-3">
         <FundName name={move.fundName} size="label" />
         <Text size="label" strong>
-          {formatYuan(move.proceeds)}
+          {mask(formatYuan(move.proceeds))}
         </Text>
       </View>
       {of === 'rebalance' && (

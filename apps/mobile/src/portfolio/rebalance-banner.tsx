@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Banner } from '../ui/Banner';
-import { TextButton } from '../ui/TextButton';
 import { useOwnPortfolio } from './use-own-portfolios';
 
 export function RebalanceBanner({ id }: { id: string }): ReactNode {
@@ -13,14 +12,12 @@ export function RebalanceBanner({ id }: { id: string }): ReactNode {
   const { navigate } = useAppNavigation();
   const own = useOwnPortfolio(id);
   if (!own || !awaitsRebalance(own)) return null;
+  const action = { label: t('open'), onPress: () => navigate('Rebalance', { id }) };
   return (
-    <Banner icon={ArrowLeftRight} text={t('due', { day: monthDay(own.publishedOn) })}>
-      <TextButton
-        label={t('open')}
-        chevron
-        onPress={() => navigate('Rebalance', { id })}
-        className="-mb-3 -mt-1.5"
-      />
-    </Banner>
+    <Banner
+      icon={ArrowLeftRight}
+      text={t('due', { day: monthDay(own.publishedOn) })}
+      action={action}
+    />
   );
 }

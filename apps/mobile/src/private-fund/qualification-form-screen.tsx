@@ -6,9 +6,8 @@ import {
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTradingBlock } from '../trade-proof/use-trading-block';
+import { TradeButtons } from '../trade-proof/trade-buttons';
 import { Banner, FailureBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
@@ -22,14 +21,13 @@ import { useQualificationForm, type QualificationForm } from './use-qualificatio
 
 function Footer({ form }: { form: QualificationForm }): ReactNode {
   const { t } = useTranslation('privateFund');
-  const block = useTradingBlock() ?? (form.proof ? null : t('proof.missing'));
+  const blockedBy = form.proof ? null : t('proof.missing');
   const busy = form.percentSent !== undefined;
   const label = busy ? t('qualify.uploading', { percent: form.percentSent }) : t('qualify.submit');
   return (
     <>
       <FailureBanner error={form.error} />
-      {block !== null && <Footnote text={block} />}
-      <Button label={label} busy={busy} disabled={block !== null} onPress={form.submit} />
+      <TradeButtons label={label} busy={busy} blockedBy={blockedBy} onPress={form.submit} />
     </>
   );
 }

@@ -1,10 +1,8 @@
 import { spanAround, spansOver } from '@hecang/domain/insight/span.rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useToday } from '../core/time/business-time';
 import { ChipGroup } from '../ui/Chip';
-import { Footnote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { FeeBillCards } from './fee-bill-cards';
@@ -21,14 +19,11 @@ export function FeeBillScreen(): ReactNode {
     .map(({ from }) => ({ value: from, label: cellName(from, 'yearly') }))
     .reverse();
   return (
-    <Screen title={t('title')}>
-      <View className="-my-1.5">
-        <ChipGroup label={t('years')} options={options} value={newYearsDay} onChange={choose} />
-      </View>
+    <Screen title={t('title')} scroll={false}>
+      <ChipGroup label={t('years')} options={options} value={newYearsDay} onChange={choose} />
       <QueryView query={useFeeBill(spanAround(newYearsDay, 'yearly'))}>
         {(bill) => <FeeBillCards bill={bill} year={newYearsDay.slice(0, 4)} />}
       </QueryView>
-      <Footnote text={t('note')} />
     </Screen>
   );
 }

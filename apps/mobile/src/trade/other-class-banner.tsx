@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Banner } from '../ui/Banner';
-import { TextButton } from '../ui/TextButton';
 
 /** Says for how long a holding the fund's other class costs less. A switch keeps the amount. */
 export function OtherClassBanner({ code, amount }: { code: string; amount?: Decimal }): ReactNode {
@@ -28,14 +27,11 @@ export function OtherClassBanner({ code, amount }: { code: string; amount?: Deci
     if (spans.length === 0) return t('never', { letter });
     return t('cheaper', { letter, spans: spans.map(spanText).join(t('or')) });
   }
+  const action = {
+    label: t('switch', { letter }),
+    onPress: () => navigation.replace('Buy', { code: other.code, ...(amount && { amount }) }),
+  };
   return (
-    <Banner tone="primary" icon={Scale} text={verdict(whenCheaper(other, own))}>
-      <TextButton
-        label={t('switch', { letter })}
-        chevron
-        onPress={() => navigation.replace('Buy', { code: other.code, ...(amount && { amount }) })}
-        className="-mb-2.5"
-      />
-    </Banner>
+    <Banner tone="primary" icon={Scale} text={verdict(whenCheaper(other, own))} action={action} />
   );
 }

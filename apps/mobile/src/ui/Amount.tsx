@@ -23,6 +23,12 @@ export function useMask(): (amount: string) => string {
   return (amount) => (closed ? MASK : amount);
 }
 
+/** For a sentence that the server wrote: hides each `¥1,000.00` and `4,992.50 份` in it. */
+export function useSentenceMask(): (sentence: string) => string {
+  const mask = useMask();
+  return (sentence) => sentence.replace(/¥[\d,]+\.\d\d|[\d,]+\.\d\d(?= 份)/g, mask);
+}
+
 /** An investor's own money or units, which the eye hides. */
 export function Amount({ children, ...props }: TextProps & { children: string }): ReactNode {
   return <Text {...props}>{useMask()(children)}</Text>;

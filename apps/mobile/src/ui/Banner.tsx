@@ -6,11 +6,15 @@ import { reasonOf } from '../core/api/reason-of';
 import { Icon } from './Icon';
 import { TINTS, type TintedTone } from './Tag';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
+import type { Action } from './Touchable';
 
 interface BannerProps extends PropsWithChildren {
   text: string;
   icon?: LucideIcon;
   tone?: TintedTone;
+  /** What to do about it. */
+  action?: Action;
 }
 
 /** A caution, a tip or a failure. Children go under the text. */
@@ -18,6 +22,7 @@ export function Banner({
   text,
   icon = CircleAlert,
   tone = 'gold',
+  action,
   children,
 }: BannerProps): ReactNode {
   return (
@@ -33,6 +38,7 @@ export function Banner({
           {text}
         </Text>
         {children}
+        {action && <TextButton {...action} tone={tone} chevron className="-mb-3 -mt-1" />}
       </View>
     </View>
   );

@@ -19,10 +19,13 @@ export function SyncFailure(): ReactNode {
   const { t } = useTranslation(['watchlist', 'core']);
   const { edits, failure } = useEditQueue();
   if (!useOnline() || !failure) return null;
+  const action = { label: t('core:retry'), onPress: syncWatchlist };
   return (
-    <Banner tone="danger" text={t('unsynced', { count: edits.length, reason: failure })}>
-      <TextButton label={t('core:retry')} onPress={syncWatchlist} className="-mb-3 -ml-2" />
-    </Banner>
+    <Banner
+      tone="danger"
+      text={t('unsynced', { count: edits.length, reason: failure })}
+      action={action}
+    />
   );
 }
 

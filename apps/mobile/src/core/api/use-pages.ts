@@ -1,11 +1,11 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useLastWhileLoading } from './use-last-while-loading';
 
 export type Pages<Reply> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
@@ -15,12 +15,13 @@ export function usePages<Reply extends Page<unknown>>(
   readPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Reply>,
   options: { enabled?: boolean; keepWhileLoading?: boolean } = {},
 ): Pages<Reply> {
+  const last = useLastWhileLoading();
   return useInfiniteQuery({
     queryKey: [...queryKey, 'pages'],
     queryFn: ({ pageParam, signal }) => readPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
-    getNextPageParam: (last) => last.nextCursor,
+    getNextPageParam: (page) => page.nextCursor,
     enabled: options.enabled,
-    placeholderData: options.keepWhileLoading ? keepPreviousData : undefined,
+    placeholderData: options.keepWhileLoading ? last : undefined,
   });
 }

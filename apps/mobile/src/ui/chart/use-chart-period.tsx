@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOnline } from '../../core/api/connectivity';
+import { useLastWhileLoading } from '../../core/api/use-last-while-loading';
 import { ChipGroup } from '../Chip';
 
 interface PeriodChoice {
@@ -29,5 +29,5 @@ export function useChartPeriod(): PeriodChoice {
       />
     </View>
   );
-  return { period, periodChips, placeholderData: useOnline() ? keepPreviousData : undefined };
+  return { period, periodChips, placeholderData: useLastWhileLoading() };
 }
