@@ -46,7 +46,7 @@ export class CatalogueSnapshot {
   private readonly byCode: Map<string, Listing>;
   private readonly orders: Partial<Record<ReturnPeriod, Listing[]>> = {};
   private byFamily?: Map<string | undefined, Listing[]>;
-  private searchIndex?: SearchIndex<Listing>;
+  private searchIndex?: Promise<SearchIndex<Listing>>;
   private readonly answers = new LRUCache<string, Listing[]>({
     max: MAX_REMEMBERED_LISTS,
     maxSize: MAX_REMEMBERED_ROWS,
@@ -64,11 +64,11 @@ export class CatalogueSnapshot {
       .filter((fund) => isVisibleTo(audience, fund));
   }
 
-  select(audience: Audience, criteria: Criteria): Listing[] {
+  async select(audience: Audience, criteria: Criteria): Promise<Listing[]> {
     const key = audience + JSON.stringify(criteria);
     const funds =
       this.answers.get(key) ??
-      this.candidates(audience, criteria).filter(
+      (await this.candidates(audience, criteria)).filter(
         (fund) => isVisibleTo(audience, fund) && meets(fund, criteria),
       );
     this.answers.set(key, funds);
@@ -85,15 +85,19 @@ export class CatalogueSnapshot {
       .find(({ name }) => shareClassOf(name)?.letter !== own.letter);
   }
 
-  private candidates(audience: Audience, { q = '', codes, period }: Criteria): Listing[] {
+  private async candidates(
+    audience: Audience,
+    { q = '', codes, period }: Criteria,
+  ): Promise<Listing[]> {
     const words = normalised(q);
-    const chosen = words ? this.search(words) : codes && this.find(audience, codes);
+    const chosen = words ? await this.search(words) : codes && this.find(audience, codes);
     if (!chosen) return this.orderedBy(period ?? 'year');
     return period ? byReturn(chosen, period) : chosen;
   }
 
-  private search(words: string): Listing[] {
-    return (this.searchIndex ??= new SearchIndex(this.orderedBy('year'))).find(words);
+  private async search(words: string): Promise<Listing[]> {
+    this.searchIndex ??= SearchIndex.of(this.orderedBy('year'));
+    return (await this.searchIndex).find(words);
   }
 
   private orderedBy(period: ReturnPeriod): Listing[] {

@@ -33,7 +33,11 @@ export class Catalogue {
   }
 
   async find(userId: string | undefined, codes: readonly string[]): Promise<Listing[]> {
-    return (await this.snapshot()).find(await audienceOf(this.db, userId), codes);
+    const snapshot = await this.snapshot();
+    // Who is asking takes a query, and matters only for what the public cannot see.
+    const open = snapshot.find('public', codes);
+    if (open.length === codes.length) return open;
+    return snapshot.find(await audienceOf(this.db, userId), codes);
   }
 
   async require(userId: string | undefined, code: string): Promise<Listing> {

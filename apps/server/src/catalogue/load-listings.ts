@@ -11,6 +11,7 @@ import { byPeriod, type ByPeriod } from '@hecang/domain/fund/period.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
+import { mapInTurns } from '../platform/in-turns';
 import { listDistributions } from './history.queries';
 import { describeDays, type DescribedDay } from './history.rules';
 import {
@@ -68,7 +69,7 @@ export async function loadListings(
     previousTradingDay: calendar.addTradingDays(knownDay, -1),
     peers: new Map(standings.map((standing) => [standing.type, peersOf(standing)])),
   };
-  return rows.map((row) =>
+  return mapInTurns(rows, (row) =>
     listingOf(row, describeDays(row.type, daysOf(row.code), distributionsOf(row.code)), context),
   );
 }
@@ -77,9 +78,8 @@ function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Lis
   const latest = days.at(-1);
   const peers = context.peers.get(row.type) ?? peersOf();
   const ranks = periodsOf(row.ranks);
+  // With the spread first, V8 gives every listing a shape of its own, and reading them is slow.
   const listing: Listing = {
-    ...row,
-    redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type],
     nav: latest?.nav ?? null,
     navDate: latest?.date ?? null,
     dayChange: latest?.dayChange ?? null,
@@ -87,8 +87,6 @@ function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Lis
     sevenDayYield: latest?.sevenDayYield ?? null,
     previousTradingDayNav:
       days.find(({ date }) => date === context.previousTradingDay)?.nav ?? null,
-    returns: periodsOf(row.returns),
-    ranks,
     rank: ranks.year,
     rankedCount: peers.rankedCounts.year,
     rankedCounts: peers.rankedCounts,
@@ -97,6 +95,10 @@ function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Lis
     estimateAt: null,
     estimateChange: null,
     reasonNotBuyable: null,
+    ...row,
+    redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type],
+    returns: periodsOf(row.returns),
+    ranks,
   };
   listing.reasonNotBuyable = reasonNotBuyable(listing, context.freshSince);
   return listing;

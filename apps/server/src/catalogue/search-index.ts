@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { pinyin } from 'pinyin-pro';
+import { mapInTurns } from '../platform/in-turns';
+import { CharacterIndex } from './character-index';
 
 export interface Searchable {
   code: string;
@@ -48,35 +50,37 @@ const MATCHES: ((entry: Entry<unknown>, words: string) => boolean)[] = [
   ({ initials }, words) => initials.startsWith(words.slice(0, 2)) && hasInOrder(initials, words),
 ];
 
-/** Lists the funds that have each character, so that a search reads only its rarest one's list. */
-export class SearchIndex<Fund extends Searchable> {
-  private readonly byCharacter = new Map<string, Entry<Fund>[]>();
+function entryOf<Fund extends Searchable>(fund: Fund): Entry<Fund> {
+  const name = normalised(fund.name);
+  const managers = fund.managers.map(normalised).flatMap((one) => [one, initialsOf.memo(one)]);
+  return { fund, code: fund.code, name, initials: initialsOf.memo(name), managers };
+}
 
-  constructor(funds: readonly Fund[]) {
-    for (const fund of funds) this.add(fund);
+/** A search reads only the funds that have every one of its characters. */
+export class SearchIndex<Fund extends Searchable> {
+  private constructor(
+    private readonly entries: readonly Entry<Fund>[],
+    private readonly characters: CharacterIndex,
+  ) {}
+
+  static async of<Fund extends Searchable>(funds: readonly Fund[]): Promise<SearchIndex<Fund>> {
+    const characters = new CharacterIndex(funds.length);
+    const entries = await mapInTurns(funds, (fund, position) => {
+      const entry = entryOf(fund);
+      characters.add(position, entry.code + entry.name + entry.initials + entry.managers.join(''));
+      return entry;
+    });
+    return new SearchIndex(entries, characters);
   }
 
   /** Takes normalised words. Closer matches come first, and then the order that funds came in. */
   find(words: string): Fund[] {
-    const candidates = [...words]
-      .map((character) => this.byCharacter.get(character) ?? [])
-      .reduce((fewest, entries) => (entries.length < fewest.length ? entries : fewest));
     const byCloseness = MATCHES.map((): Fund[] => []);
-    for (const entry of candidates) {
+    for (const position of this.characters.withAll(words)) {
+      const entry = this.entries[position] as Entry<Fund>;
       const closeness = MATCHES.findIndex((matches) => matches(entry, words));
       if (closeness >= 0) byCloseness[closeness]?.push(entry.fund);
     }
     return ([] as Fund[]).concat(...byCloseness);
-  }
-
-  private add(fund: Fund): void {
-    const name = normalised(fund.name);
-    const managers = fund.managers.map(normalised).flatMap((one) => [one, initialsOf.memo(one)]);
-    const entry = { fund, code: fund.code, name, initials: initialsOf.memo(name), managers };
-    for (const character of new Set(fund.code + name + entry.initials + managers.join(''))) {
-      const entries = this.byCharacter.get(character);
-      if (entries) entries.push(entry);
-      else this.byCharacter.set(character, [entry]);
-    }
   }
 }
