@@ -2,9 +2,13 @@ import Big from 'big.js';
 import type { FundTerms } from '../fund/fund-terms.schema';
 import { larger, toUnits, yuan, type Decimal } from '../number/decimal';
 
+/** Divides to the hundredth, half up. Big's own twenty places are a tenth of a morning run. */
+const Hundredths = Big();
+Hundredths.DP = 2;
+
 /** The fee comes out of the amount. */
 export const unitsBought = (amount: Decimal, fee: Decimal, nav: Decimal): Decimal =>
-  toUnits(Big(amount).minus(fee).div(nav));
+  toUnits(Hundredths(amount).minus(fee).div(nav));
 
 export const minimumFault = (
   { minAmount }: Pick<FundTerms, 'minAmount'>,
