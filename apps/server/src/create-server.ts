@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { BUSINESS_TIME_HEADER } from '@hecang/domain/api/headers';
 import { fastifyCookie } from '@fastify/cookie';
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { SmsGateway } from './auth/sms-gateway.port';
 import { PushSender } from './notification/push-sender.port';
 import { BankGateway } from './payment/bank-gateway.port';
 import { Clock } from './platform/clock.port';
 import { HandedInModule } from './platform/handed-in.module';
-import { createLog, nestLogger } from './platform/logs';
+import { createLog, nestLogger, OneLineRequestLog } from './platform/logs';
 import { SETTINGS, type Settings } from './platform/settings';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -52,9 +52,15 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   const log = createLog(settings.LOG_LEVEL);
   const adapter = new FastifyAdapter({
     loggerInstance: log,
+    logController: new OneLineRequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+  });
+  // Fastify's helmet plugin would build this anew for every request.
+  const secure = helmet({ contentSecurityPolicy: { directives: CSP_CHANGES } });
+  adapter.getInstance().addHook('onRequest', (request, reply, done) => {
+    secure(request.raw, reply.raw, () => done());
   });
   adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(BUSINESS_TIME_HEADER, clock.now().toISOString());
@@ -66,7 +72,6 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
     logger: nestLogger(log),
     abortOnError: false,
   });
-  await app.register(helmet, { contentSecurityPolicy: { directives: CSP_CHANGES } });
   await app.register(fastifyCookie);
   // A file is read only when a route asks for it, after its guards and with its own limit.
   await app.register(multipart);

@@ -3,9 +3,10 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import { Refusal } from '../platform/http/refusal';
+import { together } from '../platform/together';
 import { Turns } from '../platform/turns';
 import { Vault } from '../platform/vault';
-import { matchDeviceSecret } from './device-secret.queries';
+import { matchDeviceSecrets, type SecretClaim } from './device-secret.queries';
 import { SecurityChanges } from './security-changes';
 import { lockTradePassword, readTradePassword, saveAttempts } from './trade-password.queries';
 import {
@@ -20,6 +21,9 @@ import {
 @Injectable()
 export class CheckTradeProofUseCase {
   private readonly turns = new Turns();
+  private readonly matchSecret = together((claims: readonly SecretClaim[]) =>
+    matchDeviceSecrets(this.db, claims),
+  );
 
   constructor(
     private readonly db: Database,
@@ -64,7 +68,7 @@ export class CheckTradeProofUseCase {
   }
 
   private async checkDeviceSecret(userId: string, secret: string): Promise<void> {
-    const attempts = await matchDeviceSecret(this.db, userId, this.vault.keyedHash(secret));
+    const attempts = await this.matchSecret({ userId, secretHash: this.vault.keyedHash(secret) });
     if (!attempts) throw new Refusal('DEVICE_SECRET_REVOKED', '生物识别已失效，请使用交易密码');
     requireUnlocked(attempts, this.clock.now());
   }

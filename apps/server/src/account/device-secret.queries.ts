@@ -1,18 +1,24 @@
 import type { Session } from '../auth/token.queries';
-import type { Sql } from '../platform/database/sql';
+import { columnsOf, inPlaces, type Placed, type Sql } from '../platform/database/sql';
 import type { Attempts } from './trade-password.queries';
 
-/** Answers with the password's state, since its lock blocks device secrets too. */
-export function matchDeviceSecret(
+export interface SecretClaim {
+  userId: string;
+  secretHash: Buffer;
+}
+
+/** Answers each match with the password's state, since its lock blocks device secrets too. */
+export async function matchDeviceSecrets(
   sql: Sql,
-  userId: string,
-  secretHash: Buffer,
-): Promise<Attempts | undefined> {
-  return sql.first(
-    `SELECT failures, locked_until FROM device_secrets JOIN trade_passwords USING (user_id)
-     WHERE user_id = $1 AND secret_hash = $2`,
-    [userId, secretHash],
+  claims: readonly SecretClaim[],
+): Promise<(Attempts | undefined)[]> {
+  const rows = await sql.rows<Attempts & Placed>(
+    `SELECT place, failures, locked_until
+     FROM unnest($1::bigint[], $2::bytea[]) WITH ORDINALITY AS given (user_id, secret_hash, place)
+     JOIN device_secrets USING (user_id, secret_hash) JOIN trade_passwords USING (user_id)`,
+    columnsOf(claims, ['userId', 'secretHash']),
   );
+  return inPlaces(claims, rows);
 }
 
 export async function saveDeviceSecret(

@@ -2,7 +2,8 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import type { FastifyRequest } from 'fastify';
 import { Database } from '../platform/database/database';
 import { Refusal } from '../platform/http/refusal';
-import { findSession, type Session } from './token.queries';
+import { together } from '../platform/together';
+import { findSessions, type Session } from './token.queries';
 
 type SessionRequest = FastifyRequest & { session?: Session };
 
@@ -21,13 +22,17 @@ export function requireSession(context: ExecutionContext): Session {
 /** Lets a guest through. A stale token is refused, so that the app renews it. */
 @Injectable()
 export class ReadSessionGuard implements CanActivate {
+  private readonly findSession = together((tokens: readonly string[]) =>
+    findSessions(this.db, tokens),
+  );
+
   constructor(private readonly db: Database) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const request = context.switchToHttp().getRequest<SessionRequest>();
     const { authorization } = request.headers;
     if (authorization === undefined) return true;
-    request.session = await findSession(this.db, authorization.replace(/^Bearer /i, ''));
+    request.session = await this.findSession(authorization.replace(/^Bearer /i, ''));
     if (!request.session) throw signInAgain();
     return true;
   }

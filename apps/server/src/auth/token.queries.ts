@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Tokens } from '@hecang/domain/auth/auth.schema';
-import type { Sql, Transaction } from '../platform/database/sql';
+import { inPlaces, type Placed, type Sql, type Transaction } from '../platform/database/sql';
 import { randomToken } from '../platform/vault';
 
 const ACCESS_LIFE = '2 hours';
@@ -26,13 +26,19 @@ export async function issueTokens(sql: Sql, deviceId: string): Promise<Tokens> {
   return tokens;
 }
 
-export function findSession(sql: Sql, token: string): Promise<Session | undefined> {
-  return sql.first(
-    `SELECT user_id, device_id, issued_at + $2::interval AS expires_at
-     FROM device_tokens JOIN devices ON devices.id = device_id
-     WHERE access_hash = $1 AND issued_at > now() - $2::interval`,
-    [digest(token), ACCESS_LIFE],
+/** One answer for each token, in order. */
+export async function findSessions(
+  sql: Sql,
+  tokens: readonly string[],
+): Promise<(Session | undefined)[]> {
+  const rows = await sql.rows<Session & Placed>(
+    `SELECT place, user_id, device_id, issued_at + $2::interval AS expires_at
+     FROM unnest($1::bytea[]) WITH ORDINALITY AS given (access_hash, place)
+     JOIN device_tokens USING (access_hash) JOIN devices ON devices.id = device_id
+     WHERE issued_at > now() - $2::interval`,
+    [tokens.map(digest), ACCESS_LIFE],
   );
+  return inPlaces(tokens, rows);
 }
 
 export function lockRefreshToken(

@@ -22,7 +22,13 @@ it('tells each listener what is meant for them, and nothing else', async () => {
   );
 
   const live = app.get(LiveEvents);
-  await live.toInvestors(db, [owner.id], '/orders');
+  const refused = db.transaction(async (tx) => {
+    await live.toInvestors(tx, [owner.id], '/cash');
+    throw new Error('refused');
+  });
+  await expect(refused).rejects.toThrow('refused');
+  await db.transaction((tx) => live.toInvestors(tx, [owner.id], '/orders'));
+  await live.flush();
   await live.toStaff(db, '/staff/queue');
   await live.toEveryone(db, '/news');
 

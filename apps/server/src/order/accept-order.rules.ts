@@ -60,7 +60,7 @@ function acceptBuy(desk: OrderDesk, account: Account, buy: BuyRequest & OrderOri
   const draft = draftOf('buy', buy, fund, orderDates(desk.calendar, desk.tradeDate, { fund }));
   const payment = takePayment(desk, buy);
   countAgainstCap(desk, purchase);
-  return { ...draft, ...terms, ...payment, amount, fee: feeAtRate(amount, terms.feeRate) };
+  return { amount, fee: feeAtRate(amount, terms.feeRate), ...draft, ...terms, ...payment };
 }
 
 function acceptRedemption(

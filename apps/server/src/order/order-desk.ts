@@ -3,22 +3,15 @@ import type { TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
 import { oldestFreshNavDate } from '@hecang/domain/fund/fund-terms.rules';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { BankCard } from '@hecang/domain/payment/bank-card.schema';
-import type { Account } from '../account/account.queries';
+import type { Investors } from '../account/run-trade.usecase';
 import type { HoldingKey } from '../holding/holding.rules';
 import { Positions } from '../holding/positions';
-import type { Balances } from '../ledger/ledger.rules';
 import { findFundTerms } from '../market/fund-terms.queries';
 import { listCards } from '../payment/bank-card.queries';
 import type { Transaction } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import type { OrderInstruction } from './fund-order';
 import { findDayPurchases, type DayPurchase } from './order.queries';
-
-/** Locked investors, by id. */
-export interface Investors {
-  accounts: Map<string, Account>;
-  balances: Map<string, Balances>;
-}
 
 /**
  * All that a batch of orders is checked against. Each accepted order uses up its part of the

@@ -2,7 +2,7 @@ import type { Order, OrdersQuery } from '@hecang/domain/order/order.schema';
 import { ABOVE_ALL_IDS, PAGE_LIMIT } from '../platform/database/page';
 import type { Sql } from '../platform/database/sql';
 
-const ORDERS = `SELECT own.*, linked.id AS linked_order_id,
+const ALL_ORDERS = `SELECT own.*, linked.id AS linked_order_id,
     coalesce(own.product_name, (SELECT name FROM funds WHERE code = own.fund_code)) AS name,
     (SELECT name FROM funds WHERE code = linked.fund_code) AS linked_name,
     (SELECT json_build_object('bankName', bank_name, 'last4', last4)
@@ -12,8 +12,17 @@ const ORDERS = `SELECT own.*, linked.id AS linked_order_id,
     SELECT id, fund_code FROM orders WHERE id = own.funded_by
     UNION ALL
     SELECT id, fund_code FROM orders WHERE funded_by = own.id
-  ) AS linked ON true
-  WHERE own.user_id = $1`;
+  ) AS linked ON true`;
+const ORDERS = `${ALL_ORDERS} WHERE own.user_id = $1`;
+
+/** For ids that the server has just given out. They are answered in order. */
+export function readPlacedOrders(sql: Sql, ids: readonly string[]): Promise<Order[]> {
+  return sql.rows(
+    `${ALL_ORDERS} JOIN unnest($1::bigint[]) WITH ORDINALITY AS given (id, place) ON given.id = own.id
+     ORDER BY place`,
+    [ids],
+  );
+}
 
 export function findOrder(sql: Sql, userId: string, id: string): Promise<Order | undefined> {
   return sql.first(`${ORDERS} AND own.id = $2`, [userId, id]);

@@ -16,12 +16,17 @@ import { Database } from '../platform/database/database';
 import { pageById } from '../platform/database/page';
 import { orNotFound } from '../platform/http/refusal';
 import { IdempotencyKey, IdParam, Replies } from '../platform/http/route.decorators';
+import { together } from '../platform/together';
 import { CancelOrderUseCase } from './cancel-order.usecase';
-import { findOrder, listOrders } from './order-history.queries';
+import { findOrder, listOrders, readPlacedOrders } from './order-history.queries';
 import { SubmitOrderUseCase } from './submit-order.usecase';
 
 @Controller('orders')
 export class OrderController {
+  private readonly readPlaced = together((ids: readonly string[]) =>
+    readPlacedOrders(this.db, ids),
+  );
+
   constructor(
     private readonly db: Database,
     private readonly submission: SubmitOrderUseCase,
@@ -36,7 +41,7 @@ export class OrderController {
     @IdempotencyKey() key: string,
     @Body({ schema: placeOrderSchema }) body: PlaceOrderRequest,
   ): Promise<Order> {
-    return this.getOrder(userId, await this.submission.execute({ userId, key, body }));
+    return this.readPlaced(await this.submission.execute({ userId, key, body }));
   }
 
   @Get()

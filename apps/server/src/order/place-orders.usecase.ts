@@ -1,6 +1,7 @@
 import { BeyondCalendarError } from '@hecang/domain/calendar/trading-calendar';
 import { Injectable } from '@nestjs/common';
 import { findAccounts } from '../account/account.queries';
+import type { Investors } from '../account/run-trade.usecase';
 import { Calendar } from '../calendar/calendar';
 import { lockInvestors, postEntries } from '../ledger/ledger.queries';
 import { insertTransfers } from '../payment/transfer.queries';
@@ -9,7 +10,7 @@ import type { Transaction } from '../platform/database/sql';
 import { Refusal } from '../platform/http/refusal';
 import { acceptOrder } from './accept-order.rules';
 import type { OrderDraft, OrderInstruction } from './fund-order';
-import { openOrderDesk, type Investors, type OrderDesk } from './order-desk';
+import { openOrderDesk, type OrderDesk } from './order-desk';
 import { entryFor, transferFor } from './order-change.rules';
 import { insertOrders } from './order.queries';
 import { TradingScreens } from './trading-screens';
@@ -17,7 +18,7 @@ import { TradingScreens } from './trading-screens';
 export interface Placement {
   /** For each instruction, in order: the id of its order, or why there is none. */
   results: (string | Refusal)[];
-  /** Card debits, for `SendTransfersUseCase` after the commit. The sweep sends any that are not. */
+  /** Card debits, in order, for `SendTransfersUseCase` after the commit. Or the sweep sends them. */
   transferIds: string[];
 }
 
@@ -74,7 +75,7 @@ export class PlaceOrdersUseCase {
     { now, positions }: OrderDesk,
     ids: Map<OrderDraft, string>,
   ): Promise<string[]> {
-    const orders = [...ids].map(([draft, id]) => ({ ...draft, id }));
+    const orders = [...ids].map(([draft, id]) => ({ id, ...draft }));
     const legs = orders.flatMap(({ id, buyLeg }) => (buyLeg ? [{ ...buyLeg, fundedBy: id }] : []));
     const freezes = orders
       .filter((order) => order.source === 'cash')

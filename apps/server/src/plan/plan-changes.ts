@@ -63,7 +63,7 @@ export class PlanChanges {
     const plans = changes.map(({ plan }) => plan);
     const userIds = plans.map((plan) => plan.userId);
     const runs = changes.flatMap(({ plan, run }) =>
-      run ? { ...run, planId: plan.id, amount: plan.amount } : [],
+      run ? { planId: plan.id, amount: plan.amount, ...run } : [],
     );
     const told = changes.flatMap(({ plan, notices = [] }) =>
       notices.map((words) => noticeAbout(plan, words)),

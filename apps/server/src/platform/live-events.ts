@@ -1,8 +1,10 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { Broadcast } from './database/broadcast';
+import { Database } from './database/database';
 import type { Sql } from './database/sql';
 
 const IDS_PER_MESSAGE = 300;
+const GATHERING_MS = 20;
 
 /** Says that the resource under `path` changed. It holds no data, so it can leak none. */
 export interface LiveEvent {
@@ -12,14 +14,28 @@ export interface LiveEvent {
 
 /** Open screens read again whatever they show from under the path of an event. */
 @Injectable()
-export class LiveEvents {
-  constructor(private readonly broadcast: Broadcast) {}
+export class LiveEvents implements BeforeApplicationShutdown {
+  private readonly gathered = new Map<string, Set<string>>();
+  private timer?: NodeJS.Timeout;
+  private sending = Promise.resolve();
 
+  constructor(
+    private readonly db: Database,
+    private readonly broadcast: Broadcast,
+  ) {}
+
+  /**
+   * Transactions that notify must commit one at a time, which would cap the rate of trades. So
+   * these events are gathered after their commits, and leave together a moment later.
+   */
   async toInvestors(sql: Sql, userIds: readonly string[], path: string): Promise<void> {
-    const unique = [...new Set(userIds)];
-    for (let start = 0; start < unique.length; start += IDS_PER_MESSAGE) {
-      await this.send(sql, { audience: unique.slice(start, start + IDS_PER_MESSAGE), path });
-    }
+    if (userIds.length === 0) return;
+    sql.afterCommit(() => {
+      const audience = this.gathered.get(path) ?? new Set();
+      for (const userId of userIds) audience.add(userId);
+      this.gathered.set(path, audience);
+      this.timer ??= setTimeout(() => void this.flush(), GATHERING_MS);
+    });
   }
 
   toEveryone(sql: Sql, path: string): Promise<void> {
@@ -34,6 +50,29 @@ export class LiveEvents {
     this.broadcast.listen('live', (payload) =>
       handle(payload ? (JSON.parse(payload) as LiveEvent) : { audience: 'everyone', path: '/' }),
     );
+  }
+
+  /** Resolves once all that has been gathered so far has left. */
+  flush(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    return (this.sending = this.sending
+      .then(() => this.sendGathered())
+      .catch((error: Error) => Logger.warn(error.message, LiveEvents.name)));
+  }
+
+  beforeApplicationShutdown(): Promise<void> {
+    return this.flush();
+  }
+
+  private async sendGathered(): Promise<void> {
+    const events: LiveEvent[] = [];
+    for (const [path, audience] of this.gathered) {
+      const userIds = [...audience];
+      while (userIds.length > 0) events.push({ audience: userIds.splice(-IDS_PER_MESSAGE), path });
+    }
+    this.gathered.clear();
+    await Promise.all(events.map((event) => this.send(this.db, event)));
   }
 
   private send(sql: Sql, event: LiveEvent): Promise<void> {

@@ -1,5 +1,5 @@
 import type { LoggerService } from '@nestjs/common';
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type Level, type Logger } from 'pino';
 import type { Settings } from './settings';
 
@@ -19,6 +19,21 @@ export function createLog(level: Settings['LOG_LEVEL']): Logger {
       msg: maskNumbers,
     },
   });
+}
+
+/** Fastify would write one line when a request arrives and another when it is answered. */
+export class OneLineRequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ err, ...line }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
 }
 
 /** Sends what features write to Nest's `Logger` to the same log. */

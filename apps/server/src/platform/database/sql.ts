@@ -1,8 +1,8 @@
-import type { Pool, PoolClient, QueryArrayResult } from 'pg';
+import type { FieldDef, Pool, PoolClient, QueryArrayResult } from 'pg';
 
 interface Statement {
   name: string;
-  keys?: string[];
+  rowOf?: (cells: unknown[]) => unknown;
 }
 
 const statements = new Map<string, Statement>();
@@ -16,22 +16,42 @@ function statementFor(text: string): Statement {
 const camelCase = (column: string): string =>
   column.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 
+/** Rows are copies of one blank. V8 turns a wide object that grows key by key into a slow one. */
+function rowReader(fields: FieldDef[]): (cells: unknown[]) => unknown {
+  const keys = fields.map((field) => camelCase(field.name));
+  const blank: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
+  return (cells) => {
+    const row = { ...blank };
+    keys.forEach((key, index) => (row[key] = cells[index]));
+    return row;
+  };
+}
+
+/**
+ * pg escapes an array element by element, which took a fifth of a batch job's time. With nothing
+ * to escape and nothing nested, JSON spells the elements as PostgreSQL does.
+ */
+function parameterOf(value: unknown): unknown {
+  if (!Array.isArray(value)) return value;
+  const elements = JSON.stringify(value).slice(1, -1);
+  return /[\\[{]/.test(elements) ? value : `{${elements}}`;
+}
+
 /**
  * Runs parameterised SQL as named prepared statements, so the text must never contain values.
  * Columns come back in camel case.
  */
 export class Sql<Connection extends Pool | PoolClient = Pool | PoolClient> {
-  constructor(readonly connection: Connection) {}
+  constructor(
+    readonly connection: Connection,
+    /** Outside a transaction, what has been run is already committed. */
+    readonly afterCommit: (action: () => void) => void = (action) => action(),
+  ) {}
 
   async rows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
     const statement = statementFor(text);
     const result = await this.send(statement, text, values);
-    const keys = (statement.keys ??= result.fields.map((field) => camelCase(field.name)));
-    return result.rows.map((cells) => {
-      const row: Record<string, unknown> = {};
-      keys.forEach((key, index) => (row[key] = cells[index]));
-      return row as Row;
-    });
+    return result.rows.map((statement.rowOf ??= rowReader(result.fields))) as Row[];
   }
 
   async first<Row>(text: string, values?: unknown[]): Promise<Row | undefined> {
@@ -55,7 +75,7 @@ export class Sql<Connection extends Pool | PoolClient = Pool | PoolClient> {
     text: string,
     values: unknown[],
   ): Promise<QueryArrayResult<unknown[]>> {
-    return this.connection.query({ name, text, values, rowMode: 'array' });
+    return this.connection.query({ name, text, values: values.map(parameterOf), rowMode: 'array' });
   }
 }
 
@@ -65,4 +85,18 @@ export type Transaction = Sql<PoolClient>;
 /** Turns rows into one array for each column, as `unnest` takes them. */
 export function columnsOf<Row>(rows: readonly Row[], keys: readonly (keyof Row)[]): unknown[][] {
   return keys.map((key) => rows.map((row) => row[key]));
+}
+
+/** A row's `WITH ORDINALITY` column. */
+export interface Placed {
+  place: string;
+}
+
+/** For each key that went into `unnest`, the row that it found, if any. */
+export function inPlaces<Row extends Placed>(
+  keys: readonly unknown[],
+  rows: readonly Row[],
+): (Row | undefined)[] {
+  const byPlace = new Map(rows.map((row) => [Number(row.place), row]));
+  return keys.map((_key, index) => byPlace.get(index + 1));
 }

@@ -10,7 +10,7 @@ import {
 } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 const MAX_KEY_LENGTH = 128;
@@ -19,7 +19,7 @@ const MAX_KEY_LENGTH = 128;
 export const Replies = (schema: z.ZodType): MethodDecorator =>
   applyDecorators(
     HttpCode(200),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status: 200, standardSchema: schema }),
   );
 
