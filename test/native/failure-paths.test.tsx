@@ -111,10 +111,25 @@ describe('a trade', () => {
     expect(later).toEqual([key, key]);
   });
 
-  it("shows the server's reason for a refusal, and takes a new key after it", async () => {
-    server.next(TOP_UP, refuse(422, 'CARD_LIMIT', '超出银行卡单日限额'));
+  it('keeps its key when a trade in doubt is followed by a refusal', async () => {
+    server.next(TOP_UP, timeOut, refuse(429, 'RATE_LIMITED', '操作太频繁'));
     await confirm();
-    expect(screen.getByText('超出银行卡单日限额')).toBeOnTheScreen();
+    await wait(10_500);
+    await tap('关闭');
+    expect(screen.getByText(/还不确定刚才是否提交成功/)).toBeOnTheScreen();
+
+    await confirm();
+    expect(screen.getByText('操作太频繁')).toBeOnTheScreen();
+    await confirm();
+
+    const [key, ...later] = headersTo(TOP_UP, IDEMPOTENCY_HEADER);
+    expect(later).toEqual([key, key]);
+  });
+
+  it('takes a new key once it is told that an earlier trade used this one', async () => {
+    server.next(TOP_UP, refuse(409, 'IDEMPOTENCY_KEY_REUSED', '上一笔请求已经受理'));
+    await confirm();
+    expect(screen.getByText('上一笔请求已经受理')).toBeOnTheScreen();
     await confirm();
 
     expect(new Set(headersTo(TOP_UP, IDEMPOTENCY_HEADER)).size).toBe(2);

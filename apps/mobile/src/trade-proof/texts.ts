@@ -3,6 +3,7 @@ export const tradeProofTexts = {
   password: '交易密码',
   sending: '正在提交…',
   unknown: '{{reason}}。重试不会重复扣款。',
+  inDoubt: '还不确定刚才是否提交成功。在本页再次提交不会重复办理；离开后请先核对记录。',
   shortfall: '活钱仓余额不足，还差 {{amount}}',
   topUp: '去充值',
   frozen: '账户已冻结，暂不能交易，请联系客服',

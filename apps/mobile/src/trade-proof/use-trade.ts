@@ -1,3 +1,4 @@
+import { problemOf } from '@hecang/api-client/problem';
 import type { TradeProof } from '@hecang/domain/account/trade-proof.schema';
 import { IDEMPOTENCY_HEADER } from '@hecang/domain/api/headers';
 import { useMutation } from '@tanstack/react-query';
@@ -35,10 +36,10 @@ export interface Trade {
 /** Any call that needs the trade password. Show it with `TradeFooter` or `TradePasswordSheet`. */
 export function useTrade(): Trade {
   const [request, setRequest] = useState<TradeRequest<unknown>>();
+  // The key lasts until a trade is known to have used it. A refusal stores nothing under it.
   const [key, setKey] = useState(randomUUID);
 
   function finish(): void {
-    setKey(randomUUID());
     setRequest(undefined);
     void refresh('/');
   }
@@ -48,11 +49,13 @@ export function useTrade(): Trade {
       request?.send(proof, { headers: { [IDEMPOTENCY_HEADER]: key } }),
     onSuccess: (reply) => {
       void notificationAsync(NotificationFeedbackType.Success);
+      setKey(randomUUID());
       finish();
       request?.onDone(reply);
     },
     onError: (error) => {
       void notificationAsync(NotificationFeedbackType.Error);
+      if (problemOf(error)?.code === 'IDEMPOTENCY_KEY_REUSED') setKey(randomUUID());
       if (tradeFailureOf(error) === 'refused') finish();
     },
   });
