@@ -19,6 +19,11 @@ export function invalidateUnder(queryClient: QueryClient, path: string): Promise
   });
 }
 
+function abortOnSilence<Heard>(connection: AbortController, heard: Promise<Heard>): Promise<Heard> {
+  const silence = setTimeout(() => connection.abort(), SILENCE_MS);
+  return heard.finally(() => clearTimeout(silence));
+}
+
 async function readPaths(
   body: ReadableStream<Uint8Array>,
   connection: AbortController,
@@ -28,8 +33,7 @@ async function readPaths(
   const decoder = new TextDecoder();
   const reader = body.getReader();
   for (;;) {
-    const silence = setTimeout(() => connection.abort(), SILENCE_MS);
-    const { done, value } = await reader.read().finally(() => clearTimeout(silence));
+    const { done, value } = await abortOnSilence(connection, reader.read());
     if (done) return;
     parser.feed(decoder.decode(value, { stream: true }));
   }
@@ -44,7 +48,7 @@ export function followLiveEvents({ queryClient, open, onDrop }: LiveOptions): ()
 
   async function listen(afterGap: boolean): Promise<void> {
     connection = new AbortController();
-    const body = await open(connection.signal);
+    const body = await abortOnSilence(connection, open(connection.signal));
     if (!body) return;
     if (afterGap) refresh('/');
     await readPaths(body, connection, refresh);

@@ -8,6 +8,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface PickedProof {
   uri: string;
@@ -29,7 +30,11 @@ const PHOTO: ImagePickerOptions = {
 
 function photoOf({ assets }: ImagePickerResult): PickedProof | undefined {
   const photo = assets?.[0];
-  return photo && { ...photo, name: photo.fileName, size: photo.fileSize };
+  if (!photo) return undefined;
+  const picked = { ...photo, name: photo.fileName };
+  // Android states the type and size of the original, say a HEIC, and not of the JPEG made from it.
+  const isRemade = Platform.OS === 'android' && photo.uri.endsWith('.jpeg');
+  return isRemade ? { ...picked, mimeType: 'image/jpeg' } : { ...picked, size: photo.fileSize };
 }
 
 /** Each answers with nothing when the investor backs out. */

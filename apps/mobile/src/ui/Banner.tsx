@@ -28,6 +28,7 @@ export function Banner({
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live={tone === 'danger' ? 'assertive' : undefined}
       className={`flex-row gap-2 rounded-xl p-3 ${TINTS[tone]}`}
     >
       <View className="pt-0.5">

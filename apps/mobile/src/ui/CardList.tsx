@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from './Card';
+import { LIST_DISMISS_MODE } from './keyboard';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 const FROM_THE_TOP = { disabled: true };
@@ -50,6 +51,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactNode {
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={FROM_THE_TOP}
       refreshControl={usePullToRefresh(props.onRefresh)}
+      keyboardDismissMode={LIST_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useColors } from '../theme/use-colors';
 import { Icon } from './Icon';
@@ -8,6 +8,9 @@ import type { ChoiceProps, RadioOption } from './RadioList';
 import { Text } from './Text';
 
 const MENU = { minWidth: 136, borderRadius: 12, overflow: 'hidden' } as const;
+/** The library adds Android's status bar to a position that, edge to edge, includes it already. */
+const STATUS_BAR = StatusBar.currentHeight ?? 0;
+const AT_THE_CHIP = { marginTop: -STATUS_BAR, marginBottom: STATUS_BAR };
 /** The chip takes the place of the library's own label. */
 const HIDDEN = { display: 'none' } as const;
 
@@ -73,6 +76,7 @@ export function DropdownChip<Value extends string>(props: DropdownChipProps<Valu
       selectedTextStyle={HIDDEN}
       containerStyle={[
         MENU,
+        AT_THE_CHIP,
         { marginLeft, backgroundColor: colors.card, borderColor: colors.rule },
       ]}
       activeColor={colors['primary-tint']}

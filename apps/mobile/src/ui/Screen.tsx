@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../core/api/connectivity';
 import { refresh } from '../core/api/query-client';
-import { KeyboardAvoidingView } from './keyboard';
+import { AboveKeyboard, FormScroll, KeyboardAvoidingView, type FormScrollProps } from './keyboard';
 import { OfflineBanner, ReadTimesContext } from './OfflineBanner';
 import { BackHeader } from './ScreenHeader';
 import { InDetailPane } from './SplitView';
@@ -28,12 +28,16 @@ interface ScreenProps extends PropsWithChildren {
   offlineNote?: string;
 }
 
-function ScrollingBody({ children }: PropsWithChildren): ReactNode {
+function ScrollingBody({ clearance, children }: FormScrollProps): ReactNode {
   const refreshControl = usePullToRefresh(() => refresh('/'));
   return (
-    <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
+    <FormScroll
+      clearance={clearance}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+    >
       <View className={`${COLUMN} gap-3 pb-6`}>{children}</View>
-    </ScrollView>
+    </FormScroll>
   );
 }
 
@@ -45,6 +49,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const online = useOnline();
   const inPane = use(InDetailPane);
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const [clearance, setClearance] = useState(0);
   const [readTimes, setReadTimes] = useState<readonly number[]>([]);
 
   useEffect(() => {
@@ -53,7 +58,13 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     <ReadTimesContext value={setReadTimes}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={FILL}>
+      {/* A list shrinks for the keyboard. A form scrolls under it, and its footer rides on it. */}
+      <KeyboardAvoidingView
+        enabled={!scroll}
+        behavior="padding"
+        keyboardVerticalOffset={-paddingBottom}
+        style={FILL}
+      >
         <View className={COLUMN} style={{ paddingTop: insets.top }}>
           <View className="min-h-16 flex-row items-center gap-3">
             {header ?? <BackHeader title={title}>{headerAction}</BackHeader>}
@@ -65,16 +76,18 @@ export function Screen(props: ScreenProps): ReactNode {
           )}
         </View>
         {scroll ? (
-          <ScrollingBody>{children}</ScrollingBody>
+          <ScrollingBody clearance={clearance}>{children}</ScrollingBody>
         ) : (
           <View className={`${COLUMN} flex-1 gap-1.5`}>{children}</View>
         )}
-        <View
-          className={footer ? 'border-t border-rule bg-card' : 'bg-page'}
-          style={{ paddingBottom }}
-        >
-          {Boolean(footer) && <View className={`${COLUMN} gap-2 py-2.5`}>{footer}</View>}
-        </View>
+        <AboveKeyboard enabled={scroll} inset={paddingBottom} onClearance={setClearance}>
+          <View
+            className={footer ? 'border-t border-rule bg-card' : 'bg-page'}
+            style={{ paddingBottom }}
+          >
+            {Boolean(footer) && <View className={`${COLUMN} gap-2 py-2.5`}>{footer}</View>}
+          </View>
+        </AboveKeyboard>
       </KeyboardAvoidingView>
     </ReadTimesContext>
   );

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../theme/use-wide';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
-import { Text } from './Text';
 
 const FILL = { flex: 1 };
 
@@ -21,7 +21,7 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const shape = `${wide ? 'w-[440px] rounded-3xl' : 'rounded-t-3xl'} ${tall ? 'h-[85%]' : 'max-h-[90%]'}`;
   return (
     <Modal
@@ -31,8 +31,11 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={FILL}>
-        <View className={`flex-1 ${wide ? 'items-center justify-center' : 'justify-end'}`}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={FILL}>
+        <View
+          className={`flex-1 ${wide ? 'items-center justify-center' : 'justify-end'}`}
+          style={{ paddingTop }}
+        >
           <View
             className="absolute inset-0 bg-scrim"
             onStartShouldSetResponder={() => true}
@@ -40,9 +43,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
           />
           <View className={`bg-card ${shape}`} style={{ paddingBottom }}>
             <View className="flex-row items-center justify-between py-2 pl-4 pr-1.5">
-              <Text role="heading" aria-level={2} size="heading" strong className="shrink">
-                {title}
-              </Text>
+              <Heading className="shrink">{title}</Heading>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </View>
             {tall ? (

@@ -6,6 +6,7 @@ export function Skeleton({ rows = 4, bare }: { rows?: number; bare?: boolean }):
   const { t } = useTranslation();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('loading')}
       className={`gap-6 ${bare ? 'py-3' : 'rounded-2xl bg-card p-4'}`}

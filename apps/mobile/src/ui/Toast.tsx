@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { reasonOf } from '../core/api/reason-of';
+import { AboveKeyboard } from './keyboard';
 import { Text } from './Text';
 
 const SHOWN_MS = 2_500;
@@ -25,11 +26,13 @@ export function ToastHost(): ReactNode {
   if (!text) return null;
   return (
     <View className="pointer-events-none absolute inset-x-6 bottom-32 items-center">
-      <View role="status" className="rounded-3xl bg-ink px-4 py-2.5">
-        <Text size="label" tone="on-primary">
-          {text}
-        </Text>
-      </View>
+      <AboveKeyboard>
+        <View role="status" className="rounded-3xl bg-ink px-4 py-2.5">
+          <Text size="label" tone="on-primary">
+            {text}
+          </Text>
+        </View>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function TrendChart({
   }
 
   return (
-    <View role="img" aria-label={label} className="mt-3 flex-row gap-2 web:select-none">
+    <View accessible role="img" aria-label={label} className="mt-3 flex-row gap-2 web:select-none">
       <AxisLabels
         labels={grid.map((value) => formatValue(value)).reverse()}
         className="-mt-[9px] h-[168px] items-end"

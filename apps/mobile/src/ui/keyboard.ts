@@ -1,1 +1,0 @@
-export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
