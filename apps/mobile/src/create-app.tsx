@@ -21,7 +21,7 @@ import { KeyboardProvider } from './ui/keyboard';
 import { ToastHost } from './ui/Toast';
 import { useWatchlistSync } from './watchlist/use-watchlist-sync';
 
-export interface AppParts {
+interface AppParts {
   apiUrl: string;
   push?: PushGateway;
 }

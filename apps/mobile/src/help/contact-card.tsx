@@ -5,6 +5,7 @@ import { Linking, View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Button } from '../ui/Button';
 import { HeroCard } from '../ui/HeroCard';
+import { HeroPitch } from '../ui/HeroPitch';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
@@ -34,12 +35,7 @@ export function ContactCard({ hotline }: { hotline?: string }): ReactNode {
   return (
     <HeroCard>
       <View className="gap-1">
-        <Text size="title" tone="on-hero" strong>
-          {t('title')}
-        </Text>
-        <Text size="label" tone="on-hero-soft">
-          {t('hint')}
-        </Text>
+        <HeroPitch title={t('title')} hint={t('hint')} />
         {hotline !== undefined && (
           <Text size="label" tone="on-hero-soft" selectable>
             {t('hotline', { hotline })}

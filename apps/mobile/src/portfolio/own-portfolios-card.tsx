@@ -1,11 +1,10 @@
 import { awaitsRebalance } from '@hecang/domain/portfolio/stake.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, Divided } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
+import { HeroPitch } from '../ui/HeroPitch';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { PortfolioRow } from './portfolio-row';
 import { useOwnPortfolios } from './use-own-portfolios';
 
@@ -13,14 +12,7 @@ function Introduction(): ReactNode {
   const { t } = useTranslation('portfolio', { keyPrefix: 'list' });
   return (
     <HeroCard>
-      <View className="gap-1 py-1">
-        <Text size="title" tone="on-hero" strong>
-          {t('headline')}
-        </Text>
-        <Text size="label" tone="on-hero-soft">
-          {t('hint')}
-        </Text>
-      </View>
+      <HeroPitch title={t('headline')} hint={t('hint')} />
     </HeroCard>
   );
 }

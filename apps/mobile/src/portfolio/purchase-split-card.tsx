@@ -12,8 +12,7 @@ import { FundName } from '../ui/FundTitle';
 import { ROW } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-export type PurchaseLeg = PortfolioDetail['funds'][number] &
-  Record<'share' | 'rate' | 'fee', Decimal>;
+type PurchaseLeg = PortfolioDetail['funds'][number] & Record<'share' | 'rate' | 'fee', Decimal>;
 
 export const splitPurchase = (funds: PortfolioDetail['funds'], amount: Decimal): PurchaseLeg[] =>
   splitByWeight(amount, funds).map((leg) => {

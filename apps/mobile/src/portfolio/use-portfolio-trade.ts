@@ -5,7 +5,7 @@ import { moneyKey } from '../core/api/use-money-query';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useTrade, type Trade, type TradeRequest } from '../trade-proof/use-trade';
 
-export interface PortfolioTrading extends Trade {
+interface PortfolioTrading extends Trade {
   place: (request: Omit<TradeRequest<PortfolioTrade>, 'onDone'>) => void;
 }
 

@@ -38,7 +38,7 @@ export function SignIn(): ReactNode {
           <CodeInput onEnter={form.verify} />
           <FailureBanner error={form.error} />
           <View className="-my-2 flex-row justify-between">
-            <TextButton label={t('changeMobile')} onPress={form.changeMobile} />
+            <TextButton label={t('changeMobile')} onPress={form.changeRecipient} />
             <ResendButton seconds={form.resendIn} onPress={form.sendCode} />
           </View>
         </Card>

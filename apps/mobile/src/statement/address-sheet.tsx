@@ -25,8 +25,6 @@ function AddressStep({ form }: { form: AddressForm }): ReactNode {
         hint={t('hint')}
         inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={() => form.sendCode()}
       />
       <Button label={t('sendCode')} busy={form.busy} onPress={form.sendCode} />
@@ -41,9 +39,9 @@ function CodeStep({ form, email }: { form: AddressForm; email: string }): ReactN
       <Text size="label" tone="secondary">
         {t('sent', { email })}
       </Text>
-      <CodeInput onEnter={(code) => form.verify(email, code)} />
+      <CodeInput onEnter={form.verify} />
       <View className="flex-row justify-between">
-        <TextButton label={t('edit')} onPress={form.editAddress} />
+        <TextButton label={t('edit')} onPress={form.changeRecipient} />
         <ResendButton seconds={form.resendIn} onPress={form.sendCode} />
       </View>
     </>
@@ -89,12 +87,12 @@ export function AddressSheet({ removable, onVerified, onClose }: AddressSheetPro
   return (
     <Sheet title={t('address.title')} onClose={onClose}>
       <FailureBanner error={form.error} />
-      {form.sentTo === null ? (
+      {form.awaitingCodeFor === undefined ? (
         <AddressStep form={form} />
       ) : (
-        <CodeStep form={form} email={form.sentTo} />
+        <CodeStep form={form} email={form.awaitingCodeFor} />
       )}
-      {removable && form.sentTo === null && <RemoveButton onRemoved={onClose} />}
+      {removable && form.awaitingCodeFor === undefined && <RemoveButton onRemoved={onClose} />}
     </Sheet>
   );
 }

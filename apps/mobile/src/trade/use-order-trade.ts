@@ -4,7 +4,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { showOrder } from '../order/show-order';
 import { useTrade, type Trade } from '../trade-proof/use-trade';
 
-export interface OrderTrade extends Trade {
+interface OrderTrade extends Trade {
   place: (order: OrderRequest, words: { summary: string; figure: string }) => void;
 }
 

@@ -10,7 +10,7 @@ import { KeyboardAvoidingView } from './keyboard';
 
 const FILL = { flex: 1 };
 
-export interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** A tall sheet, whose children bring their own scrolling list. */

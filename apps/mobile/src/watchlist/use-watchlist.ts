@@ -10,7 +10,7 @@ import { toast } from '../ui/Toast';
 import { enqueue, useEditQueue } from './edit-queue';
 import { rememberFund } from './use-watched-funds';
 
-export interface WatchlistState {
+interface WatchlistState {
   /** The codes in the investor's own order. */
   codes: QueryState<string[]>;
   add: (fund: Fund) => void;

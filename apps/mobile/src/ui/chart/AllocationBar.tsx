@@ -9,7 +9,7 @@ import { Dot } from './Dot';
 
 const ONE_PERCENT = 0.01;
 
-export interface Slice {
+interface Slice {
   label: string;
   tone: ColorName;
   amount: Decimal;
