@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { t } from 'i18next';
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useColors } from '../../theme/use-colors';
 import { useWide } from '../../theme/use-wide';
 import { CrashBoundary } from './crash-boundary';
@@ -18,8 +18,14 @@ import { useLinkRequests } from './use-link-requests';
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
 
-// Without the flex, a screen on the web grows with its content and never scrolls.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_OPTIONS = {
+  headerShown: false,
+  // Without the flex, a screen on the web grows with its content and never scrolls.
+  cardStyle: { flex: 1 },
+  // A browser detaches by `display: none`. The rows of a list then measure nothing, and it is laid
+  // out and rendered again, both on leaving it and on coming back.
+  detachPreviousScreen: Platform.OS !== 'web',
+};
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -35,6 +41,10 @@ function RouteScreen({ route }: { route: { name: string; params?: object } }): R
       <RouteLoader name={name as RouteName} access={routes[name]?.access} params={params} />
     </CrashBoundary>
   );
+}
+
+function HiddenWhenCovered({ children }: PropsWithChildren): ReactNode {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
 }
 
 function Tabs(): ReactNode {
@@ -53,7 +63,10 @@ function Tabs(): ReactNode {
 }
 
 const screens = (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+  <Stack.Navigator
+    screenOptions={STACK_OPTIONS}
+    screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
+  >
     <Stack.Screen name="Tabs" component={Tabs} />
     {Object.keys(stackRoutes).map((name) => (
       <Stack.Screen key={name} name={name} component={RouteScreen} />
