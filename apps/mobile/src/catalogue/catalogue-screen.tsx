@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { Fund } from '@hecang/domain/fund/fund.schema';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useSetParams } from '../core/navigation/use-set-params';
@@ -35,11 +36,17 @@ export function CatalogueScreen(params: CatalogueParams): ReactNode {
   const isFiltered = Boolean(filters.type ?? filters.risk ?? filters.discounted);
   const clearFilters = { label: t('filter.clear'), onPress: () => setParams(NO_FILTERS) };
 
-  function open(code: string): void {
-    rememberSearch(text);
-    if (wide) setParams({ code });
-    else navigation.navigate('FundDetail', { code });
-  }
+  const rowProps = useCallback(
+    ({ code }: Fund) => ({
+      selected: code === shown,
+      onPress() {
+        rememberSearch(q ?? '');
+        if (wide) setParams({ code });
+        else navigation.navigate('FundDetail', { code });
+      },
+    }),
+    [shown, q, wide, setParams, navigation],
+  );
 
   return (
     <SplitView detail={shown !== undefined && <FundDetailScreen key={shown} code={shown} />}>
@@ -55,7 +62,7 @@ export function CatalogueScreen(params: CatalogueParams): ReactNode {
           pages={pages}
           period={filters.period}
           empty={{ hint: t('fund:list.emptyHint'), action: isFiltered ? clearFilters : undefined }}
-          rowProps={({ code }) => ({ selected: code === shown, onPress: () => open(code) })}
+          rowProps={rowProps}
         />
       </Screen>
     </SplitView>

@@ -3,7 +3,7 @@ import type { Fund, FundPage } from '@hecang/domain/fund/fund.schema';
 import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
 import { withThousands } from '@hecang/domain/number/decimal';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Pages } from '../core/api/use-pages';
@@ -65,18 +65,22 @@ export function FundList({
 }: FundListProps): ReactNode {
   const { t } = useTranslation('fund');
   const firstPage = pages.data?.pages[0];
+  const renderRow = useCallback(
+    (fund: Fund, index: number) => (
+      <FundRow
+        fund={fund}
+        period={period}
+        middle={returnsOnly ? null : undefined}
+        {...rowProps?.(fund, index)}
+      />
+    ),
+    [period, returnsOnly, rowProps],
+  );
   return (
     <PagedList
       pages={pages}
       keyOf={(fund) => fund.code}
-      renderRow={(fund, index) => (
-        <FundRow
-          fund={fund}
-          period={period}
-          middle={returnsOnly ? null : undefined}
-          {...rowProps?.(fund, index)}
-        />
-      )}
+      renderRow={renderRow}
       header={header}
       columns={firstPage && <Columns page={firstPage} period={period} returnsOnly={returnsOnly} />}
       empty={{ icon: SearchX, title: t('list.empty'), ...empty }}

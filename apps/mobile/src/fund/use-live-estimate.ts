@@ -2,7 +2,7 @@ import { getListEstimatesQueryKey, listEstimates } from '@hecang/api-client/fund
 import { MAX_CODES } from '@hecang/domain/api/limits';
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { cutOffOf } from '@hecang/domain/calendar/trading-calendar';
-import type { Estimate } from '@hecang/domain/fund/quote.schema';
+import type { Estimate, EstimateFields } from '@hecang/domain/fund/quote.schema';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
@@ -16,6 +16,12 @@ async function readThoseOnScreen(signal: AbortSignal): Promise<Record<string, Es
   const codes = [...new Set([...onScreen].flat())].slice(-MAX_CODES);
   const { items } = await listEstimates({ codes: codes.join() }, undefined, signal);
   return Object.fromEntries(items.map((estimate) => [estimate.code, estimate]));
+}
+
+function laterOf(own: EstimateFields, live = own): EstimateFields {
+  const { estimate, estimateAt, estimateChange } =
+    (live.estimateAt ?? '') >= (own.estimateAt ?? '') ? live : own;
+  return { estimate, estimateAt, estimateChange };
 }
 
 /**
@@ -34,7 +40,7 @@ export function useLiveEstimates<Fund extends Estimate>(funds: readonly Fund[]):
   const { data } = useQuery({
     queryKey: getListEstimatesQueryKey(),
     queryFn: ({ signal }) => readThoseOnScreen(signal),
-    select: (estimates) => funds.map((fund) => estimates[fund.code] ?? null),
+    select: (estimates) => funds.map((fund) => laterOf(fund, estimates[fund.code])),
     // A screen that is covered by another asks for nothing until it shows again.
     enabled: useIsFocused() && funds.length > 0,
     // A fund arrives with its estimate, so only a live event calls for a read.
@@ -43,8 +49,7 @@ export function useLiveEstimates<Fund extends Estimate>(funds: readonly Fund[]):
   });
 
   return funds.map((fund, index) => {
-    const live = data[index];
-    const latest = live && (live.estimateAt ?? '') >= (fund.estimateAt ?? '') ? live : fund;
+    const latest = data[index] ?? fund;
     const current = latest.estimateAt && now < cutOffOf(dateOf(latest.estimateAt));
     return { ...fund, ...(current ? latest : NO_ESTIMATE) };
   });

@@ -23,12 +23,17 @@ export function learnBusinessTime(serverTime: string): void {
 /** The business time at a reading of the device's clock. */
 export const businessTimeAt = (deviceMs: number): Date => new Date(deviceMs + skew.getState().ms);
 
+const readers = new Set<() => void>();
+const tellReaders = (): void => readers.forEach((onChange) => onChange());
+skew.subscribe(tellReaders);
+let timer: ReturnType<typeof setInterval>;
+
+/** Every row of a list may read the time, so they share one timer. */
 function subscribe(onChange: () => void): () => void {
-  const timer = setInterval(onChange, TOLERANCE_MS);
-  const unsubscribe = skew.subscribe(onChange);
+  if (readers.add(onChange).size === 1) timer = setInterval(tellReaders, TOLERANCE_MS);
   return () => {
-    clearInterval(timer);
-    unsubscribe();
+    readers.delete(onChange);
+    if (readers.size === 0) clearInterval(timer);
   };
 }
 
