@@ -7,6 +7,7 @@ import { HoldingOddsCard } from '../backtest/holding-odds-card';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { FundNewsCard } from '../news/fund-news-card';
 import { LockCard } from '../private-fund/lock-card';
+import { Deferred } from '../ui/Deferred';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -28,18 +29,20 @@ function FundCards({ fund }: { fund: FundDetail }): ReactNode {
   return (
     <>
       <SummaryCard fund={fund} />
-      {hasHistory && <ChartCard fund={fund} />}
-      <FeeCard fund={fund} />
-      {fund.type === 'private' && <LockCard fund={fund} />}
-      {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
-      <LinksCard fund={fund} />
-      {hasHistory && <ReturnsCard fund={fund} />}
-      {hasHistory && <HoldingOddsCard fund={fund} />}
-      {hasHistory && <HistoryCard fund={fund} />}
-      <TopHoldingsCard holdings={fund.topHoldings} />
-      <ProfileCard fund={fund} />
-      <FundNewsCard code={fund.code} />
-      <PastReturnsNote />
+      <Deferred fallback={<Skeleton rows={6} />}>
+        {hasHistory && <ChartCard fund={fund} />}
+        <FeeCard fund={fund} />
+        {fund.type === 'private' && <LockCard fund={fund} />}
+        {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
+        <LinksCard fund={fund} />
+        {hasHistory && <ReturnsCard fund={fund} />}
+        {hasHistory && <HoldingOddsCard fund={fund} />}
+        {hasHistory && <HistoryCard fund={fund} />}
+        <TopHoldingsCard holdings={fund.topHoldings} />
+        <ProfileCard fund={fund} />
+        <FundNewsCard code={fund.code} />
+        <PastReturnsNote />
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { FundChart } from '@hecang/domain/fund/fund-history.schema';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
@@ -45,11 +45,12 @@ export function FundTrend({ code, chart: { points, index }, view }: FundTrendPro
   const dates = points.map(({ date }) => date);
   const isReturn = view === 'totalReturn';
   const label = t(isReturn ? 'chart.fund' : `figure.${view}`);
-  const lines: Line[] = [{ label, tone: 'primary', values: points.map((point) => point[view]) }];
-  if (isReturn && index) {
+  const lines = useMemo((): Line[] => {
+    const own: Line = { label, tone: 'primary', values: points.map((point) => point[view]) };
+    if (!isReturn || !index) return [own];
     const values = points.map((point) => point.indexReturn);
-    lines.push({ label: index.name, tone: 'chart-gold', values });
-  }
+    return [own, { label: index.name, tone: 'chart-gold', values }];
+  }, [label, points, view, isReturn, index]);
 
   const keys = [...new Set(events.map(({ kind }) => kind))].map((kind) => (
     <LegendKey key={kind} tone={MARK_TONES[kind]} label={t(`chart.marks.${kind}`)} />

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../core/api/connectivity';
 import { refresh } from '../core/api/query-client';
+import { Deferred } from './Deferred';
 import { AboveKeyboard, FormScroll, KeyboardAvoidingView, type FormScrollProps } from './keyboard';
 import { OfflineBanner, ReadTimesContext } from './OfflineBanner';
 import { BackHeader } from './ScreenHeader';
+import { Skeleton } from './Skeleton';
 import { InDetailPane } from './SplitView';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -78,7 +80,9 @@ export function Screen(props: ScreenProps): ReactNode {
         {scroll ? (
           <ScrollingBody clearance={clearance}>{children}</ScrollingBody>
         ) : (
-          <View className={`${COLUMN} flex-1 gap-1.5`}>{children}</View>
+          <View className={`${COLUMN} flex-1 gap-1.5`}>
+            <Deferred fallback={<Skeleton rows={7} />}>{children}</Deferred>
+          </View>
         )}
         <AboveKeyboard enabled={scroll} inset={paddingBottom} onClearance={setClearance}>
           <View
