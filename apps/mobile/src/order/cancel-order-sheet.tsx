@@ -2,7 +2,7 @@ import { useCancelOrder } from '@hecang/api-client/order';
 import type { Order } from '@hecang/domain/order/order.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refresh } from '../core/api/query-client';
+import { refreshAfterTrade } from '../core/api/query-client';
 import { formatYuan } from '../format/figures';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { placeOf } from './order-words';
@@ -21,7 +21,7 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps): Rea
         showOrder(cancelled);
         onClose();
       },
-      onSettled: () => void refresh('/'),
+      onSettled: () => void refreshAfterTrade(),
     },
   });
   const refund = t('buy', { amount: formatYuan(order.amount), place: placeOf(order) });

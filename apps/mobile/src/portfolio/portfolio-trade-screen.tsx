@@ -7,7 +7,7 @@ import { reasonNotCancellableTogether } from '@hecang/domain/order/cancellation.
 import type { PortfolioTrade } from '@hecang/domain/portfolio/portfolio-trade.schema';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refresh } from '../core/api/query-client';
+import { refreshAfterTrade } from '../core/api/query-client';
 import { useMoneyQuery } from '../core/api/use-money-query';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { useNow } from '../core/time/business-time';
@@ -28,7 +28,7 @@ function CancelSheet({
 }): ReactNode {
   const { t } = useTranslation(['order', 'portfolio']);
   const { mutate, error, isPending } = useCancelPortfolioTrade({
-    mutation: { onSuccess: showTrade, onSettled: () => void refresh('/') },
+    mutation: { onSuccess: showTrade, onSettled: () => void refreshAfterTrade() },
   });
   const onPress = (): void => mutate({ id: trade.id }, { onSuccess: onClose });
   return (

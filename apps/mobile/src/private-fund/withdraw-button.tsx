@@ -3,7 +3,7 @@ import { reasonNotWithdrawable } from '@hecang/domain/private-fund/subscription.
 import type { Subscription } from '@hecang/domain/private-fund/subscription.schema';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refresh } from '../core/api/query-client';
+import { refreshAfterTrade } from '../core/api/query-client';
 import { useNow } from '../core/time/business-time';
 import { formatYuan } from '../format/figures';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
@@ -14,7 +14,9 @@ import { Footnote } from '../ui/Footnote';
 export function WithdrawButton({ request }: { request: Subscription }): ReactNode {
   const { t } = useTranslation('privateFund', { keyPrefix: 'withdraw' });
   const [asking, setAsking] = useState(false);
-  const withdrawal = useWithdrawSubscription({ mutation: { onSettled: () => refresh('/') } });
+  const withdrawal = useWithdrawSubscription({
+    mutation: { onSettled: () => refreshAfterTrade() },
+  });
   const tooLate = reasonNotWithdrawable(request, useNow());
   const block = useTradingBlock();
   if (tooLate) return <Footnote text={tooLate} />;

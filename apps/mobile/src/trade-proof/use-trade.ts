@@ -6,7 +6,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { refresh } from '../core/api/query-client';
+import { refreshAfterTrade } from '../core/api/query-client';
 import { tradeFailureOf } from './trade-failure';
 
 export interface TradeRequest<Reply> {
@@ -41,7 +41,7 @@ export function useTrade(): Trade {
 
   function finish(): void {
     setRequest(undefined);
-    void refresh('/');
+    void refreshAfterTrade();
   }
 
   const attempt = useMutation({

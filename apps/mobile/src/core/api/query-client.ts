@@ -14,3 +14,12 @@ export const queryClient = new QueryClient({
 
 /** Reads again everything under a URL, such as `/plans`. */
 export const refresh = (path: string): Promise<void> => invalidateUnder(queryClient, path);
+
+/** No trade changes these, and their long lists would be read again page by page. */
+const PUBLIC_PATHS = /^\/(funds|indices|news|boards|posts)/;
+
+/** Reads again whatever a trade may have changed. */
+export const refreshAfterTrade = (): Promise<void> =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => !PUBLIC_PATHS.test(String(queryKey[0])),
+  });
