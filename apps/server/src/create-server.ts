@@ -5,6 +5,7 @@ import { fastifyCookie } from '@fastify/cookie';
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyError, FastifyReply } from 'fastify';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { SmsGateway } from './auth/sms-gateway.port';
@@ -12,10 +13,13 @@ import { PushSender } from './notification/push-sender.port';
 import { BankGateway } from './payment/bank-gateway.port';
 import { Clock } from './platform/clock.port';
 import { HandedInModule } from './platform/handed-in.module';
+import { sendProblem } from './platform/http/problem.filter';
 import { createLog, nestLogger, OneLineRequestLog } from './platform/logs';
 import { SETTINGS, type Settings } from './platform/settings';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+/** For a request to arrive: enough for the largest upload on a slow line. */
+const RECEIVE_TIMEOUT_MS = 300_000;
 
 const CSP_CHANGES = {
   // TLS ends at the operator's proxy, and without one an upgraded request would fail.
@@ -55,6 +59,9 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
     logController: new OneLineRequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    frameworkErrors: (error: FastifyError, _request: unknown, reply: FastifyReply) =>
+      sendProblem(reply, error),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
   });
   // Fastify's helmet plugin would build this anew for every request.

@@ -1,10 +1,10 @@
+import { maskLongNumbers } from '@hecang/domain/account/identity.rules';
 import type { SupportMessage } from '@hecang/domain/support/chat.schema';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock.port';
 import type { Transaction } from '../platform/database/sql';
 import { LiveEvents } from '../platform/live-events';
 import { listWaitingUserIds, updateChat, type Chat } from './chat.queries';
-import { maskLongNumbers } from './chat.rules';
 import { insertMessage, type NewMessage } from './message.queries';
 
 /** Changes a locked chat, and tells the screens on both sides of it. */

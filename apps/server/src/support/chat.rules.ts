@@ -22,13 +22,6 @@ export function automaticAnswer(faqs: readonly Faq[], text: string): string {
   return /^([你您]好|在吗|hi|hello)\p{P}*$/iu.test(text) ? GREETING : NO_ANSWER;
 }
 
-/** ID and card numbers are never stored in the clear, even when somebody types one into a chat. */
-export const maskLongNumbers = (text: string): string =>
-  text.replace(
-    /\d{15,}X?|\d{4}(?:[ -]\d{4}){3}(?:[ -]\d{1,3})?/gi,
-    (number) => `****${number.replace(/[ -]/g, '').slice(-4)}`,
-  );
-
 export function requireServedBy(chat: Chat, agentId: string): void {
   if (chat.status !== 'active' || chat.agentId !== agentId) {
     throw new Refusal('CHAT_NOT_YOURS', '该会话已结束，或不由你接待', 409);

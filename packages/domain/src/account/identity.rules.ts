@@ -25,3 +25,10 @@ export const isAdult = (idNumber: string, today: BusinessDate): boolean =>
 
 export const maskIdNumber = (idNumber: string): string =>
   `${idNumber.slice(0, 3)}${'*'.repeat(11)}${idNumber.slice(-4)}`;
+
+/** ID and card numbers are never stored in the clear, even when somebody types one into a text. */
+export const maskLongNumbers = (text: string): string =>
+  text.replace(
+    /\d{15,}X?|\d{4}(?:[ -]\d{4}){3}(?:[ -]\d{1,3})?/gi,
+    (number) => `****${number.replace(/[ -]/g, '').slice(-4)}`,
+  );

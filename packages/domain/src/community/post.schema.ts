@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { maskLongNumbers } from '../account/identity.rules';
 import { idSchema } from '../api/id.schema';
 import { optionalParam, pageQuerySchema } from '../api/page.schema';
 import { instantSchema } from '../calendar/calendar.schema';
@@ -38,7 +39,8 @@ export const postDraftSchema = z.object({
     .trim()
     .max(2 * MAX_POST_LENGTH, { error: TOO_LONG, abort: true })
     .regex(/[^\s\u200b-\u200f\u2060\u3164]/, { error: BLANK, abort: true })
-    .refine((text) => lengthOfPost(text) <= MAX_POST_LENGTH, TOO_LONG),
+    .refine((text) => lengthOfPost(text) <= MAX_POST_LENGTH, TOO_LONG)
+    .overwrite(maskLongNumbers),
   replyTo: idSchema.nullish(),
   /** Sending the same text again under the same id returns the first post. */
   clientId: z.uuid().optional(),

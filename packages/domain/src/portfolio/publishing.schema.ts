@@ -38,7 +38,7 @@ export const portfolioSettingsSchema = z.object({
 export type PortfolioSettings = z.infer<typeof portfolioSettingsSchema>;
 
 export const newPortfolioSchema = portfolioSettingsSchema.extend({
-  institutionId: z.string('请选择机构').pipe(idSchema),
+  institutionId: z.string('请选择机构').max(18).pipe(idSchema),
   components: componentsSchema,
 });
 export type NewPortfolio = z.infer<typeof newPortfolioSchema>;

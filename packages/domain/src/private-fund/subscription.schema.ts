@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { maskLongNumbers } from '../account/identity.rules';
 import { tradeProofSchema } from '../account/trade-proof.schema';
 import { pageQuerySchema } from '../api/page.schema';
 import { instantSchema } from '../calendar/calendar.schema';
@@ -64,7 +65,8 @@ export const recordCallSchema = z.object({
     .string('请填写通话记录')
     .trim()
     .min(1, '请填写通话记录')
-    .max(MAX_CALL_NOTE_LENGTH, `通话记录最多 ${MAX_CALL_NOTE_LENGTH} 个字`),
+    .max(MAX_CALL_NOTE_LENGTH, `通话记录最多 ${MAX_CALL_NOTE_LENGTH} 个字`)
+    .overwrite(maskLongNumbers),
 });
 export type CallRecord = z.infer<typeof recordCallSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { maskLongNumbers } from '../account/identity.rules';
 import { idSchema } from '../api/id.schema';
 import { optionalParam, pageQuerySchema } from '../api/page.schema';
 
@@ -10,7 +11,8 @@ export const reasonSchema = z.object({
     .string('请填写原因')
     .trim()
     .min(1, '请填写原因')
-    .max(MAX_REASON_LENGTH, `原因最多 ${MAX_REASON_LENGTH} 个字`),
+    .max(MAX_REASON_LENGTH, `原因最多 ${MAX_REASON_LENGTH} 个字`)
+    .overwrite(maskLongNumbers),
 });
 export type Reason = z.infer<typeof reasonSchema>;
 

@@ -63,5 +63,5 @@ export type DeskQuery = z.infer<typeof deskQuerySchema>;
 export const agentSchema = z.object({ id: z.string(), name: z.string() }).meta({ id: 'Agent' });
 export type Agent = z.infer<typeof agentSchema>;
 
-export const handOverSchema = z.object({ agentId: z.string('请选择同事').pipe(idSchema) });
+export const handOverSchema = z.object({ agentId: z.string('请选择同事').max(18).pipe(idSchema) });
 export type HandOver = z.infer<typeof handOverSchema>;

@@ -4,9 +4,11 @@ export function violatesUnique(error: unknown, index: string): boolean {
   return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === index;
 }
 
-/** A NUL character or a year 0, which JSON and ISO 8601 allow and PostgreSQL does not. */
+/** A NUL, half an emoji or a year 0, which JSON and ISO 8601 allow and PostgreSQL does not. */
 export function isUnstorableInput(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && /^(22021|22P05|22008)$/.test(error.code ?? '');
+  if (!(error instanceof pg.DatabaseError)) return false;
+  const isBadJson = error.code === '22P02' && error.message.includes('json');
+  return isBadJson || /^(22021|22P05|22008)$/.test(error.code ?? '');
 }
 
 export function isDatabaseDown(error: unknown): boolean {

@@ -30,22 +30,25 @@ function refusalFor(error: unknown): Refusal {
   return new Refusal(code, reason, status);
 }
 
+export function sendProblem(reply: FastifyReply, error: unknown): void {
+  const { status, code, message, extras } = refusalFor(error);
+  if (status >= 500) reply.log.error({ err: error }, code);
+  if (extras.retryAfterSeconds) reply.header('retry-after', extras.retryAfterSeconds);
+  const problem: Problem = {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? code,
+    status,
+    code,
+    detail: message,
+    traceId: reply.request.id,
+    ...extras,
+  };
+  reply.status(status).type('application/problem+json').send(problem);
+}
+
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const { status, code, message, extras } = refusalFor(error);
-    if (status >= 500) reply.log.error({ err: error }, code);
-    if (extras.retryAfterSeconds) reply.header('retry-after', extras.retryAfterSeconds);
-    const problem: Problem = {
-      type: 'about:blank',
-      title: STATUS_CODES[status] ?? code,
-      status,
-      code,
-      detail: message,
-      traceId: reply.request.id,
-      ...extras,
-    };
-    reply.status(status).type('application/problem+json').send(problem);
+    sendProblem(host.switchToHttp().getResponse(), error);
   }
 }

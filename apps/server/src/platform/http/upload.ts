@@ -1,3 +1,4 @@
+import type { MultipartFile } from '@fastify/multipart';
 import { applyDecorators } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { FastifyError, FastifyRequest } from 'fastify';
@@ -26,12 +27,19 @@ export function TakesFile(choices: Record<string, readonly string[]> = {}): Meth
   );
 }
 
+/** `toBuffer` alone would read a file that is too large to its end before refusing it. */
+const bytesOf = (part: MultipartFile, { server }: FastifyRequest): Promise<Buffer> =>
+  new Promise((resolve, reject) => {
+    part.file.once('limit', () => reject(new server.multipartErrors.RequestFileTooLargeError()));
+    part.toBuffer().then(resolve, reject);
+  });
+
 async function readParts(request: FastifyRequest, fileSize: number): Promise<Upload | undefined> {
   const fields: Upload['fields'] = {};
   let upload: Upload | undefined;
   for await (const part of request.parts({ limits: { ...FIELD_LIMITS, fileSize } })) {
     if (part.type === 'field') fields[part.fieldname] = part.value;
-    else upload = { name: part.filename, bytes: await part.toBuffer(), fields };
+    else upload = { name: part.filename, bytes: await bytesOf(part, request), fields };
   }
   return upload;
 }
