@@ -80,7 +80,6 @@ it('would find one: an approved investor meets it everywhere', async () => {
       'GET /news/:id',
       'GET /posts',
       'POST /orders',
-      'PUT /watchlist',
     ]),
   );
 });
