@@ -29,13 +29,13 @@ export default function InvestorsPage(): ReactNode {
         <Input.Search
           key={text}
           aria-label="搜索投资者"
-          placeholder="完整的手机号、姓名、身份证号或客户号"
+          placeholder="完整的手机号、姓名、身份证号、客户号或订单号"
           enterButton="搜索"
           autoComplete="off"
           autoFocus
           allowClear
           defaultValue={text}
-          style={{ width: 420, marginBottom: 16 }}
+          style={{ width: 480, marginBottom: 16 }}
           onSearch={(state) => navigate('.', { state, replace: true })}
         />
         <PagedTable

@@ -6,11 +6,12 @@ import { Badge, Card, Flex, Typography, type BadgeProps } from 'antd';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../ui/action-button';
 import { timeText } from '../ui/format';
+import { stepText } from './glossary';
 
 const RUN_NAMES = { morning: '早间清算', close: '收盘处理' };
 
 function badgeOf({ startedAt, finishedAt, failedStep }: DayRunState): BadgeProps {
-  if (failedStep) return { status: 'error', text: `在步骤 ${failedStep} 中断` };
+  if (failedStep) return { status: 'error', text: `在“${stepText(failedStep)}”时中断` };
   if (finishedAt) return { status: 'success', text: `${timeText(finishedAt)} 完成` };
   return startedAt
     ? { status: 'processing', text: '进行中' }

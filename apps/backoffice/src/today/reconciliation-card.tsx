@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../ui/action-button';
 import { timeText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
+import { subjectText } from './glossary';
 
 const columns: TableColumnsType<Reconciliation['differences'][number]> = [
   {
     title: '客户号',
     render: (_, { userId }) => (userId === 'house' ? '公司' : <InvestorLink id={userId} />),
   },
-  { title: '项目', dataIndex: 'subject' },
+  { title: '项目', dataIndex: 'subject', render: subjectText },
   { title: '账面', dataIndex: 'stored', align: 'right' },
   { title: '按流水重算', dataIndex: 'recomputed', align: 'right' },
 ];

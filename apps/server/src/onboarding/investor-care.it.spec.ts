@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { Investor } from '../../../../dev/sandbox/investor';
 import { inventIdentity } from '../../../../dev/stand-ins/identities';
+import { testMarket } from '../../../../test/harness/test-market';
 import { outcomeOf, startTestServer } from '../../../../test/harness/test-server';
+import { buy } from '../../../../test/harness/trading';
 
 const server = await startTestServer();
 const agent = await server.staff('agent');
@@ -90,4 +92,13 @@ test('a rebinding signs devices out, warns the old number and holds withdrawals 
   expect(await withdraw(returned)).toBe('WITHDRAWALS_HELD');
   await server.travelTo('2026-03-03 10:00');
   expect(await withdraw(returned)).toBe('accepted');
+});
+
+test('the number of an order finds its investor', async () => {
+  const investor = await server.newInvestor({ cash: '100' });
+  const fund = await testMarket(server).addFund({ navs: { '2026-02-27': '1' } });
+  const order = await buy(investor, fund, '100');
+  const finder = await server.staff('agent', { username: 'finder', name: '李四' });
+  const { items } = await finder.post('/staff/investors/search', { text: order.id });
+  expect(items).toMatchObject([{ id: investor.id }]);
 });

@@ -8,6 +8,7 @@ type MaskedInvestor = Omit<InvestorDetail, 'cards' | 'balances'>;
 
 /** Everything that one typed text could be. */
 export interface InvestorKeys {
+  /** A customer number or an order number. */
   id?: string;
   mobile?: string;
   realName?: string;
@@ -47,6 +48,7 @@ export async function listMatchingInvestors(
   const rows = await sql.rows<MaskedInvestor>(
     `${INVESTORS} WHERE id < $1 AND id IN (
        SELECT $3::bigint
+       UNION SELECT user_id FROM orders WHERE id = $3
        UNION SELECT id FROM users WHERE mobile = $4 AND retired_at IS NULL
        UNION SELECT user_id FROM accounts WHERE real_name = $5
        UNION SELECT user_id FROM accounts WHERE id_number_hash = $6 AND status <> 'closed'
