@@ -44,7 +44,7 @@ test('a fifth report hides a post, and a moderator restores it', async ({ phone,
   await phone.tap('搜索讨论区');
   await phone.field('搜索讨论区').fill('901420');
   await expect(phone.text('晟远科技')).toBeHidden();
-  await phone.tap('星野科技创新股票A 1 条');
+  await phone.tap(/^星野科技创新股票A .* 1 条$/);
   await expect(phone.text(rumour)).toBeVisible();
   await report();
   await expect(phone.text('还没有人发言')).toBeVisible();

@@ -22,7 +22,7 @@ test('¥10,000 at 1.5% shows a fee of ¥15.00, or ¥150.00 without the discount'
 
 test('a guest searches, filters, and compares what was found', async ({ phone }) => {
   await phone.open();
-  await phone.tap('搜索基金');
+  await phone.tap(/^搜索基金/);
   await expect(phone.field('搜索基金')).toBeFocused();
   await phone.field('搜索基金').fill('LSYL');
   await expect(phone.page).toHaveURL(/q=LSYL/);

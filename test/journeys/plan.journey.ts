@@ -15,7 +15,7 @@ test('a plan paused until the NAV is below 1.20 becomes active when it closes at
 
   await phone.openAs('saver', '/plans');
   await phone.tap('设置定投');
-  await phone.tap('选择基金');
+  await phone.tap(/^选择基金/);
   await phone.page.getByRole('searchbox').fill('909998');
   await phone.text('细水长流混合').click();
   await phone.field('每期金额').fill('500');

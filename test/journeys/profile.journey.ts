@@ -58,7 +58,7 @@ test('a push and the inbox each lead to the order that they tell of', async ({ p
   await phone.tap('返回');
 
   await phone.tap('消息');
-  await phone.tap(/^买入已确认 .*¥1,000\.00/);
+  await phone.tap(/买入已确认 .*¥1,000\.00/);
   await expect(phone.role('heading', '买入已确认')).toBeVisible();
   await expect(phone.page).toHaveURL(/\/orders\/\d+$/);
 });

@@ -24,7 +24,7 @@ test('an R2 investor confirms an R4 buy, then redeems on Monday and is paid on T
   await phone.open(`/redeem/${hybrid.code}`);
   await phone.tap('全部');
   await expect(phone.text('赎回费 1.00%（持有 7 天）')).toBeVisible();
-  await expect(phone.role('radio', '活钱仓 3月10日（周二）到账')).toBeChecked();
+  await expect(phone.role('radio', '活钱仓 快速 3月10日（周二）到账')).toBeChecked();
   await phone.tap('确认卖出');
   await phone.enterPassword();
   await expect(phone.text('卖出已提交')).toBeVisible();
@@ -54,7 +54,9 @@ test('a conversion cannot pick a suspended fund, and cancels as one', async ({ p
   await phone.open('/orders');
   await phone.tap('状态');
   await phone.role('menuitem', '已撤单').click();
-  await expect(phone.role('button', `转换 ${hybrid.name} 1,000.00 份 已撤单`)).toBeVisible();
-  await expect(phone.role('button', new RegExp(`^转入 ${bond.name}.*已撤单`))).toBeVisible();
+  await expect(
+    phone.role('button', new RegExp(`^${hybrid.name} 转换 .* 1,000.00 份 已撤单`)),
+  ).toBeVisible();
+  await expect(phone.role('button', new RegExp(`^${bond.name} 转入.*已撤单`))).toBeVisible();
   await expect(phone.role('button', /待确认$/)).toBeHidden();
 });

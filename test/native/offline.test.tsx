@@ -34,7 +34,7 @@ it('queues watchlist edits, and sends them together when the server is back', as
   await open('/watchlist');
   await setServerDown(true);
   await tap('编辑');
-  await tap(`调整位置 ${unquotedFund.name}`);
+  await tap(unquotedFund.name);
   await tap('置顶');
   await tap('关闭');
   await tap(`删除 ${fund.name}`);

@@ -13,7 +13,7 @@ import { Fact } from '../ui/Fact';
 import { FundName } from '../ui/FundTitle';
 import { Icon } from '../ui/Icon';
 import { Tag } from '../ui/Tag';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 export function AlertedFundRow({ code, name, nav, alerts }: AlertedFund): ReactNode {
   const { t } = useTranslation('alert');
@@ -24,13 +24,8 @@ export function AlertedFundRow({ code, name, nav, alerts }: AlertedFund): ReactN
     value: alertFigureText(kind, threshold),
     firedOn,
   }));
-  const spoken = [name, ...lines.flatMap(({ label, value }) => [label, value])].join(' ');
   return (
-    <Touchable
-      label={spoken}
-      onPress={() => navigate('FundAlerts', { code })}
-      className="pb-2 pt-3.5"
-    >
+    <TouchableRow onPress={() => navigate('FundAlerts', { code })} className="pb-2 pt-3.5">
       <View className="flex-row items-center justify-between gap-3">
         <FundName name={name} />
         <Icon glyph={ChevronRight} tone="muted" size={18} />
@@ -43,6 +38,6 @@ export function AlertedFundRow({ code, name, nav, alerts }: AlertedFund): ReactN
           )}
         </Fact>
       ))}
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -10,7 +10,7 @@ import { formatAmount } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { IconButton } from '../ui/IconButton';
 import { ROW, RowLabel } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { useReminderChanges } from './use-reminder-changes';
 
 export function ReminderRow({ reminder }: { reminder: SaleReminder }): ReactNode {
@@ -21,13 +21,9 @@ export function ReminderRow({ reminder }: { reminder: SaleReminder }): ReactNode
   const hint = t(destination === 'fund' ? 'convert' : 'redeem', { day: dayText(tradeDate), units });
   return (
     <View className="flex-row items-center">
-      <Touchable
-        label={`${fundName} ${hint}`}
-        onPress={() => openLink(reminderLink(reminder))}
-        className={`${ROW} flex-1`}
-      >
+      <TouchableRow onPress={() => openLink(reminderLink(reminder))} className={`${ROW} flex-1`}>
         <RowLabel label={fundName} hint={hint} />
-      </Touchable>
+      </TouchableRow>
       <IconButton
         icon={Trash}
         label={t('cancel')}

@@ -5,22 +5,18 @@ import { Button } from '../ui/Button';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 import { AssetsHero } from './assets-hero';
-import { AssetsShortcuts } from './assets-shortcuts';
 import { useAssets } from './use-assets';
 
 export function AssetsEntry(): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
   return (
-    <>
-      <QueryView query={useAssets()} skeleton={<Skeleton rows={2} />}>
-        {(assets) => (
-          <AssetsHero assets={assets}>
-            <Button label={t('open')} variant="hero" compact onPress={() => navigate('Assets')} />
-          </AssetsHero>
-        )}
-      </QueryView>
-      <AssetsShortcuts />
-    </>
+    <QueryView query={useAssets()} skeleton={<Skeleton rows={2} />}>
+      {(assets) => (
+        <AssetsHero assets={assets}>
+          <Button label={t('open')} variant="hero" compact onPress={() => navigate('Assets')} />
+        </AssetsHero>
+      )}
+    </QueryView>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Card } from '../ui/Card';
 import { AllocationBar } from '../ui/chart/AllocationBar';
+import { Columns } from '../ui/Columns';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
@@ -39,21 +40,24 @@ function PartsCard({ parts }: Pick<Assets, 'parts'>): ReactNode {
 export function AssetsScreen(): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
-  const toOrders = (
-    <TextButton label={t('orders')} tone="secondary" onPress={() => navigate('Orders')} />
-  );
+  const toOrders = <TextButton label={t('orders')} onPress={() => navigate('Orders')} />;
   return (
-    <Screen title={t('title')} headerAction={toOrders}>
+    <Screen broad title={t('title')} headerAction={toOrders}>
       <QueryView query={useAssets()}>
         {(assets) => (
-          <>
-            <AssetsHero assets={assets} />
-            {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
-            {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
-            <AssetsShortcuts />
-            <HoldingList holdings={assets.holdings} />
-            <SavingsCard parts={assets.parts} />
-          </>
+          <Columns>
+            <>
+              {' '}
+              <AssetsHero assets={assets} />
+              {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
+              {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
+            </>
+            <>
+              <HoldingList holdings={assets.holdings} />
+              <SavingsCard parts={assets.parts} />
+              <AssetsShortcuts />
+            </>
+          </Columns>
         )}
       </QueryView>
     </Screen>

@@ -5,14 +5,15 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { ShortcutGrid } from '../ui/ShortcutGrid';
+import { ShortcutGrid, type Shortcut } from '../ui/ShortcutGrid';
 
-export function AssetsShortcuts(): ReactNode {
+export function AssetsShortcuts({ first = [] }: { first?: readonly Shortcut[] }): ReactNode {
   const { t } = useTranslation(['profit', 'cashNeed', 'statement']);
   const { navigate } = useAppNavigation();
   return (
     <ShortcutGrid
       shortcuts={[
+        ...first,
         { icon: CalendarDays, label: t('title'), onPress: () => navigate('Profits') },
         { icon: HandCoins, label: t('cashNeed:title'), onPress: () => navigate('CashNeed') },
         { icon: ReceiptText, label: t('fees.title'), onPress: () => navigate('FeeBill') },

@@ -16,7 +16,7 @@ import { Fact } from '../ui/Fact';
 import { FundTitle } from '../ui/FundTitle';
 import { Icon } from '../ui/Icon';
 import { ROW } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { isHeld } from './is-held';
 
 function HoldingFacts({ holding }: { holding: HoldingDetail }): ReactNode {
@@ -44,19 +44,14 @@ function HoldingFacts({ holding }: { holding: HoldingDetail }): ReactNode {
 }
 
 export function HoldingFactsCard({ holding }: { holding: HoldingDetail }): ReactNode {
-  const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
-  const { code, name } = holding.terms;
+  const { code } = holding.terms;
   return (
     <RowsCard>
-      <Touchable
-        label={t('holding.viewFund', { name })}
-        onPress={() => navigate('FundDetail', { code })}
-        className={ROW}
-      >
+      <TouchableRow onPress={() => navigate('FundDetail', { code })} className={ROW}>
         <FundTitle fund={holding.terms} />
         <Icon glyph={ChevronRight} tone="muted" size={18} />
-      </Touchable>
+      </TouchableRow>
       {isHeld(holding) && <HoldingFacts holding={holding} />}
     </RowsCard>
   );

@@ -27,7 +27,7 @@ function HoldingCards({ holding }: { holding: HoldingDetail }): ReactNode {
       <HoldingFactsCard holding={holding} />
       <HoldingLinksCard holding={holding} />
       {isHeld(holding) && <LotsCard holding={holding} />}
-      <TradesCard fundCode={holding.fundCode} />
+      <TradesCard holding={holding} />
       <ReceivedCard holding={holding} />
     </>
   );

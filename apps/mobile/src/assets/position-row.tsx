@@ -1,14 +1,14 @@
 import type { Holding } from '@hecang/domain/holding/holding.schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatAmount, formatProfit, type Figure } from '../format/figures';
+import { formatAmount, type Figure } from '../format/figures';
 import { useNarrow } from '../theme/use-narrow';
-import { Amount, useMask } from '../ui/Amount';
+import { Amount } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Profit, Return } from '../ui/Change';
 import { FundName } from '../ui/FundTitle';
 import { Tag } from '../ui/Tag';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 const PROFIT_COLUMN = 'min-w-[84px] items-end';
 
@@ -38,17 +38,10 @@ export interface PositionRowProps {
 }
 
 export function PositionRow({ name, tag, profit, held, onPress }: PositionRowProps): ReactNode {
-  const mask = useMask();
-  const spoken = [
-    name,
-    tag,
-    held && mask(formatAmount(held.marketValue)),
-    mask(formatProfit(profit)),
-  ];
   // Beside two figures, a name would keep only its first few characters.
   const isStacked = useNarrow() && held !== undefined;
   return (
-    <Touchable label={spoken.filter(Boolean).join(' ')} onPress={onPress} className="py-3">
+    <TouchableRow onPress={onPress} className="py-3">
       {isStacked && <FundName name={name} />}
       <View className="flex-row items-center gap-1.5">
         <View className="flex-1">
@@ -72,6 +65,6 @@ export function PositionRow({ name, tag, profit, held, onPress }: PositionRowPro
           {held && <Return value={held.holdingReturn} size="caption" />}
         </View>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -43,15 +43,17 @@ function RecentCard({ title, query, rows = [], onShowAll }: RecentCardProps): Re
   );
 }
 
-export function TradesCard({ fundCode }: { fundCode: string }): ReactNode {
+export function TradesCard({ holding }: { holding: HoldingDetail }): ReactNode {
   const { t } = useTranslation('assets');
   const { push } = useAppNavigation();
+  const { fundCode, portfolioId } = holding;
   const query = useListOrders({ fundCode });
+  const orders = query.data?.items.filter((order) => order.portfolioId === portfolioId);
   return (
     <RecentCard
       title={t('orders')}
       query={query}
-      rows={query.data?.items.map((order) => (
+      rows={orders?.map((order) => (
         <OrderRow key={order.id} order={order} />
       ))}
       onShowAll={() => push('Orders', { fundCode })}

@@ -10,7 +10,7 @@ import { Caption } from '../ui/Caption';
 import { RowsCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 /** What is not an order. Each screen's list is named by its plural. */
 const SCREENS: Partial<Record<UnderWay['kind'], 'CashMove' | 'Subscription'>> = {
@@ -31,17 +31,13 @@ function UnderWayRow({ kind, count, amount, arrivalDate, latestId: id }: UnderWa
   }
 
   return (
-    <Touchable
-      label={`${words} ${when}`}
-      onPress={open}
-      className="min-h-11 flex-row items-center gap-2 py-2"
-    >
+    <TouchableRow onPress={open} className="min-h-11 flex-row items-center gap-2 py-2">
       <Icon glyph={Clock} tone="primary" size={18} />
       <Text size="label" className="flex-1">
         {words}
       </Text>
       <Caption>{when}</Caption>
-    </Touchable>
+    </TouchableRow>
   );
 }
 

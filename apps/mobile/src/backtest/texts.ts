@@ -22,9 +22,9 @@ export const backtestTexts = {
     yearlyReturn: '年化',
     marketValue: '期末市值',
     dividends: '期间分红',
-    subscriptionFees: '买入费',
+    subscriptionFees: '申购费',
     redemptionFee: '赎回费',
-    note: '一次性买入指在首期当天投入同样的总额。按现行费率估算：收益已计入分红和买入费；赎回费为期末全部卖出时另需支付的金额。',
+    note: '一次性买入指在首期当天投入同样的总额。按现行费率估算：收益已计入分红和申购费；赎回费为期末全部卖出时另需支付的金额。',
   },
   odds: {
     title: '历史盈利概率',
@@ -33,7 +33,7 @@ export const backtestTexts = {
     average: '平均收益',
     worst: '最差收益',
     note: '在过去任意一天买入并持有到期的结果，分红再投资，已扣除{{fees}}。',
-    bothFees: '买入费和赎回费',
-    redemptionFee: '赎回费（买入费未公布）',
+    bothFees: '申购费和赎回费',
+    redemptionFee: '赎回费（申购费未公布）',
   },
 };

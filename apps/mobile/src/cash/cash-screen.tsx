@@ -28,11 +28,7 @@ export function CashScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isInvestor = hasAccount(useUser());
   const statement = isInvestor && (
-    <TextButton
-      label={t('statement.short')}
-      tone="secondary"
-      onPress={() => navigation.navigate('CashStatement')}
-    />
+    <TextButton label={t('statement.short')} onPress={() => navigation.navigate('CashStatement')} />
   );
   return (
     <Screen title={t('title')} headerAction={statement} footer={<CashActions />}>

@@ -22,11 +22,7 @@ export function CashStatementScreen(): ReactNode {
   );
   const options = FLOWS.map((value) => ({ value, label: t(`statement.flow.${value ?? 'all'}`) }));
   const moves = (
-    <TextButton
-      label={t('moves.short')}
-      tone="secondary"
-      onPress={() => navigation.navigate('CashMoves')}
-    />
+    <TextButton label={t('moves.short')} onPress={() => navigation.navigate('CashMoves')} />
   );
   return (
     <Screen title={t('statement.title')} headerAction={moves} scroll={false}>

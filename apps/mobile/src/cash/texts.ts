@@ -22,7 +22,7 @@ export const cashTexts = {
   topUp: {
     title: '充值',
     amount: '充值金额',
-    placeholder: '0.01 元起',
+    placeholder: '请输入金额',
     card: '付款银行卡',
     cardLimit: '今日还可支付 {{amount}}',
     overLimit: '超出该卡今日可支付的金额',
@@ -62,7 +62,7 @@ export const cashTexts = {
     pending: '正在等待银行确认',
     succeeded: '{{action}}成功',
     failed: '{{action}}失败',
-    submitted: '已提交申请',
+    submitted: '申请已提交',
     waiting: '银行确认后自动更新',
     declined: '银行未受理',
     expected: '预计 {{day}}',

@@ -12,7 +12,7 @@ import { Dot } from '../ui/chart/Dot';
 import { FundTitle } from '../ui/FundTitle';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { toneOfCompared } from './compared-tones';
 
 interface ComparedFundsCardProps {
@@ -29,13 +29,12 @@ export function ComparedFundsCard({ funds, onAdd, onRemove }: ComparedFundsCardP
       {funds.map((fund, place) => (
         <View key={fund.code} className="flex-row items-center gap-3">
           <Dot tone={toneOfCompared(place)} />
-          <Touchable
-            label={fund.name}
+          <TouchableRow
             onPress={() => navigation.navigate('FundDetail', { code: fund.code })}
             className="flex-1 py-2.5"
           >
             <FundTitle fund={fund} />
-          </Touchable>
+          </TouchableRow>
           <IconButton
             icon={X}
             size={18}

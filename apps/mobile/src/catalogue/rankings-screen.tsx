@@ -37,15 +37,17 @@ export function RankingsScreen(params: RankingsParams): ReactNode {
     <Screen title={t('rankings.title')} scroll={false}>
       <View className="-mt-1.5">
         <TypeChips value={type} onChange={(value) => setParams({ type: value })} />
-        <ChipGroup
-          label={t('filter.period')}
-          options={RETURN_PERIODS.map((value) => ({
-            value,
-            label: t(`core:shortPeriod.${value}`),
-          }))}
-          value={period}
-          onChange={(value) => setParams({ period: value })}
-        />
+        <View className="-mr-4">
+          <ChipGroup
+            label={t('filter.period')}
+            options={RETURN_PERIODS.map((value) => ({
+              value,
+              label: t(`core:period.${value}`),
+            }))}
+            value={period}
+            onChange={(value) => setParams({ period: value })}
+          />
+        </View>
       </View>
       <FundList
         key={`${type} ${period}`}

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Banner } from '../ui/Banner';
 import { FundName } from '../ui/FundTitle';
 import { Text, type TextProps } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { CountButton } from './count-button';
 import { LikeButton } from './like-button';
 import { PostByline } from './post-byline';
@@ -37,18 +37,16 @@ function PostText({ post, ...look }: TextProps & { post: BoardPost }): ReactNode
 }
 
 function BoardLink({ post }: { post: BoardPost }): ReactNode {
-  const { t } = useTranslation('community');
   const navigation = useAppNavigation();
   return (
-    <Touchable
-      label={t('board.open', { name: post.boardName })}
+    <TouchableRow
       onPress={() => navigation.push('Board', { id: post.boardId })}
       className="h-11 shrink justify-center"
     >
       <View className="flex-row rounded-full bg-primary-tint px-2.5 py-0.5">
         <FundName name={post.boardName} size="caption" tone="primary" />
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
@@ -80,9 +78,9 @@ export function PostRow(props: PostRowProps): ReactNode {
     <View className="pt-3">
       <PostByline post={post} />
       {onOpen ? (
-        <Touchable label={post.text} onPress={onOpen} className="min-h-11 justify-center pt-1.5">
+        <TouchableRow onPress={onOpen} className="min-h-11 justify-center pt-1.5">
           <PostText post={post} numberOfLines={PREVIEW_LINES} tone={selected ? 'primary' : 'ink'} />
-        </Touchable>
+        </TouchableRow>
       ) : (
         <PostText post={post} selectable className="pt-1.5" />
       )}

@@ -9,7 +9,6 @@ export const communityTexts = {
   },
   board: {
     title: '讨论区',
-    open: '{{name}}讨论区',
     count: '{{number}} 条',
     kind: { fund: '基金', company: '上市公司' },
     fund: '查看基金',

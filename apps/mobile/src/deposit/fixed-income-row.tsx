@@ -6,7 +6,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Caption } from '../ui/Caption';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { formatRates } from './deposit-format';
 import { QuotaBar } from './quota-bar';
 
@@ -16,8 +16,7 @@ export function FixedIncomeRow({ product }: { product: FixedIncomeProduct }): Re
   const rates = formatRates(product.terms);
   const days = product.terms.map((term) => term.termDays).join(' / ');
   return (
-    <Touchable
-      label={`${product.name} ${rates}`}
+    <TouchableRow
       onPress={() => navigation.navigate('FixedIncomeProduct', { id: product.id })}
       className="gap-2 py-4"
     >
@@ -39,6 +38,6 @@ export function FixedIncomeRow({ product }: { product: FixedIncomeProduct }): Re
         </Text>
       </View>
       <QuotaBar product={product} />
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -6,11 +6,5 @@ import { TextButton } from '../ui/TextButton';
 export function MyDepositsLink(): ReactNode {
   const { t } = useTranslation('deposit');
   const navigation = useAppNavigation();
-  return (
-    <TextButton
-      label={t('mine.title')}
-      tone="secondary"
-      onPress={() => navigation.navigate('Deposits')}
-    />
-  );
+  return <TextButton label={t('mine.title')} onPress={() => navigation.navigate('Deposits')} />;
 }

@@ -14,7 +14,7 @@ import { HeroCard } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { ROW, RowLabel } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { formatDays, formatRates } from './deposit-format';
 
 interface OfferDetailsProps extends PropsWithChildren {
@@ -29,7 +29,7 @@ function TermRow({ term, onPress }: { term: TermRate; onPress: () => void }): Re
   const [length, rate] = [formatDays(term.fromDays, term.toDays), formatPercent(term.rate)];
   const interest = formatYuan(interestOf({ ...term, principal: '10000', termDays: term.fromDays }));
   return (
-    <Touchable label={`${length} ${rate}`} onPress={onPress} className={ROW}>
+    <TouchableRow onPress={onPress} className={ROW}>
       <RowLabel
         label={length}
         hint={t('offer.perTenThousand', { days: term.fromDays, interest })}
@@ -38,7 +38,7 @@ function TermRow({ term, onPress }: { term: TermRate; onPress: () => void }): Re
         {rate}
       </Text>
       <Icon glyph={ChevronRight} tone="muted" size={18} />
-    </Touchable>
+    </TouchableRow>
   );
 }
 

@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoldingOddsCard } from '../backtest/holding-odds-card';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { hasAccount, useUser } from '../core/session/use-user';
 import { FundNewsCard } from '../news/fund-news-card';
 import { LockCard } from '../private-fund/lock-card';
+import { Columns } from '../ui/Columns';
 import { Deferred } from '../ui/Deferred';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
@@ -17,6 +19,7 @@ import { ChartCard } from './chart-card';
 import { FeeCard } from './fee-card';
 import { FundActions } from './fund-actions';
 import { HistoryCard } from './history-card';
+import { HoldingLink } from './holding-link';
 import { LinksCard } from './links-card';
 import { ProfileCard } from './profile-card';
 import { ReturnsCard } from './returns-card';
@@ -25,24 +28,32 @@ import { TopHoldingsCard } from './top-holdings-card';
 import { TradingDatesCard } from './trading-dates-card';
 
 function FundCards({ fund }: { fund: FundDetail }): ReactNode {
+  const isInvestor = hasAccount(useUser());
   const hasHistory = fund.navDate !== null;
   return (
     <>
-      <SummaryCard fund={fund} />
-      <Deferred fallback={<Skeleton rows={6} />}>
-        {hasHistory && <ChartCard fund={fund} />}
-        <FeeCard fund={fund} />
-        {fund.type === 'private' && <LockCard fund={fund} />}
-        {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
-        <LinksCard fund={fund} />
-        {hasHistory && <ReturnsCard fund={fund} />}
-        {hasHistory && <HoldingOddsCard fund={fund} />}
-        {hasHistory && <HistoryCard fund={fund} />}
-        <TopHoldingsCard holdings={fund.topHoldings} />
-        <ProfileCard fund={fund} />
-        <FundNewsCard code={fund.code} />
-        <PastReturnsNote />
-      </Deferred>
+      <Columns>
+        <>
+          <SummaryCard fund={fund} />
+          <Deferred fallback={<Skeleton rows={6} />}>
+            {isInvestor && <HoldingLink code={fund.code} />}
+            {hasHistory && <ChartCard fund={fund} />}
+            <FeeCard fund={fund} />
+            {fund.type === 'private' && <LockCard fund={fund} />}
+            {isBuyable(fund) && <TradingDatesCard fund={fund} side="buy" />}
+            <LinksCard fund={fund} />
+            <ProfileCard fund={fund} />
+          </Deferred>
+        </>
+        <Deferred fallback={<Skeleton rows={6} />}>
+          {hasHistory && <ReturnsCard fund={fund} />}
+          {hasHistory && <HoldingOddsCard fund={fund} />}
+          {hasHistory && <HistoryCard fund={fund} />}
+          <TopHoldingsCard holdings={fund.topHoldings} />
+          <FundNewsCard code={fund.code} />
+        </Deferred>
+      </Columns>
+      <PastReturnsNote />
     </>
   );
 }
@@ -54,6 +65,7 @@ export function FundDetailScreen({ code }: { code: string }): ReactNode {
   const compare = (): void => navigation.navigate('Compare', { codes: code });
   return (
     <Screen
+      broad
       title={t('title')}
       headerAction={query.data && <TextButton label={t('compare')} onPress={compare} />}
       footer={query.data && <FundActions fund={query.data} />}

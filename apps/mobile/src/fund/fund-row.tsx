@@ -8,9 +8,9 @@ import { formatReturn } from '../format/figures';
 import { useNarrow } from '../theme/use-narrow';
 import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
-import { FundTitle } from '../ui/FundTitle';
+import { FundCodeLine, FundName, FundTitle } from '../ui/FundTitle';
 import { Tag } from '../ui/Tag';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { LatestValue } from './latest-value';
 
 /** Column titles take the same width, so that they stand over their figures. */
@@ -32,32 +32,44 @@ export interface FundRowProps {
 export function FundRow(props: FundRowProps): ReactNode {
   const { fund, period = 'year', onPress, selected, disabled, leading } = props;
   const { middle = <LatestValue fund={fund} /> } = props;
-  const { t } = useTranslation(['fund', 'core']);
+  const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
-  const narrow = useNarrow();
-  const status = fund.reasonNotBuyable === null ? null : t(`status.${fund.status}`);
-  const gain = `${t(`period.${period}`)} ${formatReturn(fund.returns[period])}`;
+  // Beside two figures, a small phone would keep five characters of the name.
+  const isStacked = useNarrow() && middle !== null;
+  const status = fund.reasonNotBuyable !== null && (
+    <Tag label={t(`status.${fund.status}`)} tone="gold" />
+  );
+  const risk = <Tag label={fund.riskLevel} />;
   const look = `${selected ? 'bg-primary-tint' : ''} ${disabled ? 'opacity-50' : ''}`;
   return (
-    <Touchable
-      label={[fund.name, fund.code, status, gain].filter(Boolean).join(' ')}
+    <TouchableRow
       disabled={disabled}
       onPress={onPress ?? (() => navigation.push('FundDetail', { code: fund.code }))}
-      className={`-mx-2 min-h-16 flex-row items-center gap-1.5 rounded-xl px-2 py-3 ${look}`}
+      className={`-mx-2 min-h-16 justify-center rounded-xl px-2 ${isStacked ? 'py-2' : 'py-3'} ${look}`}
     >
-      {leading}
-      <FundTitle fund={fund} brief={narrow || status !== null || leading !== undefined}>
-        {status !== null && <Tag label={status} tone="gold" />}
-      </FundTitle>
-      {middle}
-      <View className={RETURN_COLUMN}>
-        <Return value={fund.returns[period]} strong />
-        {period !== 'year' && (
-          <Caption>
-            {t('core:shortPeriod.year')} {formatReturn(fund.returns.year)}
-          </Caption>
+      {isStacked && (
+        <View className="flex-row items-center gap-1.5">
+          <FundName name={fund.name} />
+          {status}
+        </View>
+      )}
+      <View className="flex-row items-center gap-1.5">
+        {leading}
+        {isStacked ? (
+          <FundCodeLine fund={fund} tags={risk} />
+        ) : (
+          <FundTitle fund={fund} tags={status || (leading && risk)} />
         )}
+        {middle}
+        <View className={RETURN_COLUMN}>
+          <Return value={fund.returns[period]} strong />
+          {period !== 'year' && (
+            <Caption>
+              {t('period.year')} {formatReturn(fund.returns.year)}
+            </Caption>
+          )}
+        </View>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -8,19 +8,14 @@ import { FundBoardRow } from '../community/fund-board-row';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { useOwnTrades } from './use-own-trades';
 
 export function LinksCard({ fund }: { fund: FundDetail }): ReactNode {
   const { t } = useTranslation('fund');
   const navigation = useAppNavigation();
   const { code, managers, trackedIndex } = fund;
   const companyId = fund.companyId ?? undefined;
-  const hasHeld = useOwnTrades(code).some((order) => order.portfolioId === null);
   return (
     <RowsCard>
-      {hasHeld && (
-        <ListRow label={t('myHolding')} onPress={() => navigation.navigate('Holding', { code })} />
-      )}
       {hasNavToWatch(fund) && <FundAlertsRow code={code} />}
       {managers.map((name) => (
         <ListRow

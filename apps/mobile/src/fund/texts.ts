@@ -1,3 +1,5 @@
+import { coreTexts } from '../core/texts';
+
 export const fundTexts = {
   title: '基金详情',
   compare: '对比',
@@ -7,16 +9,7 @@ export const fundTexts = {
   subscribe: '申请认购',
   search: '搜索基金',
   searchHint: '名称 / 代码 / 拼音',
-  period: {
-    week: '近1周',
-    month: '近1月',
-    quarter: '近3月',
-    halfYear: '近6月',
-    year: '近1年',
-    twoYear: '近2年',
-    threeYear: '近3年',
-    ytd: '今年以来',
-  },
+  period: coreTexts.period,
   figure: {
     nav: '单位净值',
     accumulatedNav: '累计净值',
@@ -67,7 +60,7 @@ export const fundTexts = {
   history: {
     title: '历史净值',
     moneyTitle: '历史收益',
-    more: '查看全部',
+    more: '更多',
     date: '日期',
     empty: '尚未公布净值',
     emptyHint: '基金公司公布后会显示在这里',

@@ -10,7 +10,7 @@ import { useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 export function AttachedOrder({ id, className }: { id: string; className: string }): ReactNode {
   const { t } = useTranslation('help', { keyPrefix: 'chat' });
@@ -19,8 +19,7 @@ export function AttachedOrder({ id, className }: { id: string; className: string
   const order = useGetOrder(id).data;
   const size = order?.amount ? formatYuan(order.amount) : formatUnits(order?.units);
   return (
-    <Touchable
-      label={t('openOrder', { id })}
+    <TouchableRow
       onPress={() => navigation.navigate('Order', { id })}
       className={`min-h-11 flex-row items-center gap-2.5 px-3 py-2 ${className}`}
     >
@@ -36,6 +35,6 @@ export function AttachedOrder({ id, className }: { id: string; className: string
           {order && ` · ${mask(size)}`}
         </Caption>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -35,7 +35,6 @@ export const helpTexts = {
     served: '客服{{name}}正在为您服务',
     end: '结束服务',
     order: '订单 {{id}}',
-    openOrder: '查看订单 {{id}}',
     detach: '不发送订单',
   },
 };

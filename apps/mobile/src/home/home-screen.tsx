@@ -7,6 +7,8 @@ import { hasAccount, useUser } from '../core/session/use-user';
 import { IndexStrip } from '../market-index/index-strip';
 import { HeadlinesCard } from '../news/headlines-card';
 import { InboxBell } from '../notification/inbox-bell';
+import { useWide } from '../theme/use-wide';
+import { Columns } from '../ui/Columns';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
 import { HomeShortcuts } from './home-shortcuts';
@@ -15,22 +17,30 @@ import { WelcomeCard } from './welcome-card';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const wide = useWide();
   return (
     <Screen
+      broad
       title={t('tabs.Home')}
       header={
         <>
-          <Logo />
+          {!wide && <Logo />}
           <FundSearchLink />
           <InboxBell />
         </>
       }
     >
-      {hasAccount(user) ? <HomeCashCard /> : <WelcomeCard />}
-      <HomeShortcuts />
-      <IndexStrip />
-      <TopRankedCard />
-      <HeadlinesCard />
+      <Columns>
+        <>
+          {hasAccount(user) ? <HomeCashCard /> : <WelcomeCard />}
+          <HomeShortcuts />
+          <IndexStrip />
+        </>
+        <>
+          <TopRankedCard />
+          <HeadlinesCard />
+        </>
+      </Columns>
     </Screen>
   );
 }

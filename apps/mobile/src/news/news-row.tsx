@@ -9,7 +9,7 @@ import { Caption } from '../ui/Caption';
 import type { ReadingPane } from '../ui/SplitView';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 export function Byline({ item, tagged }: { item: NewsItem; tagged?: boolean }): ReactNode {
   const { t } = useTranslation('news');
@@ -37,8 +37,7 @@ export function NewsRow({ item, brief, pane }: NewsRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { id, title, summary } = item;
   return (
-    <Touchable
-      label={title}
+    <TouchableRow
       onPress={() => (pane ? pane.show(id) : navigation.push('Article', { id }))}
       className={brief ? 'gap-1 py-2.5' : 'gap-1.5 py-3.5'}
     >
@@ -51,6 +50,6 @@ export function NewsRow({ item, brief, pane }: NewsRowProps): ReactNode {
         </Text>
       )}
       <Byline item={item} tagged={!brief} />
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -16,7 +16,7 @@ import { useSentenceMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 const ICONS: Record<NoticeTopic, LucideIcon> = {
   trade: ReceiptText,
@@ -33,13 +33,16 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
   const { topic, title, read } = notice;
   const body = useSentenceMask()(notice.body);
   const time = formatMoment(notice.createdAt, useToday());
-  const spoken = [!read && t('unread'), title, body, time].filter(Boolean).join(' ');
   return (
-    <Touchable label={spoken} onPress={onPress} className="flex-row gap-3 py-3.5">
+    <TouchableRow onPress={onPress} className="flex-row gap-3 py-3.5">
       <View className="h-9 w-9 items-center justify-center rounded-full bg-primary-tint">
         <Icon glyph={ICONS[topic]} tone="primary" size={18} />
         {!read && (
-          <View className="absolute -right-0.5 -top-0.5 h-3 w-3 rounded-full border-2 border-card bg-rise" />
+          <View
+            role="img"
+            aria-label={t('unread')}
+            className="absolute -right-0.5 -top-0.5 h-3 w-3 rounded-full border-2 border-card bg-rise"
+          />
         )}
       </View>
       <View className="flex-1 gap-0.5">
@@ -53,6 +56,6 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
           {body}
         </Text>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

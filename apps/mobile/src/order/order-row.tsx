@@ -11,7 +11,7 @@ import { FundName } from '../ui/FundTitle';
 import { ROW } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 import { Text, type Tone } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { actionOf, sizeOf, stageOf, type Stage } from './order-words';
 
 const STAGE_TONES: Partial<Record<Stage, Tone>> = {
@@ -30,11 +30,7 @@ export function OrderRow({ order }: { order: Order }): ReactNode {
   const [action, stage] = [actionOf(order), stageOf(order)];
   const isVoid = stage === 'failed' || stage === 'cancelled';
   return (
-    <Touchable
-      label={[action, order.name, size, t(`stage.${stage}`)].join(' ')}
-      onPress={() => push('Order', { id: order.id })}
-      className={ROW}
-    >
+    <TouchableRow onPress={() => push('Order', { id: order.id })} className={ROW}>
       <View className="flex-1 gap-0.5">
         <FundName name={order.name} />
         <View className="flex-row flex-wrap items-center gap-x-1.5">
@@ -50,6 +46,6 @@ export function OrderRow({ order }: { order: Order }): ReactNode {
           {t(`stage.${stage}`)}
         </Text>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

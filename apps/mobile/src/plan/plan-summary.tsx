@@ -9,7 +9,7 @@ import { Caption } from '../ui/Caption';
 import { FundName } from '../ui/FundTitle';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { formatSchedule } from './plan-draft';
 import { usePlanDays } from './use-plan-days';
 
@@ -33,11 +33,7 @@ export function PlanSummary({ plan, onPress }: { plan: Plan; onPress: () => void
   const status = t(`status.${plan.status}`);
   const outlook = useOutlook(plan);
   return (
-    <Touchable
-      label={[plan.fundName, terms, status, outlook].join(' ')}
-      onPress={onPress}
-      className="gap-0.5 py-4"
-    >
+    <TouchableRow onPress={onPress} className="gap-0.5 py-4">
       <View className="flex-row items-center justify-between gap-3">
         <FundName name={plan.fundName} />
         <Tag label={status} tone={STATUS_TONES[plan.status]} />
@@ -46,6 +42,6 @@ export function PlanSummary({ plan, onPress }: { plan: Plan; onPress: () => void
         {terms}
       </Text>
       <Caption>{outlook}</Caption>
-    </Touchable>
+    </TouchableRow>
   );
 }

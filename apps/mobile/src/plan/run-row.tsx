@@ -8,7 +8,7 @@ import { useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { ROW, RowLabel } from '../ui/ListRow';
 import { Text, type Tone } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 const STATUS_TONES: Partial<Record<PlanRun['status'], Tone>> = {
   submitted: 'primary',
@@ -37,12 +37,8 @@ export function RunRow({ run }: { run: PlanRun }): ReactNode {
   );
   if (orderId === null) return <View className={ROW}>{cells}</View>;
   return (
-    <Touchable
-      label={[date, amount, status].join(' ')}
-      onPress={() => push('Order', { id: orderId })}
-      className={ROW}
-    >
+    <TouchableRow onPress={() => push('Order', { id: orderId })} className={ROW}>
       {cells}
-    </Touchable>
+    </TouchableRow>
   );
 }

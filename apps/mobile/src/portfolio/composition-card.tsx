@@ -10,7 +10,7 @@ import { FundTitle } from '../ui/FundTitle';
 import { ROW } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 export function CompositionCard({ funds }: Pick<PortfolioDetail, 'funds'>): ReactNode {
   const { t } = useTranslation(['portfolio', 'fund']);
@@ -22,9 +22,8 @@ export function CompositionCard({ funds }: Pick<PortfolioDetail, 'funds'>): Reac
       </View>
       <Divided>
         {funds.map((fund) => (
-          <Touchable
+          <TouchableRow
             key={fund.code}
-            label={`${fund.name} ${formatPercent(fund.weight)}`}
             onPress={() => push('FundDetail', { code: fund.code })}
             className={ROW}
           >
@@ -34,7 +33,7 @@ export function CompositionCard({ funds }: Pick<PortfolioDetail, 'funds'>): Reac
               )}
             </FundTitle>
             <Text strong>{formatPercent(fund.weight)}</Text>
-          </Touchable>
+          </TouchableRow>
         ))}
       </Divided>
     </Card>

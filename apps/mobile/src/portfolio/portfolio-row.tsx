@@ -3,11 +3,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatReturn } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { ROW } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { PortfolioTitle } from './portfolio-title';
 
 interface PortfolioRowProps extends PropsWithChildren {
@@ -19,14 +18,11 @@ interface PortfolioRowProps extends PropsWithChildren {
 export function PortfolioRow({ portfolio, brief, children }: PortfolioRowProps): ReactNode {
   const { t } = useTranslation('portfolio');
   const { navigate } = useAppNavigation();
-  const { id, name, institution, yearReturn, totalReturn } = portfolio;
+  const { id, yearReturn, totalReturn } = portfolio;
   const period = t(yearReturn === null ? 'figure.total' : 'figure.year');
   const gain = yearReturn ?? totalReturn;
   return (
-    <Touchable
-      label={[name, institution, period, formatReturn(gain)].join(' ')}
-      onPress={() => navigate('Portfolio', { id })}
-    >
+    <TouchableRow onPress={() => navigate('Portfolio', { id })}>
       <View className={ROW}>
         <View className="flex-1">
           <PortfolioTitle portfolio={portfolio}>{children}</PortfolioTitle>
@@ -41,6 +37,6 @@ export function PortfolioRow({ portfolio, brief, children }: PortfolioRowProps):
           {portfolio.description}
         </Caption>
       )}
-    </Touchable>
+    </TouchableRow>
   );
 }

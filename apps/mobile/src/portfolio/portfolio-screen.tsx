@@ -9,6 +9,7 @@ import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Avatar } from '../ui/Avatar';
 import { Card, RowsCard } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { PastReturnsNote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
@@ -76,18 +77,24 @@ export function PortfolioScreen({ id }: { id: string }): ReactNode {
   const query = useGetPortfolio(id);
   const footer = query.data && <PortfolioActions portfolio={query.data} />;
   return (
-    <Screen title={t('detail.title')} footer={footer}>
+    <Screen broad title={t('detail.title')} footer={footer}>
       <QueryView query={query}>
         {(portfolio) => (
           <>
-            <PortfolioSummaryCard portfolio={portfolio} />
-            <RebalanceBanner id={id} />
-            <StakeLink id={id} />
-            <ReturnChartCard id={id} />
-            <FollowCard portfolio={portfolio} />
-            <CompositionCard funds={portfolio.funds} />
-            {portfolio.version > 1 && <LatestVersionCard {...portfolio} />}
-            <InstitutionCard {...portfolio} />
+            <Columns>
+              <>
+                <PortfolioSummaryCard portfolio={portfolio} />
+                <RebalanceBanner id={id} />
+                <StakeLink id={id} />
+                <ReturnChartCard id={id} />
+                <FollowCard portfolio={portfolio} />
+              </>
+              <>
+                <CompositionCard funds={portfolio.funds} />
+                {portfolio.version > 1 && <LatestVersionCard {...portfolio} />}
+                <InstitutionCard {...portfolio} />
+              </>
+            </Columns>
             <PastReturnsNote />
           </>
         )}

@@ -14,7 +14,7 @@ export const portfolioTexts = {
     emptyFiltered: '没有符合条件的组合',
     clear: '清除筛选',
     held: '持有',
-    due: '待跟随调仓',
+    due: '待调仓',
   },
   detail: {
     title: '组合详情',

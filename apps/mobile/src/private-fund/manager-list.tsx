@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '../core/api/use-pages';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { PagedList } from '../ui/PagedList';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { ManagerProfile } from './manager-profile';
 
 export function ManagerList({ header }: { header: ReactElement }): ReactNode {
@@ -23,13 +23,12 @@ export function ManagerList({ header }: { header: ReactElement }): ReactNode {
       header={header}
       keyOf={(manager) => manager.id}
       renderRow={(manager) => (
-        <Touchable
-          label={manager.name}
+        <TouchableRow
           onPress={() => navigate('PrivateManager', { id: manager.id })}
           className="py-4"
         >
           <ManagerProfile manager={manager} brief />
-        </Touchable>
+        </TouchableRow>
       )}
       empty={{ icon: Gem, title: t('noManagers'), hint: t('emptyHint') }}
     />

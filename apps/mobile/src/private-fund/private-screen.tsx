@@ -23,11 +23,7 @@ export function PrivateScreen(): ReactNode {
     </>
   );
   const requests = (
-    <TextButton
-      label={t('requests.title')}
-      tone="secondary"
-      onPress={() => navigate('Subscriptions')}
-    />
+    <TextButton label={t('requests.title')} onPress={() => navigate('Subscriptions')} />
   );
   return (
     <QualifiedOnly>

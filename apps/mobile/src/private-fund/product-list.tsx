@@ -5,7 +5,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openTab, useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatReturn } from '../format/figures';
 import { useFundPages } from '../fund/use-fund-pages';
 import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
@@ -14,7 +13,7 @@ import { ROW } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { formatLock, formatWan } from './private-format';
 
 function ProductRow({ fund }: { fund: Fund }): ReactNode {
@@ -23,11 +22,7 @@ function ProductRow({ fund }: { fund: Fund }): ReactNode {
   const { code, name, companyName, returns } = fund;
   const terms = t('shelf.terms', { wan: formatWan(minimumOf(fund)), lock: formatLock(fund) });
   return (
-    <Touchable
-      label={`${name} ${terms} ${t('shelf.yearReturn')} ${formatReturn(returns.year)}`}
-      onPress={() => navigation.push('FundDetail', { code })}
-      className={ROW}
-    >
+    <TouchableRow onPress={() => navigation.push('FundDetail', { code })} className={ROW}>
       <View className="flex-1 gap-1">
         <Text>{name}</Text>
         <View className="flex-row flex-wrap gap-1.5">
@@ -43,7 +38,7 @@ function ProductRow({ fund }: { fund: Fund }): ReactNode {
         <Return value={returns.year} size="heading" strong />
         <Caption>{t('shelf.yearReturn')}</Caption>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 

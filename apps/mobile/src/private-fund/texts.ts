@@ -49,7 +49,7 @@ export const privateFundTexts = {
     view: '查看内容',
     products: '产品',
     managers: '精选管理人',
-    yearReturn: '近一年',
+    yearReturn: '近1年',
     terms: '{{wan}} 万元起 · {{lock}}',
     locked: '锁定 {{days}} 天',
     unlocked: '无锁定期',

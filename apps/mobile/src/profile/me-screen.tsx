@@ -4,8 +4,10 @@ import { AssetsEntry } from '../assets/assets-entry';
 import { hasAccount, useUser } from '../core/session/use-user';
 import { WelcomeCard } from '../home/welcome-card';
 import { InboxBell } from '../notification/inbox-bell';
+import { Columns } from '../ui/Columns';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
+import { MyShortcuts } from './my-shortcuts';
 import { AccountCard, GeneralCard } from './settings-cards';
 import { SignOutButton } from './sign-out-button';
 import { UserCard } from './user-card';
@@ -15,6 +17,7 @@ export function MeScreen(): ReactNode {
   const user = useUser();
   return (
     <Screen
+      broad
       title={title}
       header={
         <TabHeader title={title}>
@@ -22,11 +25,18 @@ export function MeScreen(): ReactNode {
         </TabHeader>
       }
     >
-      {user && <UserCard user={user} />}
-      {hasAccount(user) ? <AssetsEntry /> : <WelcomeCard />}
-      {user && <AccountCard />}
-      <GeneralCard />
-      {user && <SignOutButton />}
+      <Columns>
+        <>
+          {user && <UserCard user={user} />}
+          {hasAccount(user) ? <AssetsEntry /> : <WelcomeCard />}
+          {hasAccount(user) && <MyShortcuts />}
+        </>
+        <>
+          {user && <AccountCard />}
+          <GeneralCard />
+          {user && <SignOutButton />}
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +15,11 @@ import { RowsCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation(['bankCard', 'assessment', 'plan', 'security', 'core']);
+  const { t } = useTranslation(['bankCard', 'assessment', 'security', 'core']);
   const { navigate } = useAppNavigation();
   const assessment = useAssessment();
   return (
     <RowsCard>
-      {assessment && (
-        <ListRow icon={Repeat} label={t('plan:title')} onPress={() => navigate('Plans')} />
-      )}
       {assessment && (
         <ListRow icon={CreditCard} label={t('bankCard:title')} onPress={() => navigate('Cards')} />
       )}

@@ -12,15 +12,14 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 export function UserCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation(['profile', 'core']);
   const navigation = useAppNavigation();
   return (
     <Card className="gap-3">
-      <Touchable
-        label={`${t('personal.title')} ${user.nickname}`}
+      <TouchableRow
         onPress={() => navigation.navigate('Personal')}
         className="flex-row items-center gap-3"
       >
@@ -41,7 +40,7 @@ export function UserCard({ user }: { user: User }): ReactNode {
           </View>
         </View>
         <Icon glyph={ChevronRight} tone="muted" size={18} />
-      </Touchable>
+      </TouchableRow>
       {user.accountStatus === 'frozen' ? (
         <Banner tone="danger" text={t('frozenHint')} />
       ) : (

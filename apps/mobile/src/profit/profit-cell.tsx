@@ -9,7 +9,7 @@ import { useToday } from '../core/time/business-time';
 import { formatProfit, toneOfChange } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import { cellName, periodName, shortProfit } from './profit-words';
 
 const CELL = 'min-h-[52px] items-center rounded-lg border-[1.5px] py-1';
@@ -29,7 +29,12 @@ export function ProfitCell({ date, unit, profit, isChosen, onPress }: ProfitCell
   const mask = useMask();
   const today = useToday();
   const name = (
-    <Text size="label" tone={profit === undefined ? 'muted' : 'ink'} strong={isChosen}>
+    <Text
+      size="label"
+      tone={profit === undefined ? 'muted' : 'ink'}
+      strong={isChosen}
+      aria-label={profit && periodName(date, unit)}
+    >
       {cellName(date, unit)}
     </Text>
   );
@@ -39,16 +44,15 @@ export function ProfitCell({ date, unit, profit, isChosen, onPress }: ProfitCell
   const ofDay = date === today && Big(profit).eq(0) ? t('pending') : mask(shortProfit(profit));
   const tone = toneOfChange(whole);
   return (
-    <Touchable
-      label={`${periodName(date, unit)} ${whole}`}
+    <TouchableRow
       aria-expanded={isChosen}
       onPress={onPress}
       className={`${CELL} ${GROUNDS[tone]} ${isChosen ? 'border-primary' : 'border-transparent'}`}
     >
       {name}
-      <Text size="caption" tone={tone} allowFontScaling={false}>
+      <Text size="caption" tone={tone} allowFontScaling={false} aria-label={whole}>
         {unit === 'daily' ? ofDay : whole}
       </Text>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isHeld } from '../assets/is-held';
 import { useAssets } from '../assets/use-assets';
 import { useToday } from '../core/time/business-time';
+import { Columns } from '../ui/Columns';
 import { PastReturnsNote } from '../ui/Footnote';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -20,26 +21,26 @@ export function ProfitScreen({ fundCode }: { fundCode?: string }): ReactNode {
   const assets = useAssets();
   const fundName = assets.data?.holdings.find((held) => held.fundCode === fundCode)?.fundName;
   return (
-    <Screen title={fundName ?? t('title')}>
+    <Screen broad={fundCode === undefined} title={fundName ?? t('title')}>
       <QueryView query={assets}>
-        {({ profitDate, totalProfit, holdings }) => (
-          <>
-            <ProfitCalendar
-              startAt={Big(totalProfit).eq(0) ? today : profitDate}
-              fundCode={fundCode}
-            />
-            {fundCode === undefined && (
+        {({ profitDate, totalProfit, holdings }) => {
+          const startAt = Big(totalProfit).eq(0) ? today : profitDate;
+          const calendar = <ProfitCalendar startAt={startAt} fundCode={fundCode} />;
+          if (fundCode !== undefined) return calendar;
+          return (
+            <Columns>
+              {calendar}
               <>
                 <RealReturnCard />
                 <AssetsCurveCard />
                 {holdings.some(isHeld) && <AllocationCard holdings={holdings} />}
                 <FeeSummaryCard />
               </>
-            )}
-            <PastReturnsNote />
-          </>
-        )}
+            </Columns>
+          );
+        }}
       </QueryView>
+      {assets.data && <PastReturnsNote />}
     </Screen>
   );
 }

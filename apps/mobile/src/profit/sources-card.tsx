@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { paramsOf, useProfitSources } from '../assets/use-holding';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
-import { formatProfit } from '../format/figures';
-import { useMask } from '../ui/Amount';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { Profit } from '../ui/Change';
@@ -16,7 +14,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 import type { Period } from './use-profit-calendar';
 
 const ROWS_AT_FIRST = 10;
@@ -32,15 +30,11 @@ function SourceRow({ kind, fundCode, fundName, portfolioId, profit }: ProfitSour
   }
 
   return (
-    <Touchable
-      label={`${name} ${useMask()(formatProfit(profit))}`}
-      onPress={open}
-      className="min-h-11 flex-row items-center gap-1.5"
-    >
+    <TouchableRow onPress={open} className="min-h-11 flex-row items-center gap-1.5">
       <FundName name={name} size="label" />
       {portfolioId !== null && <Tag label={t('inPortfolio')} />}
       <Profit value={profit} size="label" strong className="ml-auto shrink-0 pl-2" />
-    </Touchable>
+    </TouchableRow>
   );
 }
 

@@ -54,10 +54,10 @@ export const profitTexts = {
     byKind: '按类型',
     byFund: '按基金',
     kind: {
-      buy: '买入费',
-      redeem: '卖出费',
+      buy: '申购费',
+      redeem: '赎回费',
       convert: '转换费',
-      plan: '定投买入费',
+      plan: '定投申购费',
       portfolio: '组合交易费',
     },
     empty: '{{year}}年没有手续费',

@@ -15,6 +15,8 @@ interface AmountFieldProps<Values extends FieldValues, Output> extends FieldProp
   presets?: readonly Preset[];
 }
 
+const withoutCommas = (amount = ''): string => amount.replaceAll(',', '');
+
 /** The large field of a trade. `hint` stands at the end of the label's line. */
 export function AmountField<Values extends FieldValues, Output>({
   control,
@@ -22,6 +24,7 @@ export function AmountField<Values extends FieldValues, Output>({
   hint,
   measure = 'yuan',
   presets = [],
+  placeholder,
   ...input
 }: AmountFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -44,6 +47,8 @@ export function AmountField<Values extends FieldValues, Output>({
           ref={field.ref}
           value={field.value}
           onChangeText={field.onChange}
+          // The field shows the sign itself.
+          placeholder={placeholder?.replace(/^¥/, '')}
           inputMode="decimal"
           autoComplete="off"
           maxLength={20}
@@ -58,7 +63,7 @@ export function AmountField<Values extends FieldValues, Output>({
             key={label}
             label={label}
             on="card"
-            selected={field.value === value}
+            selected={withoutCommas(field.value) === withoutCommas(value)}
             onPress={() => field.onChange(value)}
           />
         ))}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useNarrow } from '../theme/use-narrow';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './RadioList';
 import { Text } from './Text';
@@ -8,6 +9,7 @@ import { Touchable, type Action } from './Touchable';
 
 /** A chip's ground at rest, by what it stands on. */
 const GROUNDS = { page: 'bg-card', card: 'bg-page', chart: 'bg-card' };
+const PADDINGS = { page: 'px-3', card: 'px-3', chart: 'px-2.5' };
 type Surface = keyof typeof GROUNDS;
 
 interface ChipProps extends Action {
@@ -26,7 +28,8 @@ export function Chip({
   role = 'button',
 }: ChipProps): ReactNode {
   const tone = selected ? 'primary' : 'secondary';
-  const look = `${selected ? 'bg-primary-tint' : GROUNDS[on]} ${on === 'chart' ? 'px-2.5' : 'px-3'}`;
+  const padding = useNarrow() && on === 'card' ? 'px-2' : PADDINGS[on];
+  const look = `${selected ? 'bg-primary-tint' : GROUNDS[on]} ${padding}`;
   return (
     <Touchable
       role={role}

@@ -12,7 +12,7 @@ const CLASS_LETTER = /[^A-Z]([A-Z])$/;
 export function FundName({ name, ...look }: TextProps & { name: string }): ReactNode {
   const letter = CLASS_LETTER.exec(name)?.[1];
   return (
-    <View className="shrink flex-row">
+    <View aria-label={name} className="shrink flex-row">
       <Text numberOfLines={1} className="shrink" {...look}>
         {letter ? name.slice(0, -1) : name}
       </Text>
@@ -23,22 +23,32 @@ export function FundName({ name, ...look }: TextProps & { name: string }): React
 
 type FundTitleProps = PropsWithChildren<{
   fund: Pick<FundTerms, 'code' | 'name' | 'type' | 'riskLevel'>;
-  /** Leaves out the type, which the name mostly gives too. */
-  brief?: boolean;
+  /** Takes the place of the type and the risk level. */
+  tags?: ReactNode;
 }>;
 
-/** A fund's name over its code, type and risk level. Children are further tags. */
-export function FundTitle({ fund, brief, children }: FundTitleProps): ReactNode {
+export function FundCodeLine({ fund, tags, children }: FundTitleProps): ReactNode {
   const { t } = useTranslation();
   return (
+    <View className="shrink grow flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+      <Caption>{fund.code}</Caption>
+      {tags ?? (
+        <>
+          <Tag label={t(`fundType.${fund.type}`)} />
+          <Tag label={fund.riskLevel} />
+        </>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A fund's name over its code, type and risk level. Children are further tags. */
+export function FundTitle(props: FundTitleProps): ReactNode {
+  return (
     <View className="shrink grow gap-0.5">
-      <FundName name={fund.name} />
-      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-        <Caption>{fund.code}</Caption>
-        {!brief && <Tag label={t(`fundType.${fund.type}`)} />}
-        <Tag label={fund.riskLevel} />
-        {children}
-      </View>
+      <FundName name={props.fund.name} />
+      <FundCodeLine {...props} />
     </View>
   );
 }

@@ -3,10 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme/use-colors';
+import { useNarrow } from '../theme/use-narrow';
 import { Amount, AmountsEye, useMask } from './Amount';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
 export function HeroCard({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
@@ -26,6 +27,7 @@ interface HeroFigureProps extends PropsWithChildren {
 
 /** A hero card's main amount, with the eye. Children stand at the end of its line. */
 export function HeroTotal({ label, value, children }: HeroFigureProps): ReactNode {
+  const isCrowded = useNarrow() && Boolean(children);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <View>
@@ -35,7 +37,7 @@ export function HeroTotal({ label, value, children }: HeroFigureProps): ReactNod
           </Text>
           <AmountsEye />
         </View>
-        <Amount size="display" tone="on-hero" strong>
+        <Amount size={isCrowded ? 'title' : 'display'} tone="on-hero" strong>
           {value}
         </Amount>
       </View>
@@ -57,6 +59,7 @@ const STAT = 'min-w-[26%] grow';
 
 function Stat({ label, value, isPublic, onPress }: HeroStat): ReactNode {
   const mask = useMask();
+  const narrow = useNarrow();
   const shown = isPublic ? value : mask(value);
   const lines = (
     <>
@@ -66,22 +69,22 @@ function Stat({ label, value, isPublic, onPress }: HeroStat): ReactNode {
         </Text>
         {onPress && <Icon glyph={ChevronRight} tone="on-hero-soft" size={14} />}
       </View>
-      <Text size="heading" tone="on-hero" strong>
+      <Text size={narrow ? 'label' : 'heading'} tone="on-hero" strong>
         {shown}
       </Text>
     </>
   );
   if (!onPress) return <View className={STAT}>{lines}</View>;
   return (
-    <Touchable label={`${label} ${shown}`} onPress={onPress} className={`-my-px py-px ${STAT}`}>
+    <TouchableRow onPress={onPress} className={`-my-1 py-1 ${STAT}`}>
       {lines}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 export function HeroStats({ stats }: { stats: readonly HeroStat[] }): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+    <View className="flex-row flex-wrap gap-2">
       {stats.map((stat) => (
         <Stat key={stat.label} {...stat} />
       ))}

@@ -6,7 +6,7 @@ import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Tag } from './Tag';
 import { Text } from './Text';
-import { Touchable, type Action } from './Touchable';
+import { TouchableRow, type Action } from './Touchable';
 
 export const ROW = 'min-h-[52px] flex-row items-center gap-3 py-3';
 
@@ -35,9 +35,8 @@ interface ListRowProps extends Action, RowWords {
 
 /** A row that leads to another screen. */
 export function ListRow({ icon, value, onPress, ...words }: ListRowProps): ReactNode {
-  const spoken = [words.label, words.tag, value].filter(Boolean).join(' ');
   return (
-    <Touchable label={spoken} onPress={() => onPress()} className={ROW}>
+    <TouchableRow onPress={() => onPress()} className={ROW}>
       {icon && <Icon glyph={icon} tone="primary" />}
       <RowLabel {...words} />
       {value !== undefined && (
@@ -46,6 +45,6 @@ export function ListRow({ icon, value, onPress, ...words }: ListRowProps): React
         </Text>
       )}
       <Icon glyph={ChevronRight} tone="muted" size={18} />
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -4,7 +4,7 @@ import { useMask } from './Amount';
 import { Caption } from './Caption';
 import { ROW, RowLabel, type RowWords } from './ListRow';
 import { Text, type Tone } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
 interface MoneyRowProps extends RowWords {
   amount: string;
@@ -28,9 +28,5 @@ export function MoneyRow({ amount, tone, note, onPress, ...words }: MoneyRowProp
     </View>
   );
   if (!onPress) return row;
-  return (
-    <Touchable label={[words.label, figure, note, words.hint].join(' ')} onPress={onPress}>
-      {row}
-    </Touchable>
-  );
+  return <TouchableRow onPress={onPress}>{row}</TouchableRow>;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divided } from './Card';
 import { ROW, RowLabel, type RowWords } from './ListRow';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
 export interface RadioOption<Value> extends RowWords {
   value: Value;
@@ -27,10 +27,9 @@ export function RadioList<Value>({
     <View role="radiogroup" aria-label={label}>
       <Divided>
         {options.map(({ value: own, disabled, ...words }) => (
-          <Touchable
+          <TouchableRow
             key={String(own)}
             role="radio"
-            label={[words.label, words.hint].filter(Boolean).join(' ')}
             aria-checked={own === value}
             disabled={disabled}
             onPress={() => onChange(own)}
@@ -40,7 +39,7 @@ export function RadioList<Value>({
             <View
               className={`h-5 w-5 rounded-full ${own === value ? 'border-[6px] border-primary' : 'border border-muted'}`}
             />
-          </Touchable>
+          </TouchableRow>
         ))}
       </Divided>
     </View>

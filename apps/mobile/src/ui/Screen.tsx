@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../core/api/connectivity';
 import { refresh } from '../core/api/query-client';
+import { useWide } from '../theme/use-wide';
 import { Deferred } from './Deferred';
 import { AboveKeyboard, FormScroll, KeyboardAvoidingView, type FormScrollProps } from './keyboard';
 import { OfflineBanner, ReadTimesContext } from './OfflineBanner';
@@ -13,7 +14,6 @@ import { Skeleton } from './Skeleton';
 import { InDetailPane } from './SplitView';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
-const COLUMN = 'w-full max-w-[760px] self-center px-4';
 const FILL = { flex: 1 };
 
 interface ScreenProps extends PropsWithChildren {
@@ -26,6 +26,8 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the children bring their own scrolling list. */
   scroll?: boolean;
+  /** Leaves room on a computer for `Columns`. */
+  broad?: boolean;
   /** A clause that the offline banner puts before its own last one. */
   offlineNote?: string;
 }
@@ -38,7 +40,7 @@ function ScrollingBody({ clearance, children }: FormScrollProps): ReactNode {
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
     >
-      <View className={`${COLUMN} gap-3 pb-6`}>{children}</View>
+      {children}
     </FormScroll>
   );
 }
@@ -49,6 +51,8 @@ export function Screen(props: ScreenProps): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const online = useOnline();
+  const measure = useWide() && props.broad ? 'max-w-[1080px]' : 'max-w-[760px]';
+  const column = `w-full self-center px-4 ${measure}`;
   const inPane = use(InDetailPane);
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const [clearance, setClearance] = useState(0);
@@ -67,7 +71,7 @@ export function Screen(props: ScreenProps): ReactNode {
         keyboardVerticalOffset={-paddingBottom}
         style={FILL}
       >
-        <View className={COLUMN} style={{ paddingTop: insets.top }}>
+        <View className={column} style={{ paddingTop: insets.top }}>
           <View className="min-h-16 flex-row items-center gap-3">
             {header ?? <BackHeader title={title}>{headerAction}</BackHeader>}
           </View>
@@ -78,9 +82,11 @@ export function Screen(props: ScreenProps): ReactNode {
           )}
         </View>
         {scroll ? (
-          <ScrollingBody clearance={clearance}>{children}</ScrollingBody>
+          <ScrollingBody clearance={clearance}>
+            <View className={`${column} gap-3 pb-6`}>{children}</View>
+          </ScrollingBody>
         ) : (
-          <View className={`${COLUMN} flex-1 gap-1.5`}>
+          <View className={`${column} flex-1 gap-1.5`}>
             <Deferred fallback={<Skeleton rows={7} />}>{children}</Deferred>
           </View>
         )}
@@ -89,7 +95,7 @@ export function Screen(props: ScreenProps): ReactNode {
             className={footer ? 'border-t border-rule bg-card' : 'bg-page'}
             style={{ paddingBottom }}
           >
-            {Boolean(footer) && <View className={`${COLUMN} gap-2 py-2.5`}>{footer}</View>}
+            {Boolean(footer) && <View className={`${column} gap-2 py-2.5`}>{footer}</View>}
           </View>
         </AboveKeyboard>
       </KeyboardAvoidingView>

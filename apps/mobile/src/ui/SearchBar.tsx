@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNarrow } from '../theme/use-narrow';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -45,14 +46,20 @@ export function SearchBar({ on = 'page', className = '', ...input }: SearchBarPr
 
 /** Looks like a search bar, and leads to the screen that has one. */
 export function SearchLink({
+  label,
   placeholder,
-  ...action
+  onPress,
 }: Action & { placeholder: string }): ReactNode {
+  const narrow = useNarrow();
   return (
-    <Touchable {...action} className={`${PILL} flex-1 bg-card pr-2`}>
+    <Touchable
+      label={`${label} ${placeholder}`}
+      onPress={onPress}
+      className={`${PILL} flex-1 bg-card pr-2`}
+    >
       <Icon glyph={Search} tone="muted" size={16} />
       <Text size="label" tone="muted" numberOfLines={1} className="shrink">
-        {placeholder}
+        {narrow ? label : placeholder}
       </Text>
     </Touchable>
   );

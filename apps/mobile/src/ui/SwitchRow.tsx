@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ROW, RowLabel, type RowWords } from './ListRow';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
 interface SwitchRowProps extends RowWords {
   value: boolean;
@@ -13,9 +13,8 @@ interface SwitchRowProps extends RowWords {
 export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactNode {
   const track = value ? 'items-end bg-primary' : 'items-start bg-chart-grey';
   return (
-    <Touchable
+    <TouchableRow
       role="switch"
-      label={words.label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
@@ -25,6 +24,6 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
       <View className={`w-12 rounded-full p-0.5 ${track} ${disabled ? 'opacity-40' : ''}`}>
         <View className="h-6 w-6 rounded-full bg-on-hero" />
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -12,14 +12,12 @@ export interface Action {
   onPress: () => void;
 }
 
-/** The base of everything that can be pressed. */
-export function Touchable({ label, className = '', ...props }: TouchableProps): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      className={`active:opacity-60 ${className}`}
-      {...props}
-    />
-  );
+/** A screen reader says all the words inside it, which a label would hide. */
+export function TouchableRow({ className = '', ...props }: PressableProps): ReactNode {
+  return <Pressable role="button" className={`active:opacity-60 ${className}`} {...props} />;
+}
+
+/** The base of every other thing that can be pressed. */
+export function Touchable({ label, ...props }: TouchableProps): ReactNode {
+  return <TouchableRow aria-label={label} {...props} />;
 }

@@ -21,14 +21,15 @@ function ColumnTitle({ column, sort, onSort }: SortProps & { column: Column }): 
   const { t } = useTranslation('watchlist');
   const direction = sort?.column === column ? sort.direction : null;
   const tone = direction ? 'primary' : 'muted';
-  const action = t('sort.by', { column: t(`column.${column}`) });
+  const title = t(`columnTitle.${column}`);
+  const action = `${title} ${t('sort.by', { column: t(`column.${column}`) })}`;
   return (
     <Touchable
       label={direction ? `${action} ${t(`sort.${direction}`)}` : action}
       onPress={() => onSort(nextSort(sort, column))}
       className="min-h-11 min-w-11 flex-row items-center justify-end gap-0.5"
     >
-      <Caption tone={tone}>{t(`columnTitle.${column}`)}</Caption>
+      <Caption tone={tone}>{title}</Caption>
       <Icon glyph={direction ? ARROWS[direction] : ChevronsUpDown} tone={tone} size={12} />
     </Touchable>
   );

@@ -9,7 +9,7 @@ import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { FundTitle } from '../ui/FundTitle';
 import { IconButton } from '../ui/IconButton';
-import { Touchable } from '../ui/Touchable';
+import { TouchableRow } from '../ui/Touchable';
 
 function EstimatedChange({ fund }: { fund: Fund }): ReactNode {
   const { t } = useTranslation('watchlist');
@@ -41,14 +41,10 @@ export function EditorRow({ fund, onMove, onRemove, children }: EditorRowProps):
         label={t('remove', { name })}
         onPress={onRemove}
       />
-      <Touchable
-        label={t('move', { name })}
-        onPress={onMove}
-        className="min-h-16 flex-1 flex-row items-center gap-2 py-3"
-      >
+      <TouchableRow onPress={onMove} className="min-h-16 flex-1 flex-row items-center gap-2 py-3">
         <FundTitle fund={fund} />
         {!narrow && <EstimatedChange fund={fund} />}
-      </Touchable>
+      </TouchableRow>
       {children}
     </View>
   );

@@ -22,7 +22,6 @@ export const watchlistTexts = {
   editor: {
     hint: '拖动右侧手柄排序，或点按基金调整位置',
     drag: '拖动 {{name}}',
-    move: '调整位置 {{name}}',
     remove: '删除 {{name}}',
     place: '第 {{place}} 位，共 {{count}} 只',
     top: '置顶',

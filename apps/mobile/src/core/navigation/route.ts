@@ -1,5 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-
 /** Who may see a screen. Others sign in or open an account first, and then find it in place. */
 export type Access = 'signedIn' | 'investor';
 
@@ -10,7 +8,6 @@ export interface Route {
 }
 
 export type Routes = Record<string, Route>;
-export type TabRoutes = Record<string, Route & { icon: LucideIcon }>;
 
 type ParamsOf<Props> = object extends Props ? (Props & object) | undefined : Props;
 

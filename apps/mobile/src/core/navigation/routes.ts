@@ -1,9 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Compass from 'lucide-react-native/icons/compass';
-import House from 'lucide-react-native/icons/house';
-import Star from 'lucide-react-native/icons/star';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { accountOpeningRoutes } from '../../account-opening/routes';
 import { agreementRoutes } from '../../agreement/routes';
 import { alertRoutes } from '../../alert/routes';
@@ -31,16 +26,16 @@ import { securityRoutes } from '../../security/routes';
 import { signInRoutes } from '../../sign-in/routes';
 import { statementRoutes } from '../../statement/routes';
 import { tradeRoutes } from '../../trade/routes';
-import type { ParamListOf, Routes, TabRoutes } from './route';
+import type { ParamListOf, Routes } from './route';
 import type { screens } from './screens';
 
 export const tabRoutes = {
-  Home: { path: '', icon: House },
-  Funds: { path: 'funds', icon: ChartLine },
-  Watchlist: { path: 'watchlist', icon: Star },
-  Discover: { path: 'discover', icon: Compass },
-  Me: { path: 'me', icon: UserRound },
-} satisfies TabRoutes;
+  Home: { path: '' },
+  Funds: { path: 'funds' },
+  Watchlist: { path: 'watchlist' },
+  Discover: { path: 'discover' },
+  Me: { path: 'me' },
+} satisfies Routes;
 
 export const stackRoutes = {
   ...signInRoutes,

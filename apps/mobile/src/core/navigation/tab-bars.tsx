@@ -1,3 +1,8 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import Star from 'lucide-react-native/icons/star';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +13,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { tabRoutes, type TabName } from './routes';
 import { openTab } from './use-app-navigation';
+
+const ICONS = { Home: House, Funds: ChartLine, Watchlist: Star, Discover: Compass, Me: UserRound };
 
 export const TAB_NAMES = Object.keys(tabRoutes) as TabName[];
 
@@ -26,7 +33,7 @@ function TabButtons({ current, inRail }: { current?: string; inRail?: boolean })
         onPress={() => openTab(name)}
         className={`items-center ${inRail ? railLook : 'min-h-14 flex-1 justify-center'}`}
       >
-        <Icon glyph={tabRoutes[name].icon} tone={tone} size={22} />
+        <Icon glyph={ICONS[name]} tone={tone} size={22} />
         <Text size={inRail ? 'body' : 'caption'} tone={tone} strong={selected}>
           {t(`tabs.${name}`)}
         </Text>

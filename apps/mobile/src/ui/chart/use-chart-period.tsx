@@ -4,7 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLastWhileLoading } from '../../core/api/use-last-while-loading';
+import { useNarrow } from '../../theme/use-narrow';
 import { ChipGroup } from '../Chip';
+import { DropdownChip } from '../DropdownChip';
+
+/** As many as fit on one line. A menu holds the other periods. */
+const CHIPS: readonly ChartPeriod[] = ['month', 'quarter', 'year', 'threeYear'];
+const FEWER_CHIPS: readonly ChartPeriod[] = ['month', 'year', 'threeYear'];
 
 interface PeriodChoice {
   period: ChartPeriod;
@@ -17,15 +23,25 @@ interface PeriodChoice {
 export function useChartPeriod(): PeriodChoice {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<ChartPeriod>('year');
-  const options = CHART_PERIODS.map((value) => ({ value, label: t(`shortPeriod.${value}`) }));
+  const onChips = useNarrow() ? FEWER_CHIPS : CHIPS;
+  const options = CHART_PERIODS.map((value) => ({ value, label: t(`period.${value}`) }));
+  const choice = { label: t('chart.period'), value: period, onChange: setPeriod };
+  const isInMenu = !onChips.includes(period);
   const periodChips = (
-    <View className="-mb-2 mt-1">
-      <ChipGroup
-        on="chart"
-        label={t('chart.period')}
-        options={options}
-        value={period}
-        onChange={setPeriod}
+    <View className="-mb-2 mt-1 flex-row gap-1.5">
+      <View className="flex-1">
+        <ChipGroup
+          {...choice}
+          on="chart"
+          options={options.filter(({ value }) => onChips.includes(value))}
+        />
+      </View>
+      <DropdownChip
+        {...choice}
+        alignEnd
+        text={t(isInMenu ? `period.${period}` : 'more')}
+        active={isInMenu}
+        options={options.filter(({ value }) => !onChips.includes(value))}
       />
     </View>
   );
