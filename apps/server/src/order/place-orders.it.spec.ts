@@ -89,8 +89,8 @@ it('settles an order once, however the run is interrupted, repeated or doubled',
   const investor = await server.newInvestor({ cash: '100' });
   const order = await buy(investor, fund, '100');
   const settle = () => app.get(SettleDayUseCase).execute('2026-03-03');
-  onFinished = () => Promise.reject(new Error('killed'));
-  await expect(settle()).rejects.toThrow('killed');
+  onFinished = () => Promise.reject(new Error('Connection terminated'));
+  await expect(settle()).rejects.toThrow('Connection terminated');
   expect(await reread(investor, order)).toMatchObject({ status: 'submitted' });
 
   const finished = [];
