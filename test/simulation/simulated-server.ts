@@ -4,6 +4,7 @@ import { RunDueUseCase } from '../../apps/server/src/day-run/run-due.usecase';
 import { ImportMarketFileUseCase } from '../../apps/server/src/market-import/import-market-file.usecase';
 import { ChaseTransfersUseCase } from '../../apps/server/src/payment/chase-transfers.usecase';
 import { Database } from '../../apps/server/src/platform/database/database';
+import { LiveEvents } from '../../apps/server/src/platform/live-events';
 import { readSettings } from '../../apps/server/src/platform/settings';
 import { SANDBOX_ENV } from '../../dev/sandbox/sandbox-env';
 import { StaffMember } from '../../dev/sandbox/staff-member';
@@ -59,6 +60,12 @@ export class SimulatedServer {
 
   setTime(time) {
     this.clock.set(new Date(`${timeText(time)}+08:00`));
+  }
+
+  /** Events that earlier work left behind go first, so that the cut falls on this work. */
+  async interrupt(work, cut) {
+    await this.use(LiveEvents).flush();
+    return this.cutter.interrupt(work, cut);
   }
 
   importFile(text) {

@@ -18,7 +18,8 @@ export const MAX_DAYS = 550;
 /** When people act: before and after both runs, and on either side of the cut-off. */
 const MOMENTS = [3 * HOUR, 6 * HOUR, 15 * HOUR - 1, 15 * HOUR, 22 * HOUR];
 const MOST_REQUESTS_AT = [1, 6, 4, 2, 3];
-const PEOPLE_AT_ONCE = 6;
+const PEOPLE_AT_ONCE = 12;
+const ANALYZE = 'ANALYZE orders, transfers, lots, unit_entries';
 
 /** Lives through the days on the server and in the model. The seed decides all that happens. */
 export class Simulation {
@@ -45,8 +46,9 @@ export class Simulation {
       await this.open(investors);
       const { today } = this.world;
       for (let lived = 0; lived < days; lived += 1) {
-        if (lived === 5) await this.server.db.run('ANALYZE orders, transfers, lots, unit_entries');
         await this.live(today + lived);
+        // The tables grow sooner than autovacuum would notice.
+        if (lived === 4 && this.server.app) await this.server.db.run(ANALYZE);
       }
       return this.tally;
     } finally {
@@ -57,7 +59,7 @@ export class Simulation {
   /** Drops a connection within the first statements of `work`, which the caller then repeats. */
   async interrupt(what, work, statements) {
     const cut = { statement: this.dice.whole(1, statements), delivered: this.dice.chance(0.6) };
-    const wasCut = await this.server.cutter.interrupt(work, cut);
+    const wasCut = await this.server.interrupt(work, cut);
     if (wasCut) this.tally.fault(`database: connection dropped in ${what}`);
     return wasCut;
   }
