@@ -33,6 +33,10 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: () => Promise.reject(new Error('The keychain cannot be read')),
 }));
 
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('expo-local-authentication', () => {
   const actual = jest.requireActual('expo-local-authentication');
   return { ...actual, getEnrolledLevelAsync: async () => actual.SecurityLevel.NONE };

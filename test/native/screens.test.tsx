@@ -1,8 +1,10 @@
-import { layOutCharts, open, signIn, signOut } from './phone';
+import { layOutCharts, open, server, signIn, signOut, tap, wait } from './phone';
 import { stackRoutes, tabRoutes } from '@hecang/mobile/src/core/navigation/routes';
 import { navigationRef } from '@hecang/mobile/src/core/navigation/use-app-navigation';
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform, TextInput } from 'react-native';
 import { user } from '../stand-in-server/canned-investor';
 import { fund, indexQuote } from '../stand-in-server/canned-market';
 
@@ -34,6 +36,8 @@ const urlOf = (path) =>
     .replace(':code', fund.code)
     .replace(/:\w+\??/g, '1');
 
+const listing = (items) => async () => ({ status: 200, data: { items, nextCursor: null } });
+
 /** A browser shows a string outside `<Text>`. A phone throws. */
 function bareStrings(node, inText = false) {
   if (typeof node === 'string') return inText ? [] : [node];
@@ -57,3 +61,41 @@ it.each(Object.entries({ ...tabRoutes, ...stackRoutes }))('renders %s', async (n
 });
 
 it.each(Object.entries(tabRoutes))('renders %s for a guest', expectToRender);
+
+it('opens the keyboard for the trade password', async () => {
+  await signIn();
+  await open('/cash/top-up?amount=500');
+  TextInput.prototype.focus.mockClear();
+  await tap('确认充值 ¥500.00');
+  await wait(500);
+
+  const onAndroid = Platform.OS === 'android';
+  expect(screen.getByLabelText('交易密码')).toHaveProp('autoFocus', !onAndroid);
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(onAndroid ? 1 : 0);
+});
+
+it('takes a HEIC photo as a proof, since the picker has made it a JPEG', async () => {
+  const mimeType = Platform.select({ ios: 'image/jpeg', android: 'image/heic' });
+  const photo = { uri: 'file:///cache/1.jpeg', fileName: 'IMG_1.heic', mimeType };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [photo] });
+  server.next('GET /hnw/applications', listing([]));
+  await signIn();
+  await open('/private');
+  await tap('从相册选');
+
+  expect(screen.getByText('IMG_1.heic')).toBeOnTheScreen();
+});
+
+it("hides a notice's amounts while the eye is closed", async () => {
+  const body = '¥10,000.00 按净值 1.9500 确认为 5,120.51 份';
+  const notice = { id: '1', topic: 'trade', title: '买入已确认', body, createdAt: user.createdAt };
+  server.next('GET /notifications', listing([notice]));
+  await signIn();
+  await open('/cash');
+  await tap('隐藏金额');
+  await open('/notifications');
+  expect(screen.getByText('**** 按净值 1.9500 确认为 **** 份')).toBeOnTheScreen();
+
+  await open('/cash');
+  await tap('显示金额');
+});
