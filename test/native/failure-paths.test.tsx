@@ -126,10 +126,13 @@ describe('a trade', () => {
     expect(later).toEqual([key, key]);
   });
 
-  it('takes a new key once it is told that an earlier trade used this one', async () => {
-    server.next(TOP_UP, refuse(409, 'IDEMPOTENCY_KEY_REUSED', '上一笔请求已经受理'));
+  it.each([
+    [409, 'IDEMPOTENCY_KEY_REUSED', '上一笔请求已经受理'],
+    [422, 'BANK_DECLINED', '银行卡余额不足'],
+  ])('takes a new key after %i %s, which shows that it was used', async (status, code, reason) => {
+    server.next(TOP_UP, refuse(status, code, reason));
     await confirm();
-    expect(screen.getByText('上一笔请求已经受理')).toBeOnTheScreen();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
     await confirm();
 
     expect(new Set(headersTo(TOP_UP, IDEMPOTENCY_HEADER)).size).toBe(2);

@@ -1,4 +1,3 @@
-import { problemOf } from '@hecang/api-client/problem';
 import type { TradeProof } from '@hecang/domain/account/trade-proof.schema';
 import { IDEMPOTENCY_HEADER } from '@hecang/domain/api/headers';
 import { useMutation } from '@tanstack/react-query';
@@ -7,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { refreshAfterTrade } from '../core/api/query-client';
-import { tradeFailureOf } from './trade-failure';
+import { showsKeyUsed, tradeFailureOf } from './trade-failure';
 
 export interface TradeRequest<Reply> {
   /** What the password sheet says is being confirmed: `买入 青岚成长混合A`, and `¥10,000.00`. */
@@ -36,7 +35,7 @@ export interface Trade {
 /** Any call that needs the trade password. Show it with `TradeFooter` or `TradePasswordSheet`. */
 export function useTrade(): Trade {
   const [request, setRequest] = useState<TradeRequest<unknown>>();
-  // The key lasts until a trade is known to have used it. A refusal stores nothing under it.
+  // The key lasts until a trade is known to have used it, so no repeat can trade twice.
   const [key, setKey] = useState(randomUUID);
 
   function finish(): void {
@@ -55,7 +54,7 @@ export function useTrade(): Trade {
     },
     onError: (error) => {
       void notificationAsync(NotificationFeedbackType.Error);
-      if (problemOf(error)?.code === 'IDEMPOTENCY_KEY_REUSED') setKey(randomUUID());
+      if (showsKeyUsed(error)) setKey(randomUUID());
       if (tradeFailureOf(error) === 'refused') finish();
     },
   });
