@@ -1,9 +1,11 @@
-import { problemSchema, type Problem } from '@hecang/domain/api/problem.schema';
+import type { Problem } from '@hecang/domain/api/problem.schema';
 import { isAxiosError } from 'axios';
 
 /** The server's problem document, when the error carries one. */
 export function problemOf(error: unknown): Problem | undefined {
-  return isAxiosError(error) ? problemSchema.safeParse(error.response?.data).data : undefined;
+  const body = isAxiosError<Problem | null>(error) ? error.response?.data : undefined;
+  // A proxy's error page has neither. The schema would bring zod to the app's first screen.
+  return typeof body?.code === 'string' && typeof body.detail === 'string' ? body : undefined;
 }
 
 /** The server heard the request and said no. After any other failure its outcome is unknown. */
