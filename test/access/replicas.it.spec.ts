@@ -1,3 +1,4 @@
+import { LiveEvents } from '@hecang/server/platform/live-events';
 import { expect, it } from 'vitest';
 import { Investor } from '../../dev/sandbox/investor';
 import { startReplica } from '../harness/replica';
@@ -42,6 +43,7 @@ it('ends the event stream of a device that signs out on another server, and only
   const [ending, lasting] = [await listen('/events', phone), await listen('/events', tablet)];
   await phone.post('/auth/sign-out');
   await tablet.trade('/cash/top-up', { amount: '100' });
+  await server.app.get(LiveEvents).flush();
 
   expect(await ending.text()).not.toContain('/cash');
   await tablet.post('/auth/sign-out');

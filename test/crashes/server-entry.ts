@@ -3,6 +3,7 @@ import { RunTradeUseCase } from '@hecang/server/account/run-trade.usecase';
 import { DaySteps } from '@hecang/server/day-run/day-steps';
 import { DayTicker } from '@hecang/server/day-run/day-ticker';
 import { ImportMarketFileUseCase } from '@hecang/server/market-import/import-market-file.usecase';
+import { SubmitOrderUseCase } from '@hecang/server/order/submit-order.usecase';
 import { Database } from '@hecang/server/platform/database/database';
 import { Sql } from '@hecang/server/platform/database/sql';
 import { Outbox } from '@hecang/server/platform/outbox';
@@ -26,9 +27,11 @@ function layFuse({ app, bank }) {
   around(Sql.prototype, 'run', asStep);
   around(Database.prototype, 'transaction', asStep);
 
-  around(app.get(RunTradeUseCase), 'execute', (call, ...values) =>
-    fuse.during('order', () => call(...values)),
-  );
+  for (const trades of [RunTradeUseCase, SubmitOrderUseCase]) {
+    around(app.get(trades), 'execute', (call, ...values) =>
+      fuse.during('order', () => call(...values)),
+    );
+  }
   around(app.get(ImportMarketFileUseCase), 'execute', (call, file, options) =>
     fuse.during('import', () => call(file, { ...options, onProgress: () => fuse.step() })),
   );

@@ -25,7 +25,7 @@ function faultIn(text: string, noun: string, places: number): string | null {
 export function typedDecimal(noun: string, places: number): z.ZodType<Decimal, string> {
   return z
     .string(`请以文本形式提供${noun}，如 "100.00"`)
-    .max(32, `${noun}过长`)
+    .max(32, { error: `${noun}过长`, abort: true })
     .transform((typed, context) => {
       const text = typed.normalize('NFKC').replaceAll('。', '.').trim().replace(/^¥\s*/, '');
       const fault = faultIn(text, noun, places);
