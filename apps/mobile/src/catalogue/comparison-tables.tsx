@@ -1,4 +1,5 @@
-import { YEARLY_FEES, type FundDetail } from '@hecang/domain/fund/fund.schema';
+import type { FundDetail } from '@hecang/domain/fund/fund.schema';
+import { YEARLY_FEES } from '@hecang/domain/fund/share-class.rules';
 import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
 import { chargedFeeRate } from '@hecang/domain/fund/subscription-fee.rules';
 import type { ReactNode } from 'react';

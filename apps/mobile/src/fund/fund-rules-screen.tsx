@@ -1,6 +1,7 @@
 import { useGetFund } from '@hecang/api-client/fund';
 import { hasUnknownLock, isBuyable } from '@hecang/domain/fund/fund-terms.rules';
-import { YEARLY_FEES, type FundDetail } from '@hecang/domain/fund/fund.schema';
+import type { FundDetail } from '@hecang/domain/fund/fund.schema';
+import { YEARLY_FEES } from '@hecang/domain/fund/share-class.rules';
 import { minimumOf } from '@hecang/domain/private-fund/subscription.rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

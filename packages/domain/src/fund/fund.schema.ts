@@ -44,8 +44,6 @@ export const topHoldingSchema = z.object({
 });
 export type TopHolding = z.infer<typeof topHoldingSchema>;
 
-export const YEARLY_FEES = ['managementFeeRate', 'custodyFeeRate', 'salesServiceFeeRate'] as const;
-
 export const fundDetailSchema = fundSchema
   .extend({
     ranks: z.object(byPeriod(() => z.number().nullable())),

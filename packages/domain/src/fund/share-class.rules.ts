@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import { sum } from '../number/decimal';
 import { redemptionRate } from '../order/sale.rules';
-import { YEARLY_FEES, type FundDetail } from './fund.schema';
+import type { FundDetail } from './fund.schema';
 import { chargedFeeRate } from './subscription-fee.rules';
+
+export const YEARLY_FEES = ['managementFeeRate', 'custodyFeeRate', 'salesServiceFeeRate'] as const;
 
 const DAYS_IN_YEAR = 365;
 /** `…混合A`, `…债券A/B`, `…(QDII)C类`, `…联接A(人民币)` */
