@@ -46,7 +46,7 @@ export class CatalogueSnapshot {
   private readonly byCode: Map<string, Listing>;
   private readonly orders: Partial<Record<ReturnPeriod, Listing[]>> = {};
   private byFamily?: Map<string | undefined, Listing[]>;
-  private searchIndex?: Promise<SearchIndex<Listing>>;
+  private readonly searchIndices: Partial<Record<Audience, Promise<SearchIndex<Listing>>>> = {};
   private readonly answers = new LRUCache<string, Listing[]>({
     max: MAX_REMEMBERED_LISTS,
     maxSize: MAX_REMEMBERED_ROWS,
@@ -66,11 +66,7 @@ export class CatalogueSnapshot {
 
   async select(audience: Audience, criteria: Criteria): Promise<Listing[]> {
     const key = audience + JSON.stringify(criteria);
-    const funds =
-      this.answers.get(key) ??
-      (await this.candidates(audience, criteria)).filter(
-        (fund) => isVisibleTo(audience, fund) && meets(fund, criteria),
-      );
+    const funds = this.answers.get(key) ?? (await this.answer(audience, criteria));
     this.answers.set(key, funds);
     return funds;
   }
@@ -85,19 +81,25 @@ export class CatalogueSnapshot {
       .find(({ name }) => shareClassOf(name)?.letter !== own.letter);
   }
 
-  private async candidates(
+  private async answer(
     audience: Audience,
-    { q = '', codes, period }: Criteria,
+    { q = '', period, ...filters }: Criteria,
   ): Promise<Listing[]> {
     const words = normalised(q);
-    const chosen = words ? await this.search(words) : codes && this.find(audience, codes);
-    if (!chosen) return this.orderedBy(period ?? 'year');
-    return period ? byReturn(chosen, period) : chosen;
+    const { codes } = filters;
+    const chosen = words ? await this.search(audience, words) : codes && this.find(audience, codes);
+    const passes = (fund: Listing): boolean => isVisibleTo(audience, fund) && meets(fund, filters);
+    if (!chosen) return this.orderedBy(period ?? 'year').filter(passes);
+    // A search can find thousands, and a page shows twenty.
+    const funds = Object.keys(filters).length > 0 ? chosen.filter(passes) : chosen;
+    return period ? byReturn(funds, period) : funds;
   }
 
-  private async search(words: string): Promise<Listing[]> {
-    this.searchIndex ??= SearchIndex.of(this.orderedBy('year'));
-    return (await this.searchIndex).find(words);
+  private async search(audience: Audience, words: string): Promise<Listing[]> {
+    const index = (this.searchIndices[audience] ??= SearchIndex.of(
+      this.orderedBy('year').filter((fund) => isVisibleTo(audience, fund)),
+    ));
+    return (await index).find(words);
   }
 
   private orderedBy(period: ReturnPeriod): Listing[] {

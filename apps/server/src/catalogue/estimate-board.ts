@@ -4,6 +4,7 @@ import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
 import type { EstimateFields, NewEstimate } from '@hecang/domain/fund/quote.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { Calendar } from '../calendar/calendar';
 import { ESTIMATES_TOPIC } from '../market/market-topics';
 import { listEstimates } from '../market/quote.queries';
@@ -15,10 +16,20 @@ import type { Listing } from './load-listings';
 /** Null records that a fund has none. */
 type Estimates = Map<string, NewEstimate | null>;
 
+const MAX_QUOTES = 50_000;
+
+/** A quote, and what it was made from. */
+interface Quoted {
+  listing: Listing;
+  latest?: NewEstimate | null;
+  quote: Listing;
+}
+
 /** Remembers each estimate that somebody looked at, until the feed next sends any. */
 @Injectable()
 export class EstimateBoard {
   private remembered: Estimates = new Map();
+  private readonly quoted = new LRUCache<string, Quoted>({ max: MAX_QUOTES });
 
   constructor(
     private readonly db: Database,
@@ -30,19 +41,27 @@ export class EstimateBoard {
     broadcast.listen(ESTIMATES_TOPIC, () => void (this.remembered = new Map()));
   }
 
-  /** Completes listings as replies carry them: with today's estimate, and a period's rank. */
+  /**
+   * Completes listings as replies carry them: with today's estimate, and a period's rank. A quote
+   * stays the same object until either changes.
+   */
   async quote(listings: Listing[], period: ReturnPeriod = 'year'): Promise<Listing[]> {
     const now = this.clock.now();
     const today = dateOf(now);
     const estimates = await this.read(showsEstimates(this.calendar.trading, now) ? listings : []);
     return listings.map((listing, index) => {
       const latest = estimates[index];
-      return {
+      const key = listing.code + period;
+      const kept = this.quoted.get(key);
+      if (kept?.listing === listing && kept.latest === latest) return kept.quote;
+      const quote = {
         ...listing,
         ...(latest && dateOf(latest.estimateAt) === today && fieldsOf(latest, listing)),
         rank: listing.ranks[period],
         rankedCount: listing.rankedCounts[period],
       };
+      this.quoted.set(key, { listing, latest, quote });
+      return quote;
     });
   }
 

@@ -19,14 +19,9 @@ import {
   type FundQuery,
   type HistoryQuery,
 } from '@hecang/domain/fund/fund-query.schema';
-import {
-  fundDetailSchema,
-  fundPageSchema,
-  type FundDetail,
-  type FundPage,
-} from '@hecang/domain/fund/fund.schema';
+import { fundDetailSchema, fundPageSchema, type FundDetail } from '@hecang/domain/fund/fund.schema';
 import { estimateSchema, type Estimate } from '@hecang/domain/fund/quote.schema';
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, Header, Query } from '@nestjs/common';
 import { GuestOrSignedIn, UserId } from '../auth/session.decorators';
 import { FundCode, Replies } from '../platform/http/route.decorators';
 import { ChartFundUseCase } from './chart-fund.usecase';
@@ -34,6 +29,7 @@ import { CompareFundsUseCase } from './compare-funds.usecase';
 import { ListFundDaysUseCase } from './list-fund-days.usecase';
 import { ListFundsUseCase } from './list-funds.usecase';
 import { ReadFundUseCase } from './read-fund.usecase';
+import { writeFundPage } from './write-fund-page';
 
 @GuestOrSignedIn()
 @Controller()
@@ -47,12 +43,13 @@ export class FundController {
   ) {}
 
   @Get('funds')
+  @Header('content-type', 'application/json; charset=utf-8')
   @Replies(fundPageSchema)
-  listFunds(
+  async listFunds(
     @Query({ schema: fundQuerySchema }) query: FundQuery,
     @UserId() userId?: string,
-  ): Promise<FundPage> {
-    return this.list.execute(userId, query);
+  ): Promise<Buffer> {
+    return writeFundPage(await this.list.execute(userId, query));
   }
 
   /** Outside `/funds`, so that an estimate's live event makes no list load again. */

@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
+import { mapInTurns } from '../platform/in-turns';
 import type { Cell, Table } from './table';
 
 /** By decimal places. Cells share these objects, since exceljs looks a style up by its identity. */
@@ -20,15 +21,18 @@ function fill(target: ExcelJS.Cell, cell: Cell): void {
   }
 }
 
-function addSheet(workbook: ExcelJS.Workbook, { title, columns, rows }: Table): void {
+async function addSheet(
+  workbook: ExcelJS.Workbook,
+  { title, columns, rows }: Table,
+): Promise<void> {
   const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = Object.entries(columns).map(([header, width]) => ({ header, width }));
   sheet.getRow(1).font = { bold: true };
-  for (const cells of rows) {
+  await mapInTurns(rows, (cells) => {
     const row = sheet.addRow([]);
     cells.forEach((cell, index) => fill(row.getCell(index + 1), cell));
     row.commit();
-  }
+  });
   sheet.commit();
 }
 
@@ -37,7 +41,8 @@ export async function writeWorkbook(tables: readonly Table[]): Promise<Buffer> {
   const stream = new PassThrough();
   const options = { stream, useStyles: true, useSharedStrings: true };
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter(options);
-  for (const table of tables) addSheet(workbook, table);
-  const [content] = await Promise.all([buffer(stream), workbook.commit()]);
+  const content = buffer(stream);
+  for (const table of tables) await addSheet(workbook, table);
+  await workbook.commit();
   return content;
 }
