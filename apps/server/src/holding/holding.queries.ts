@@ -5,18 +5,24 @@ import type { HoldingKey, StoredHolding } from './holding.rules';
 
 export const KEY_FIELDS = ['userId', 'fundCode', 'portfolioId'] as const;
 
-/** Narrows a table aliased `own` to the holdings whose `KEY_FIELDS` are $1 to $3. */
-export const OF_KEYS = `JOIN (SELECT DISTINCT * FROM unnest($1::bigint[], $2::text[], $3::bigint[])
-    AS key (user_id, fund_code, portfolio_id)) AS key
-  ON own.user_id = key.user_id AND own.fund_code = key.fund_code
-    AND own.portfolio_id IS NOT DISTINCT FROM key.portfolio_id`;
+const KEYS = `(SELECT DISTINCT * FROM unnest($1::bigint[], $2::text[], $3::bigint[])
+  AS key (user_id, fund_code, portfolio_id)) AS key`;
+const HAS_KEY = `own.user_id = key.user_id AND own.fund_code = key.fund_code
+  AND own.portfolio_id IS NOT DISTINCT FROM key.portfolio_id`;
 
+/** Narrows a table aliased `own` to the holdings whose `KEY_FIELDS` are $1 to $3. */
+export const OF_KEYS = `JOIN ${KEYS} ON ${HAS_KEY}`;
+
+/** As a plain join, a plan made before a large morning run would read the table for each chunk. */
 export async function findHoldings(
   sql: Sql,
   keys: readonly HoldingKey[],
 ): Promise<StoredHolding[]> {
   if (keys.length === 0) return [];
-  return sql.rows(`SELECT own.* FROM holdings own ${OF_KEYS}`, columnsOf(keys, KEY_FIELDS));
+  return sql.rows(
+    `SELECT own.* FROM ${KEYS}, LATERAL (SELECT * FROM holdings own WHERE ${HAS_KEY} LIMIT 1) AS own`,
+    columnsOf(keys, KEY_FIELDS),
+  );
 }
 
 /** Those that were sold out are included. */

@@ -10,7 +10,7 @@ import { compareWithinTypes, performanceOf, type Performance } from './figures.r
 import { MARKET_TOPIC } from './market-topics';
 import { listFundCodes, listReturnSeries } from './return-series.queries';
 
-const FUNDS_PER_CHUNK = 200;
+const FUNDS_PER_CHUNK = 40;
 const LONGEST_PERIOD_DAYS = 3 * 366 + MAX_GAP_DAYS;
 
 /** Works out returns, ranks, averages and ratings from the data dated up to `today`. */
