@@ -1,3 +1,6 @@
 module.exports = {
-  presets: [[require.resolve('babel-preset-expo'), { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  presets: [
+    [require.resolve('babel-preset-expo'), { jsxImportSource: 'nativewind' }],
+    'nativewind/babel',
+  ],
 };
