@@ -50,7 +50,9 @@ export class DemoFeed implements MarketFeed {
     ];
     const since = new Date(this.newsThrough - DAYS_OF_NEWS[this.size] * DAY_MS);
     const news = [...this.newsroom.archive(), ...this.newsroom.between(since, sandbox.clock.now())];
-    await Promise.all([publishFiles(sandbox, files, onProgress), this.saveNews(news)]);
+    await publishFiles(sandbox, files, onProgress);
+    onProgress?.('Writing the news');
+    await this.saveNews(news);
     onProgress?.('Working out returns and ranks');
     await settleHistory(sandbox);
   }
