@@ -50,7 +50,7 @@ test('a fifth report hides a post, and a moderator restores it', async ({ phone,
   await expect(phone.text('还没有人发言')).toBeVisible();
 
   await office.openAs('moderator');
-  await office.follow('处理待审核的帖子');
+  await office.follow('去处理 待审核的帖子');
   const row = office.page.getByRole('row').filter({ hasText: rumour });
   await expect(row).toContainText('不实信息 × 5');
   await row.getByRole('button', { name: '恢复' }).click();

@@ -31,7 +31,7 @@ test('a private subscription goes from an uploaded proof to a holding', async ({
 
   // The demo has one of each waiting already, and the newest is last in its queue.
   await office.openAs('compliance');
-  await office.follow('处理待审核的合格投资者');
+  await office.follow('去处理 待审核的合格投资者');
   await office.click('审核');
   const download = office.page.waitForEvent('download');
   await office.follow('下载 PDF 证明');

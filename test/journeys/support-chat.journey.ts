@@ -16,7 +16,7 @@ test('an investor asks, is put through, and an agent answers', async ({ phone, o
   await expect(phone.text('您排在第 3 位')).toBeVisible();
 
   await office.openAs('agent');
-  await office.follow('处理排队中的咨询');
+  await office.follow('去处理 排队中的咨询');
   const chats = office.page.getByRole('button', { name: /^禾友/ });
   const log = office.page.getByRole('log');
   await chats.first().click();

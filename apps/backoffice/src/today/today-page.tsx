@@ -18,7 +18,7 @@ function QueueCard({ title, count, page }: WorkQueue): ReactNode {
       <Flex align="end" justify="space-between">
         <Statistic title={title} value={count} styles={{ content }} />
         {count > 0 && page !== 'today' && (
-          <Link to={`/${page}`} aria-label={`处理${title}`}>
+          <Link to={`/${page}`} aria-label={`去处理 ${title}`}>
             去处理
           </Link>
         )}

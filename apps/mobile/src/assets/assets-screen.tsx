@@ -3,6 +3,7 @@ import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
+import { useWide } from '../theme/use-wide';
 import { Card } from '../ui/Card';
 import { AllocationBar } from '../ui/chart/AllocationBar';
 import { Columns } from '../ui/Columns';
@@ -40,6 +41,7 @@ function PartsCard({ parts }: Pick<Assets, 'parts'>): ReactNode {
 export function AssetsScreen(): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
+  const wide = useWide();
   const toOrders = <TextButton label={t('orders')} onPress={() => navigate('Orders')} />;
   return (
     <Screen broad title={t('title')} headerAction={toOrders}>
@@ -51,11 +53,12 @@ export function AssetsScreen(): ReactNode {
               <AssetsHero assets={assets} />
               {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
               {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
+              {wide && <AssetsShortcuts />}
             </>
             <>
               <HoldingList holdings={assets.holdings} />
               <SavingsCard parts={assets.parts} />
-              <AssetsShortcuts />
+              {!wide && <AssetsShortcuts />}
             </>
           </Columns>
         )}

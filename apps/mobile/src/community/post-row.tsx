@@ -58,7 +58,7 @@ function PostActions({ post, showBoard, onOpen }: PostRowProps): ReactNode {
     onOpen && replies > 0
       ? { label: t('replies', { number: replies }), onPress: onOpen }
       : {
-          label: t('replyTo', { name: authorName }),
+          label: t('addReply', { name: authorName, number: replies }),
           onPress: () => navigation.navigate('Reply', { id }),
         };
   return (

@@ -27,6 +27,7 @@ export const communityTexts = {
     answers: '回复 {{name}}：',
     reply: '回复',
     replyTo: '回复 {{name}}',
+    addReply: '回复 {{name}}，已有 {{number}} 条回复',
     replies: '{{number}} 条回复',
     like: '赞',
     likes: '赞，{{number}} 人已赞',

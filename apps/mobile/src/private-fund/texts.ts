@@ -99,7 +99,7 @@ export const privateFundTexts = {
     },
     number: '申请编号 {{id}}',
     product: '产品详情',
-    help: '联系客服',
+    help: '咨询客服',
     order: '查看订单',
   },
   withdraw: {

@@ -19,7 +19,7 @@ const light = {
   'fall-tint': '#ECF7F1',
   ink: '#171A26',
   secondary: '#565C70',
-  muted: '#696F82',
+  muted: '#666C7F',
   danger: '#B93815',
   'danger-tint': '#FDEFEA',
   page: '#F4F5F9',

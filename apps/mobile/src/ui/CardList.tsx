@@ -73,6 +73,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactNode {
       maintainVisibleContentPosition={FROM_THE_TOP}
       refreshControl={usePullToRefresh(props.onRefresh)}
       keyboardDismissMode={LIST_DISMISS_MODE}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />

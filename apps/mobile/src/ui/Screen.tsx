@@ -37,6 +37,8 @@ function ScrollingBody({ clearance, children }: FormScrollProps): ReactNode {
   return (
     <FormScroll
       clearance={clearance}
+      // A keyboard can then scroll a screen that has nothing to press.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
     >

@@ -28,14 +28,15 @@ export function useChartPeriod(): PeriodChoice {
   const choice = { label: t('chart.period'), value: period, onChange: setPeriod };
   const isInMenu = !onChips.includes(period);
   const periodChips = (
-    <View className="-mb-2 mt-1 flex-row gap-1.5">
-      <View className="flex-1">
+    <View className="-mb-2 mt-1 flex-row">
+      <View className="shrink grow-[3]">
         <ChipGroup
           {...choice}
           on="chart"
           options={options.filter(({ value }) => onChips.includes(value))}
         />
       </View>
+      <View className="grow" />
       <DropdownChip
         {...choice}
         alignEnd
