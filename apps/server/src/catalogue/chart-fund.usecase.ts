@@ -30,9 +30,9 @@ export class ChartFundUseCase {
     const closes = index ? await listIndexCloses(this.db, index.code, first.date, last.date) : [];
     const indexReturnOn = indexReturnsSince(closes, first.date);
     const points = days.map((day) => ({
-      ...day,
       totalReturn: toFraction(day.value / first.value - 1),
       indexReturn: indexReturnOn(day.date),
+      ...day,
     }));
     return { index, points };
   }

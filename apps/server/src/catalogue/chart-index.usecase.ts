@@ -22,6 +22,6 @@ export class ChartIndexUseCase {
 
     const closes = await listIndexCloses(this.db, code, periodStart(period, end), end);
     const returnOn = indexReturnsSince(closes, closes[0]?.date ?? end);
-    return { points: closes.map((close) => ({ ...close, totalReturn: returnOn(close.date) })) };
+    return { points: closes.map((close) => ({ totalReturn: returnOn(close.date), ...close })) };
   }
 }
