@@ -49,7 +49,6 @@ export function AssetsScreen(): ReactNode {
         {(assets) => (
           <Columns>
             <>
-              {' '}
               <AssetsHero assets={assets} />
               {Big(assets.total).gt(0) && <PartsCard parts={assets.parts} />}
               {assets.underWay.length > 0 && <UnderWayCard groups={assets.underWay} />}
