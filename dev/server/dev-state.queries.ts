@@ -46,7 +46,7 @@ const alterDatabase = (change: string): string =>
 export async function beginSeed(sql: Sql): Promise<void> {
   await sql.connection.query(`
     ${alterDatabase('SET synchronous_commit = off')};
-    DROP SCHEMA IF EXISTS public, graphile_worker, dev CASCADE;
+    DROP SCHEMA IF EXISTS public, dev CASCADE;
     CREATE SCHEMA public;
     CREATE SCHEMA dev;
     CREATE TABLE dev.state (now timestamptz NOT NULL, market jsonb NOT NULL)`);
@@ -58,7 +58,7 @@ export async function analyseTables(sql: Sql): Promise<void> {
 
 export async function finishSeed(sql: Sql, now: Date, market: MarketDescription): Promise<void> {
   // Or a year of text messages would arrive when the server starts.
-  await sql.run('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
+  await sql.run('DELETE FROM outbox_jobs');
   await sql.run(alterDatabase('RESET synchronous_commit'));
   await sql.run('INSERT INTO dev.state VALUES ($1, $2)', [now, market]);
 }

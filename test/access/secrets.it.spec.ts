@@ -13,7 +13,7 @@ const { db, owner, admin, guest, sms, bank } = world;
 async function dumpEveryTable() {
   const tables = await db.rows(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-     WHERE schemaname IN ('public', 'graphile_worker')`,
+     WHERE schemaname = 'public'`,
   );
   const dumps = tables.map(({ name }) => db.rows(`SELECT each::text FROM ${name} AS each`));
   return JSON.stringify(await Promise.all(dumps));

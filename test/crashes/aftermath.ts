@@ -25,7 +25,7 @@ export async function expectAllFinished(server, processes) {
       `SELECT 'order' AS what, id FROM orders WHERE status <> 'settled'
        UNION ALL SELECT 'cash move', id FROM cash_moves WHERE status <> 'succeeded'
        UNION ALL SELECT 'transfer', id FROM transfers WHERE status <> 'succeeded'
-       UNION ALL SELECT task_identifier, id FROM graphile_worker.jobs`,
+       UNION ALL SELECT name, id FROM outbox_jobs`,
     );
   await expect.poll(unfinished, PATIENTLY).toEqual([]);
 }

@@ -47,9 +47,6 @@ it('goes on with jobs after losing the database during one, and takes that one u
   await expect.poll(() => performed('next'), PATIENTLY).toBe(1);
   expect(performed('interrupted')).toBe(1);
 
-  await server.db.run(`UPDATE outbox_workers SET seen_at = seen_at - interval '1 minute'`);
-  await server.db.run(
-    `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
-  );
+  await server.db.run(`UPDATE outbox_jobs SET run_at = run_at - interval '1 minute'`);
   await expect.poll(() => performed('interrupted'), PATIENTLY).toBe(2);
 });

@@ -36,7 +36,7 @@ const bundle = () =>
     input: path.join(import.meta.dirname, 'server-entry.ts'),
     platform: 'node',
     tsconfig: '../../tsconfig.json',
-    external: ['@node-rs/argon2', 'graphile-worker'],
+    external: ['@node-rs/argon2'],
     logLevel: 'silent',
     output: { file: BUNDLE, codeSplitting: false, keepNames: true },
   });

@@ -25,8 +25,12 @@ CREATE TABLE investors_set_aside (
   PRIMARY KEY (user_id, work)
 );
 
--- Job workers report here, so that the jobs of one that has fallen silent go to the others.
-CREATE TABLE outbox_workers (
-  id text PRIMARY KEY,
-  seen_at timestamptz NOT NULL DEFAULT now()
+CREATE TABLE outbox_jobs (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  name text NOT NULL,
+  payload json NOT NULL,
+  attempts integer NOT NULL DEFAULT 0,
+  -- Real time. The server that holds a job keeps moving this on, so a dead one's jobs fall due.
+  run_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX outbox_jobs_due ON outbox_jobs (run_at, id);

@@ -72,14 +72,12 @@ it('retries only the message that failed', async () => {
   await deliver([noticeFor(user, 'account')]);
   expect(pushedTo(user)).toEqual([]);
 
-  await db.run(
-    'SELECT graphile_worker.reschedule_jobs(array_agg(id), now()) FROM graphile_worker.jobs',
-  );
+  await db.run('UPDATE outbox_jobs SET run_at = now()');
   await drainOutbox();
   expect([pushedTo(user).length, textedTo(user).length]).toEqual([1, 1]);
 });
 
 it('queues a few jobs for thousands of notices', async () => {
   await notify(Array(2_000).fill(noticeFor(await newUser())));
-  expect(await db.rows('SELECT id FROM graphile_worker.jobs')).toHaveLength(4);
+  expect(await db.rows('SELECT id FROM outbox_jobs')).toHaveLength(4);
 });

@@ -1,6 +1,14 @@
 import type { Sql } from './database/sql';
 
-const SILENCE = '20 seconds';
+/** A job whose server has been silent for this long goes to another. */
+const LEASE = '20 seconds';
+
+export interface Job {
+  id: string;
+  name: string;
+  payload: unknown;
+  attempts: number;
+}
 
 export async function insertJobs(
   sql: Sql,
@@ -9,25 +17,30 @@ export async function insertJobs(
 ): Promise<void> {
   if (payloads.length === 0) return;
   await sql.run(
-    'SELECT count(graphile_worker.add_job($1, payload)) FROM json_array_elements($2) AS payload',
+    'INSERT INTO outbox_jobs (name, payload) SELECT $1, * FROM json_array_elements($2)',
     [name, JSON.stringify(payloads)],
   );
 }
 
-export async function reportAlive(sql: Sql, workerId: string): Promise<void> {
-  await sql.run(
-    'INSERT INTO outbox_workers (id) VALUES ($1) ON CONFLICT (id) DO UPDATE SET seen_at = now()',
-    [workerId],
+export function leaseNextJob(sql: Sql, names: readonly string[]): Promise<Job | undefined> {
+  return sql.first(
+    `UPDATE outbox_jobs SET attempts = attempts + 1, run_at = now() + $2::interval
+     WHERE id = (
+       SELECT id FROM outbox_jobs WHERE run_at <= now() AND name = ANY($1)
+       ORDER BY run_at, id LIMIT 1 FOR UPDATE SKIP LOCKED
+     )
+     RETURNING id, name, payload, attempts`,
+    [names, LEASE],
   );
 }
 
-/** The queue itself would keep the jobs of a killed worker locked for four hours. */
-export async function freeAbandonedJobs(sql: Sql): Promise<void> {
-  await sql.run('DELETE FROM outbox_workers WHERE seen_at < now() - $1::interval', [SILENCE]);
-  await sql.run(
-    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs
-     WHERE locked_at < now() - $1::interval AND locked_by NOT IN (SELECT id FROM outbox_workers)
-     HAVING count(*) > 0`,
-    [SILENCE],
-  );
+export async function postponeJob(sql: Sql, id: string, interval = LEASE): Promise<void> {
+  await sql.run('UPDATE outbox_jobs SET run_at = now() + $2::interval WHERE id = $1', [
+    id,
+    interval,
+  ]);
+}
+
+export async function deleteJob(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM outbox_jobs WHERE id = $1', [id]);
 }

@@ -1,85 +1,76 @@
-import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
-import * as worker from 'graphile-worker';
 import { Database } from './database/database';
 import type { Sql } from './database/sql';
-import { freeAbandonedJobs, insertJobs, reportAlive } from './outbox.queries';
+import { deleteJob, insertJobs, leaseNextJob, postponeJob, type Job } from './outbox.queries';
 
-const CONCURRENCY = 3;
-const HEARTBEAT_MS = 3_000;
-/** Unbatched, a result that cannot be stored is an unhandled rejection, which ends the process. */
-const BATCHED = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const WORKERS = 3;
+const POLL_MS = 500;
+const RENEW_LEASE_MS = 5_000;
+/** With a pause that doubles from two seconds, this is about three days. */
+const MAX_ATTEMPTS = 18;
 
 export type Enqueue<Payload> = (sql: Sql, payloads: readonly Payload[]) => Promise<void>;
 
 const warn = (fault: unknown): void => Logger.warn(fault, Outbox.name);
 
-const logger = new worker.Logger(() => (level, message) => {
-  if (String(level) === 'error') warn(message);
-});
-
-export async function migrateOutbox(connectionString: string): Promise<void> {
-  await worker.runMigrations({ connectionString, logger });
-}
-
-/** The job queue for calls to the outside. A job commits with its cause and is retried until done. */
+/** The job queue for calls to the outside. A job commits with its cause, and is retried. */
 @Injectable()
 export class Outbox implements BeforeApplicationShutdown {
-  private readonly taskList: worker.TaskList = {};
+  private readonly tasks = new Map<string, (payload: unknown) => Promise<void>>();
   private readonly stopper = new AbortController();
-  private working?: Promise<void>;
-  private runner?: worker.Runner;
-  private workerId = '';
+  private workers: Promise<void>[] = [];
 
   constructor(private readonly db: Database) {}
 
   /** Call it from a constructor. `perform` runs at least once for each payload. */
   define<Payload>(name: string, perform: (payload: Payload) => Promise<void>): Enqueue<Payload> {
-    this.taskList[name] = (payload) => perform(payload as Payload);
+    this.tasks.set(name, (payload) => perform(payload as Payload));
     return (sql, payloads) => insertJobs(sql, name, payloads);
   }
 
   start(): void {
-    this.working = this.work(this.stopper.signal);
+    this.workers = Array.from({ length: WORKERS }, () => this.work(this.stopper.signal));
   }
 
   /** Performs the jobs that are due now, and returns. */
   async drain(): Promise<void> {
-    await worker.runOnce(this.options());
+    while (!this.stopper.signal.aborted) {
+      const job = await leaseNextJob(this.db, [...this.tasks.keys()]);
+      if (!job) return;
+      if (await this.attempt(job)) await deleteJob(this.db, job.id);
+      else await this.retryLater(job);
+    }
   }
 
   async beforeApplicationShutdown(): Promise<void> {
     this.stopper.abort();
-    await this.working;
+    await Promise.all(this.workers);
   }
 
   private async work(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
-      await this.beat().catch(warn);
-      await sleep(HEARTBEAT_MS, undefined, { signal }).catch(() => undefined);
+      await this.drain().catch(warn);
+      await sleep(POLL_MS, undefined, { signal }).catch(() => undefined);
     }
-    await this.runner?.stop().catch(warn);
   }
 
-  /** A runner stops for good when it loses the database during a job, so it is replaced. */
-  private async beat(): Promise<void> {
-    this.runner ??= await this.newRunner();
-    await reportAlive(this.db, this.workerId);
-    await freeAbandonedJobs(this.db);
+  private async attempt({ id, name, payload }: Job): Promise<boolean> {
+    const renewal = setInterval(() => postponeJob(this.db, id).catch(warn), RENEW_LEASE_MS);
+    try {
+      await this.tasks.get(name)?.(payload);
+      return true;
+    } catch (error) {
+      warn(`Job ${id} (${name}) failed: ${String(error)}`);
+      return false;
+    } finally {
+      clearInterval(renewal);
+    }
   }
 
-  private newRunner(): Promise<worker.Runner> {
-    const events: worker.WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) => (this.workerId = workerPool.id));
-    events.on('stop', () => (this.runner = undefined));
-    // The lost reply may have carried a job, which stays locked while its worker is alive.
-    events.once('worker:getJob:error', () => void this.runner?.stop().catch(warn));
-    return worker.run({ ...this.options(), events, concurrency: CONCURRENCY, preset: BATCHED });
-  }
-
-  private options(): worker.RunnerOptions {
-    const { taskList, db } = this;
-    return { pgPool: db.connection, taskList, logger, noHandleSignals: true, parsedCronItems: [] };
+  private retryLater({ id, name, attempts }: Job): Promise<void> {
+    if (attempts < MAX_ATTEMPTS) return postponeJob(this.db, id, `${2 ** attempts} seconds`);
+    Logger.error(`Job ${id} (${name}) was given up after ${attempts} attempts`, Outbox.name);
+    return deleteJob(this.db, id);
   }
 }

@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
-import { migrateOutbox } from '../outbox';
 
 const serverPackage = createRequire(import.meta.url).resolve('@hecang/server/package.json');
 
@@ -16,5 +15,4 @@ export async function migrate(databaseUrl: string): Promise<void> {
     singleTransaction: true,
     log: () => undefined,
   });
-  await migrateOutbox(databaseUrl);
 }
