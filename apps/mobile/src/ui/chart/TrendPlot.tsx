@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { G, Path, type PathProps } from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { Area } from 'victory-native/lib/components/victory-primitives/area';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import type { ColorName } from '../../theme/tokens';
 import { useColors } from '../../theme/use-colors';
 
@@ -20,6 +22,11 @@ interface TrendPlotProps {
   high: number;
 }
 
+/** Victory's own path and clip pass a phone-only prop on to the browser, which React reports. */
+const Shape = ({ d, paint }: { d?: string; paint: PathProps }): ReactNode => (
+  <Path d={d} {...paint} />
+);
+
 /** The only file that imports victory-native, so that the library loads with the first chart. */
 export default function TrendPlot({
   series,
@@ -30,7 +37,7 @@ export default function TrendPlot({
 }: TrendPlotProps): ReactNode {
   const colors = useColors();
   const domain: Record<'x' | 'y', [number, number]> = { x: [0, lastIndex], y: [low, high] };
-  const frame = { ...size, domain, padding: 0, standalone: false };
+  const frame = { ...size, domain, padding: 0, standalone: false, groupComponent: <G /> };
   const pointsOf = ({ values }: Series): object[] =>
     values.flatMap((y, x) => (y === null ? [] : [{ x, y, y0: low }]));
   const [main] = series;
@@ -40,19 +47,28 @@ export default function TrendPlot({
         <VictoryArea
           {...frame}
           data={pointsOf(main)}
-          style={{
-            data: { fill: colors[main.tone], fillOpacity: 0.08, stroke: 'none', strokeWidth: 0 },
-          }}
+          dataComponent={
+            <Area
+              pathComponent={<Shape paint={{ fill: colors[main.tone], fillOpacity: 0.08 }} />}
+            />
+          }
         />
       )}
-      {series.map((line, index) => (
-        <VictoryLine
-          key={line.tone}
-          {...frame}
-          data={pointsOf(line)}
-          style={{ data: { stroke: colors[line.tone], strokeWidth: index === 0 ? 1.8 : 1.3 } }}
-        />
-      ))}
+      {series.map((line, index) => {
+        const paint = {
+          fill: 'none',
+          stroke: colors[line.tone],
+          strokeWidth: index === 0 ? 1.8 : 1.3,
+        };
+        return (
+          <VictoryLine
+            key={line.tone}
+            {...frame}
+            data={pointsOf(line)}
+            dataComponent={<Curve pathComponent={<Shape paint={paint} />} />}
+          />
+        );
+      })}
     </Svg>
   );
 }
