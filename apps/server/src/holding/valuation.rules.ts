@@ -1,6 +1,6 @@
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import type { Holding } from '@hecang/domain/holding/holding.schema';
-import { toMoney } from '@hecang/domain/number/decimal';
+import { quotient, toMoney } from '@hecang/domain/number/decimal';
 import { valueOfUnits } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
 import type { Distribution } from './due-distribution.queries';
@@ -44,7 +44,7 @@ export function valueHolding(
     holdingProfit: profit && toMoney(profit),
     holdingReturn:
       profit && Big(holding.cost).gt(0)
-        ? profit.div(holding.cost).round(RETURN_PLACES).toFixed()
+        ? quotient(profit, holding.cost, RETURN_PLACES).toFixed()
         : null,
     totalProfit: value && toMoney(value.plus(holding.cashFlow)),
   };

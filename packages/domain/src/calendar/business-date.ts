@@ -5,16 +5,27 @@ const DAY_MS = 86_400_000;
 // China keeps one offset all year, so no time-zone data is needed on any device.
 const SHANGHAI_OFFSET_MS = 8 * 3_600_000;
 
-const dateAt = (epochMs: number): BusinessDate => new Date(epochMs).toISOString().slice(0, 10);
+const MOST_SPELLED_DAYS = 20_000;
+/** Spelling a date takes five times as long as reckoning it, and the same few keep coming up. */
+const spelled = new Map<number, BusinessDate>();
 
-function shanghaiIso(instant: Date | string): string {
-  return new Date(new Date(instant).getTime() + SHANGHAI_OFFSET_MS).toISOString();
+function dateAt(epochMs: number): BusinessDate {
+  const day = Math.floor(epochMs / DAY_MS);
+  let date = spelled.get(day);
+  if (date === undefined) {
+    if (spelled.size >= MOST_SPELLED_DAYS) spelled.clear();
+    spelled.set(day, (date = new Date(epochMs).toISOString().slice(0, 10)));
+  }
+  return date;
 }
 
-export const dateOf = (instant: Date | string): BusinessDate => shanghaiIso(instant).slice(0, 10);
+const inShanghai = (instant: Date | string): number =>
+  new Date(instant).getTime() + SHANGHAI_OFFSET_MS;
+
+export const dateOf = (instant: Date | string): BusinessDate => dateAt(inShanghai(instant));
 
 /** The time in Shanghai, as `HH:mm`. */
-export const timeOf = (instant: Date | string): string => shanghaiIso(instant).slice(11, 16);
+export const timeOf = (instant: Date | string): string => new Date(inShanghai(instant)).toISOString().slice(11, 16);
 
 /** The instant at which Shanghai's clocks show `HH:mm` on a date. */
 export const instantAt = (date: BusinessDate, time: string): Date =>

@@ -15,7 +15,11 @@ export interface Point {
 }
 
 /** A statistic as it goes on the wire. Eight places leave the rounding to whoever shows it. */
-export const toFraction = (value: number): Decimal => Big(value).round(8).toFixed();
+export function toFraction(value: number): Decimal {
+  const text = String(Math.round(value * 1e8) / 1e8);
+  // A chart has hundreds, so big.js gets only the few that come with an exponent.
+  return /[a-z]/.test(text) ? Big(text).toFixed() : text;
+}
 
 /** What 1 grows to with dividends reinvested. A distribution counts at the first NAV since it. */
 export function totalReturnSeries(

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { addDays, type BusinessDate } from '../calendar/business-date';
-import { larger, smaller, sum, toMoney, toUnits, type Decimal } from '../number/decimal';
+import { larger, quotient, smaller, sum, toMoney, toUnits, type Decimal } from '../number/decimal';
 
 const SMALLEST_UNITS = '0.01';
 
@@ -46,7 +46,7 @@ export function takeFromLots<Held extends Lot>(
     if (part.eq(0)) left.push(lot);
     else if (part.eq(lot.units)) taken.push(lot);
     else {
-      const cost = toMoney(part.times(lot.cost).div(lot.units));
+      const cost = toMoney(quotient(part.times(lot.cost), lot.units, 2));
       const [unitsLeft, costLeft] = [Big(lot.units).minus(part), Big(lot.cost).minus(cost)];
       taken.push({ ...lot, units: toUnits(part), cost });
       left.push({ ...lot, units: toUnits(unitsLeft), cost: toMoney(costLeft) });

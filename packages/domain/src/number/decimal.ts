@@ -15,6 +15,14 @@ export const toUnits = (value: Big.BigSource): Decimal => fixed(value, 2);
 
 export const toNav = (value: Big.BigSource): Decimal => fixed(value, 4);
 
+const Divider = Big();
+
+/** Rounds half up. Dividing to big.js's usual twenty places first would take five times as long. */
+export function quotient(dividend: Big.BigSource, divisor: Big.BigSource, places: number): Big {
+  Divider.DP = places;
+  return Big(Divider(dividend).div(divisor));
+}
+
 export function sum(values: readonly Big.BigSource[]): Big {
   return values.reduce<Big>((total, value) => total.plus(value), Big(0));
 }

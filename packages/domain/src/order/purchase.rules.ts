@@ -1,14 +1,10 @@
 import Big from 'big.js';
 import type { FundTerms } from '../fund/fund-terms.schema';
-import { larger, toUnits, yuan, type Decimal } from '../number/decimal';
-
-/** Divides to the hundredth, half up. Big's own twenty places are a tenth of a morning run. */
-const Hundredths = Big();
-Hundredths.DP = 2;
+import { larger, quotient, toUnits, yuan, type Decimal } from '../number/decimal';
 
 /** The fee comes out of the amount. */
 export const unitsBought = (amount: Decimal, fee: Decimal, nav: Decimal): Decimal =>
-  toUnits(Hundredths(amount).minus(fee).div(nav));
+  toUnits(quotient(Big(amount).minus(fee), nav, 2));
 
 export const minimumFault = (
   { minAmount }: Pick<FundTerms, 'minAmount'>,
