@@ -1,4 +1,4 @@
-import { daysBetween, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import { addDays, type BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import { chargedFeeRate } from '@hecang/domain/fund/subscription-fee.rules';
@@ -8,6 +8,7 @@ import {
   listPublishedDays,
   type PublishedDay,
 } from '../catalogue/history.queries';
+import { BASE_REACH_DAYS } from '../catalogue/history.rules';
 import type { Sql } from '../platform/database/sql';
 
 /** What a fund has published, oldest first, with today's fees. */
@@ -29,7 +30,7 @@ export async function readFundPast(
   return {
     fund,
     feeRate: chargedFeeRate({ ...fund, standardFeeRate: fund.standardFeeRate ?? '0' }),
-    days: await listPublishedDays(sql, fund, { upTo, count: daysBetween(since, upTo) + 1 }),
+    days: await listPublishedDays(sql, fund, { upTo, since: addDays(since, -BASE_REACH_DAYS) }),
     distributions: await listDistributions(sql, [fund.code]),
   };
 }

@@ -18,13 +18,16 @@ const UNKNOWN = { profitShare: null, averageReturn: null, worstReturn: null };
 function netReturns(series: readonly Point[], months: number, past: FundPast): number[] {
   const lastDate = series.at(-1)?.date ?? '';
   const afterBuying = 1 - Number(past.feeRate);
-  return series.flatMap((bought) => {
+  const returns: number[] = [];
+  for (const bought of series) {
     const date = addMonths(bought.date, months);
-    const sold = series[positionAt(series, date)];
-    if (date > lastDate || !sold || daysBetween(sold.date, date) > MAX_GAP_DAYS) return [];
+    if (date > lastDate) break;
+    const sold = series[positionAt(series, date)] ?? bought;
+    if (daysBetween(sold.date, date) > MAX_GAP_DAYS) continue;
     const rate = redemptionRate(past.fund.redemptionLadder, daysBetween(bought.date, date));
-    return afterBuying * (sold.value / bought.value) * (1 - Number(rate)) - 1;
-  });
+    returns.push(afterBuying * (sold.value / bought.value) * (1 - Number(rate)) - 1);
+  }
+  return returns;
 }
 
 export function holdingOdds(past: FundPast): HoldingOdds[] {

@@ -62,6 +62,16 @@ export class PaperHolding {
     return Big(valueOfUnits(this.units, nav)).plus(paidOut).minus(this.invested);
   }
 
+  /** For drawing only: it is in doubles, and the value is not rounded to the fen. */
+  roughReturnAt(nav: Decimal): number {
+    let [paidIn, paidOut] = [0, 0];
+    for (const { amount } of this.flows) {
+      if (amount < 0) paidIn -= amount;
+      else paidOut += amount;
+    }
+    return (this.units.toNumber() * Number(nav) + paidOut) / paidIn - 1;
+  }
+
   private addLot(date: BusinessDate, units: Decimal, cost: Decimal = '0'): void {
     if (Big(units).eq(0)) return;
     this.lots.push({ confirmDate: this.terms.confirmDateOf(date), units, cost });

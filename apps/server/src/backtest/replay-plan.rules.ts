@@ -69,15 +69,19 @@ function liveThrough(
   purchaseOn: (day: PlanDay) => Decimal | false,
 ): Decimal[] {
   let idle = '0';
-  return days.flatMap((day, index) => {
+  const returns: Decimal[] = [];
+  days.forEach((day, index) => {
     const { date, nav, incomePer10k } = day;
     if (day.isTradingDay) idle = '0';
     if (incomePer10k) holding.earn(incomePer10k, idle);
     for (const distribution of day.distributions) holding.receive(distribution, nav);
     const amount = purchaseOn(day);
     if (amount) idle = holding.buy(date, amount, nav);
-    return isCharted(index, days) ? returnAt(holding, nav) : [];
+    // The line ends on the very figure that is stated beside it.
+    if (index === days.length - 1) returns.push(returnAt(holding, nav));
+    else if (isCharted(index, days)) returns.push(toFraction(holding.roughReturnAt(nav)));
   });
+  return returns;
 }
 
 const returnAt = (holding: PaperHolding, nav: Decimal): Decimal =>

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
+import { Benchmarks } from './benchmarks';
 import { Catalogue } from './catalogue';
 import { ChartFundUseCase } from './chart-fund.usecase';
 import { ChartIndexUseCase } from './chart-index.usecase';
@@ -17,6 +18,7 @@ import { ReadFundUseCase } from './read-fund.usecase';
   providers: [
     Catalogue,
     EstimateBoard,
+    Benchmarks,
     ListFundsUseCase,
     ReadFundUseCase,
     ListFundDaysUseCase,
@@ -24,6 +26,6 @@ import { ReadFundUseCase } from './read-fund.usecase';
     CompareFundsUseCase,
     ChartIndexUseCase,
   ],
-  exports: [Catalogue, ListFundsUseCase],
+  exports: [Catalogue, Benchmarks, ListFundsUseCase],
 })
 export class CatalogueModule {}

@@ -1,6 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
+import { BEFORE_ANY_FUND } from '@hecang/domain/fund/period.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
 
@@ -12,20 +13,28 @@ export interface PublishedDay {
   statedYield: Decimal | null;
 }
 
-/** A fund's last `count` days up to a date, oldest first. */
+interface Bounds {
+  upTo: BusinessDate;
+  since?: BusinessDate;
+  /** Keeps only the last so many. */
+  count?: number;
+}
+
+/** Oldest first. */
 export async function listPublishedDays(
   sql: Sql,
   fund: Pick<FundTerms, 'code' | 'type'>,
-  { upTo, count }: { upTo: BusinessDate; count: number },
+  { upTo, since = BEFORE_ANY_FUND, count }: Bounds,
 ): Promise<PublishedDay[]> {
   const days = await sql.rows<PublishedDay>(
     fund.type === 'money'
       ? `SELECT date, income_per_10k AS value, NULL AS accumulated_nav,
            seven_day_yield AS stated_yield
-         FROM money_yields WHERE fund_code = $1 AND date <= $2 ORDER BY date DESC LIMIT $3`
+         FROM money_yields WHERE fund_code = $1 AND date BETWEEN $4 AND $2
+         ORDER BY date DESC LIMIT $3`
       : `SELECT date, nav AS value, accumulated_nav, NULL AS stated_yield FROM navs
-         WHERE fund_code = $1 AND date <= $2 AND NOT flagged ORDER BY date DESC LIMIT $3`,
-    [fund.code, upTo, count],
+         WHERE fund_code = $1 AND date BETWEEN $4 AND $2 AND NOT flagged ORDER BY date DESC LIMIT $3`,
+    [fund.code, upTo, count, since],
   );
   return days.reverse();
 }

@@ -2,6 +2,7 @@ import { type BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { Distribution, FundDay } from '@hecang/domain/fund/fund-history.schema';
 import { MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
 import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
+import { periodStart, type ChartPeriod } from '@hecang/domain/fund/period.rules';
 import { YIELD_DAYS, yieldOfWeek } from '@hecang/domain/fund/seven-day-yield.rules';
 import {
   growthSeries,
@@ -14,6 +15,15 @@ import type { PublishedDay } from './history.queries';
 
 /** `value` is the day's place in the total-return series. */
 export type DescribedDay = FundDay & Point;
+
+/** How far before a period its base is looked for. A private fund may publish once a month. */
+export const BASE_REACH_DAYS = 35;
+
+/** From the day that a period's return is measured against, or the first day of a younger series. */
+export function chartedPart<Day extends Point>(series: readonly Day[], period: ChartPeriod): Day[] {
+  const last = series.at(-1);
+  return last ? series.slice(Math.max(positionAt(series, periodStart(period, last.date)), 0)) : [];
+}
 
 export const changeSince = (base: Point | undefined, point: Point | undefined): Decimal | null =>
   base && point ? toFraction(point.value / base.value - 1) : null;

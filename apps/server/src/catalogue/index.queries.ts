@@ -1,6 +1,7 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { IndexClose } from '@hecang/domain/fund/fund-history.schema';
 import type { IndexName, IndexQuote } from '@hecang/domain/fund/quote.schema';
+import type { Point } from '@hecang/domain/fund/total-return.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
 
@@ -11,8 +12,19 @@ export interface IndexRow extends Pick<IndexQuote, 'code' | 'name' | 'region' | 
   closes: Decimal[] | null;
 }
 
-export function findIndex(sql: Sql, code: string): Promise<IndexName | undefined> {
-  return sql.first('SELECT code, name FROM indices WHERE code = $1', [code]);
+export interface Benchmark extends IndexName {
+  closes: Point[];
+}
+
+export function findBenchmark(sql: Sql, code: string): Promise<Benchmark | undefined> {
+  return sql.first(
+    `SELECT code, name, (
+       SELECT coalesce(json_agg(json_build_object('date', date, 'value', close) ORDER BY date), '[]')
+       FROM index_closes WHERE index_code = code
+     ) AS closes
+     FROM indices WHERE code = $1`,
+    [code],
+  );
 }
 
 export function listIndices(sql: Sql, today: BusinessDate): Promise<IndexRow[]> {

@@ -4,7 +4,7 @@ import { growthSeries, type Point } from '@hecang/domain/fund/total-return.rules
 import type { RealReturn } from '@hecang/domain/insight/real-return.schema';
 import { spansOver, type Span } from '@hecang/domain/insight/span.rules';
 import { Injectable } from '@nestjs/common';
-import { CSI_300 } from '../catalogue/chart-fund.usecase';
+import { CSI_300 } from '../catalogue/benchmarks';
 import { listDistributions, listPublishedDays } from '../catalogue/history.queries';
 import { listIndexCloses } from '../catalogue/index.queries';
 import type { Sql } from '../platform/database/sql';

@@ -1,14 +1,16 @@
 import { FUND_TYPES, type FundType } from '@hecang/domain/fund/fund-terms.schema';
-import { findAccount } from '../account/account.queries';
+import { findAccount, type Account } from '../account/account.queries';
 import type { Sql } from '../platform/database/sql';
 import { listFundsOfTypes, type NamedFund } from './fund-terms.queries';
 
 export type Audience = 'public' | 'qualified';
 
+export const audienceFor = (account?: Account): Audience =>
+  account?.hnwStatus === 'approved' ? 'qualified' : 'public';
+
 /** `userId` is undefined for a guest. */
 export async function audienceOf(sql: Sql, userId: string | undefined): Promise<Audience> {
-  const account = userId === undefined ? undefined : await findAccount(sql, userId);
-  return account?.hnwStatus === 'approved' ? 'qualified' : 'public';
+  return audienceFor(userId === undefined ? undefined : await findAccount(sql, userId));
 }
 
 /** The one check that every read of a fund passes. */

@@ -8,6 +8,7 @@ import Big from 'big.js';
 import type { Account } from '../account/account.queries';
 import { requireRiskMatch } from '../account/account.rules';
 import { requireCash } from '../ledger/require-cash';
+import { audienceFor, isVisibleTo } from '../market/fund-visibility';
 import { pickCard, requireCardLimit } from '../payment/choose-card';
 import { orNotFound, Refusal, refuseFault } from '../platform/http/refusal';
 import type { OrderDraft, OrderOrigin } from './fund-order';
@@ -34,8 +35,7 @@ export function refusePrivateFund(fund: FundTerms): void {
 /** To an investor who has not qualified, a private fund does not exist. */
 export function fundToBuy(desk: OrderDesk, account: Account, code: string): FundTerms {
   const fund = desk.funds.get(code);
-  const hidden = fund?.type === 'private' && account.hnwStatus !== 'approved';
-  return orNotFound(hidden ? undefined : fund, '基金');
+  return orNotFound(fund && isVisibleTo(audienceFor(account), fund) ? fund : undefined, '基金');
 }
 
 /** The checks that a buy and the buying leg of a conversion share. */

@@ -17,7 +17,9 @@ export function together<Call, Result>(
   const loader = new DataLoader(
     (calls: readonly Call[]) => {
       const run = work(calls);
-      const end = Promise.allSettled([run]).then(() => underWay === end && (underWay = undefined));
+      const end: Promise<unknown> = Promise.allSettled([run]).then(
+        () => underWay === end && (underWay = undefined),
+      );
       underWay = end;
       return run;
     },
