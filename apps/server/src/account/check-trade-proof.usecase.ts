@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { TradeProof } from '@hecang/domain/account/trade-proof.schema';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock.port';
@@ -8,7 +9,12 @@ import { Turns } from '../platform/turns';
 import { Vault } from '../platform/vault';
 import { matchDeviceSecrets, type SecretClaim } from './device-secret.queries';
 import { SecurityChanges } from './security-changes';
-import { lockTradePassword, readTradePassword, saveAttempts } from './trade-password.queries';
+import {
+  lockTradePassword,
+  readTradePassword,
+  saveAttempts,
+  type StoredPassword,
+} from './trade-password.queries';
 import {
   afterFailure,
   lockReason,
@@ -46,6 +52,7 @@ export class CheckTradeProofUseCase {
     requireUnlocked(before, now);
     // Hashing is slow, so it holds no connection.
     const matches = await this.vault.verifyPassword(before.hash, password);
+    if (matches && (await this.hasCleanRecord(userId, before))) return;
     // A transaction of its own: all servers count in turn, and a refused try still counts.
     const failure = await this.db.transaction(async (tx) => {
       const stored = await lockTradePassword(tx, userId);
@@ -65,6 +72,13 @@ export class CheckTradeProofUseCase {
     if (!failure) return;
     requireUnlocked(failure, now);
     throw wrongPassword(failure);
+  }
+
+  /** Asked after hashing, since wrong guesses on other servers may have locked it meanwhile. */
+  private async hasCleanRecord(userId: string, before: StoredPassword): Promise<boolean> {
+    return (
+      before.failures === 0 && isDeepStrictEqual(before, await readTradePassword(this.db, userId))
+    );
   }
 
   private async checkDeviceSecret(userId: string, secret: string): Promise<void> {

@@ -5,7 +5,7 @@ export interface Attempts {
   lockedUntil: string | null;
 }
 
-type StoredPassword = Attempts & { hash: string };
+export type StoredPassword = Attempts & { hash: string };
 
 const STORED = 'SELECT hash, failures, locked_until FROM trade_passwords WHERE user_id = $1';
 

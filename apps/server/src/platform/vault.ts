@@ -1,10 +1,14 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import { Inject, Injectable } from '@nestjs/common';
 import * as argon2 from '@node-rs/argon2';
 import { SETTINGS, type Settings } from './settings';
+import { Turns } from './turns';
 
 const IV_BYTES = 12;
 const HEADER_BYTES = IV_BYTES + 16;
+/** Hashing on every core would leave none for the requests that need no password. */
+const HASHING_LANES = Math.max(availableParallelism() - 1, 2);
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
@@ -14,6 +18,8 @@ export class Vault {
   private readonly sealKey: Buffer;
   private readonly hashKey: Buffer;
   private readonly pepper: Buffer;
+  private readonly lanes = new Turns();
+  private verified = 0;
 
   constructor(@Inject(SETTINGS) settings: Settings) {
     const derive = (use: string): Buffer =>
@@ -48,6 +54,7 @@ export class Vault {
   }
 
   verifyPassword(hash: string, password: string): Promise<boolean> {
-    return argon2.verify(hash, password, { secret: this.pepper });
+    const lane = String(this.verified++ % HASHING_LANES);
+    return this.lanes.take(lane, () => argon2.verify(hash, password, { secret: this.pepper }));
   }
 }
