@@ -9,6 +9,7 @@ import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { orNotFound, Refusal } from '../platform/http/refusal';
 import { createOnce } from '../platform/idempotency';
+import { findIdempotencyKeys } from '../platform/idempotency.queries';
 import { together } from '../platform/together';
 import { Turns } from '../platform/turns';
 import { findAccounts, type Account } from './account.queries';
@@ -111,10 +112,12 @@ export class RunTradeUseCase {
       return { content: [operation, terms], ...call };
     });
     return this.db.transaction(async (tx) => {
-      const balances = await lockInvestors(tx, userIds);
-      return createOnce(tx, requests, async (fresh) =>
-        trade(tx, fresh, { balances, accounts: await findAccounts(tx, userIds) }),
-      );
+      const [balances, accounts, used] = await Promise.all([
+        lockInvestors(tx, userIds),
+        findAccounts(tx, userIds),
+        findIdempotencyKeys(tx, requests),
+      ]);
+      return createOnce(tx, requests, used, (fresh) => trade(tx, fresh, { balances, accounts }));
     });
   }
 }

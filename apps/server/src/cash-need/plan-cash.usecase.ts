@@ -20,8 +20,9 @@ async function listHeldFunds(
   userId: string,
   today: BusinessDate,
 ): Promise<HeldFund[]> {
-  const direct = (await listHoldings(tx, userId)).filter(({ portfolioId }) => portfolioId === null);
-  const lotsByFund = groupBy(await listDirectLots(tx, userId), (lot) => lot.fundCode);
+  const [all, allLots] = await Promise.all([listHoldings(tx, userId), listDirectLots(tx, userId)]);
+  const direct = all.filter(({ portfolioId }) => portfolioId === null);
+  const lotsByFund = groupBy(allLots, (lot) => lot.fundCode);
   const funds = await findFundTerms(tx, [...lotsByFund.keys()], today);
   return direct.flatMap(({ fundCode, frozenUnits }) => {
     const lots = lotsByFund.get(fundCode);
@@ -39,14 +40,22 @@ export class PlanCashUseCase {
   async execute(tx: Transaction, { userId, sent, ...need }: OwnNeed): Promise<CashPlan> {
     const now = this.clock.now();
     const today = dateOf(now);
+    const [{ balance }, instantRemaining, account, incoming, holdings] = await Promise.all([
+      findCashFigures(tx, userId, today),
+      findInstantRemaining(tx, userId, today),
+      findAccount(tx, userId),
+      listIncoming(tx, userId),
+      listHeldFunds(tx, userId, today),
+    ]);
+    const withdrawalsHeldUntil = account?.withdrawalsHeldUntil ?? null;
     const means = {
       now,
       sent,
-      balance: (await findCashFigures(tx, userId, today)).balance,
-      instantRemaining: await findInstantRemaining(tx, userId, today),
-      withdrawalsHeldUntil: (await findAccount(tx, userId))?.withdrawalsHeldUntil ?? null,
-      incoming: await listIncoming(tx, userId),
-      holdings: await listHeldFunds(tx, userId, today),
+      balance,
+      instantRemaining,
+      withdrawalsHeldUntil,
+      incoming,
+      holdings,
     };
     return planCash(this.calendar.trading, means, need);
   }

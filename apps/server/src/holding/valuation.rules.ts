@@ -35,7 +35,6 @@ export function valueHolding(
   const value = valueOf(holding, fund, due);
   const profit = value && value.plus(holding.heldDividends).minus(holding.cost);
   return {
-    ...holding,
     fundName: fund.name,
     fundType: fund.type,
     nav: fund.nav,
@@ -47,5 +46,6 @@ export function valueHolding(
         ? quotient(profit, holding.cost, RETURN_PLACES).toFixed()
         : null,
     totalProfit: value && toMoney(value.plus(holding.cashFlow)),
+    ...holding,
   };
 }

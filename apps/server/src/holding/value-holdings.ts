@@ -15,10 +15,12 @@ export async function valueHoldings(
   today: BusinessDate,
 ): Promise<(Holding & { terms: FundTerms })[]> {
   const codes = holdings.map((holding) => holding.fundCode);
-  const funds = await findFundTerms(sql, codes, today);
-  const dueTo = await findDueDistributions(sql, holdings, addDays(today, 1));
+  const [funds, dueTo] = await Promise.all([
+    findFundTerms(sql, codes, today),
+    findDueDistributions(sql, holdings, addDays(today, 1)),
+  ]);
   return holdings.map((holding) => {
     const terms = orNotFound(funds.get(holding.fundCode), '基金');
-    return { ...valueHolding(holding, terms, dueTo(holding)), terms };
+    return { terms, ...valueHolding(holding, terms, dueTo(holding)) };
   });
 }

@@ -40,13 +40,17 @@ async function loadHistory(
   const all = await listHoldings(tx, userId);
   const holdings = all.filter((holding) => !fundCode || holding.fundCode === fundCode);
   const codes = [...new Set(holdings.map((holding) => holding.fundCode))];
-  const funds = await findFundTerms(tx, codes, span.to);
-  const dueTo = await findDueDistributions(tx, holdings, addDays(span.to, 1));
-  const days = groupBy(await listUnitDays(tx, userId, codes, span), keyText);
-  const series = await (navs?.find(tx, codes, span) ?? findNavSeries(tx, codes, span));
+  const [funds, dueTo, unitDays, money, series] = await Promise.all([
+    findFundTerms(tx, codes, span.to),
+    findDueDistributions(tx, holdings, addDays(span.to, 1)),
+    listUnitDays(tx, userId, codes, span),
+    fundCode ? [] : listMoneyDays(tx, userId, span),
+    navs?.find(tx, codes, span) ?? findNavSeries(tx, codes, span),
+  ]);
+  const days = groupBy(unitDays, keyText);
   const atPar = { dates: [span.from], navs: PAR };
   return {
-    money: fundCode ? [] : await listMoneyDays(tx, userId, span),
+    money,
     holdings: holdings.map((holding) => {
       const fund = orNotFound(funds.get(holding.fundCode), '基金');
       const prices = fund.type === 'money' ? atPar : (series.get(fund.code) ?? UNPRICED);

@@ -21,13 +21,17 @@ export class ReadAssetsUseCase {
     const profitDate = this.calendar.trading.addTradingDays(today, -1);
     return this.db.snapshot(async (tx) => {
       const span = { from: profitDate, to: today };
-      const { opening, advanceTo } = await loadStandings(tx, { userId }, span);
+      const [balances, underWay, { opening, advanceTo }] = await Promise.all([
+        findBalances(tx, userId),
+        listUnderWay(tx, userId),
+        loadStandings(tx, { userId }, span),
+      ]);
       const [yesterday, now] = [advanceTo(profitDate), advanceTo(today)];
       const holdings = now.holdings.map(({ history: { holding, fund, due } }) => ({
-        ...valueHolding(holding, fund, due),
         riskLevel: fund.riskLevel,
+        ...valueHolding(holding, fund, due),
       }));
-      const { cash, deposit, frozen, transit } = await findBalances(tx, userId);
+      const { cash, deposit, frozen, transit } = balances;
       const parts = {
         funds: fromFen(now.fundValue),
         cash,
@@ -41,7 +45,7 @@ export class ReadAssetsUseCase {
         profitDate,
         holdingProfit: toMoney(sum(holdings.map((held) => held.holdingProfit ?? 0))),
         totalProfit: fromFen(now.profit),
-        underWay: await listUnderWay(tx, userId),
+        underWay,
         holdings,
       };
     });

@@ -58,7 +58,7 @@ export class ImportMarketFileUseCase {
 
   execute(file: MarketFile, options: ImportOptions = {}): Promise<ImportReport> {
     return withTable(file, (table) =>
-      this.db.transaction(async (tx) => {
+      this.db.copyingTransaction(async (tx) => {
         await lockMarket(tx);
         const work = (): Promise<ImportReport> => this.importTable(tx, file.name, table, options);
         return options.preview ? rehearse(tx, work) : work();

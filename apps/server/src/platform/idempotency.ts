@@ -1,12 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Transaction } from './database/sql';
 import { Refusal } from './http/refusal';
-import {
-  findIdempotencyKeys,
-  insertIdempotencyKeys,
-  type RequestKey,
-  type StoredKey,
-} from './idempotency.queries';
+import { insertIdempotencyKeys, type RequestKey, type StoredKey } from './idempotency.queries';
 
 export interface KeyedRequest extends RequestKey {
   /** What was asked for, free of passwords and secrets. */
@@ -27,14 +22,16 @@ const repeatOf = (earlier: StoredKey, request: KeyedRequest): Made | Refusal =>
 
 /**
  * Gives `create` the requests whose keys are new, and answers a repeat with the id of what it made.
- * Each request is from a different investor, whose lock the caller holds. A refusal is never stored.
+ * Each request is from a different investor, under whose lock the caller found the `used` keys. A
+ * refusal is never stored.
  */
 export async function createOnce<Request extends KeyedRequest>(
   tx: Transaction,
   requests: readonly Request[],
+  used: readonly StoredKey[],
   create: (fresh: Request[]) => Promise<(Made | Refusal)[]>,
 ): Promise<(Made | Refusal)[]> {
-  const stored = new Map((await findIdempotencyKeys(tx, requests)).map((key) => [key.userId, key]));
+  const stored = new Map(used.map((key) => [key.userId, key]));
   const fresh = requests.filter(({ userId }) => !stored.has(userId));
   const created = fresh.length > 0 ? await create(fresh) : [];
 

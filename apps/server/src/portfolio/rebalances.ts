@@ -32,8 +32,11 @@ export class Rebalances {
     key: StakeKey,
     seenVersion?: number,
   ): Promise<Follower & Standing> {
-    const { name, version, components } = await requirePortfolio(tx, key.portfolioId, seenVersion);
-    const followedVersion = (await findFollow(tx, key))?.followedVersion ?? version;
+    const [{ name, version, components }, follow] = await Promise.all([
+      requirePortfolio(tx, key.portfolioId, seenVersion),
+      findFollow(tx, key),
+    ]);
+    const followedVersion = follow?.followedVersion ?? version;
     const follower = { ...key, name, version, components, followedVersion };
     return { ...follower, ...(await this.plan(tx, [follower]))(follower) };
   }

@@ -28,14 +28,18 @@ export class Stakes {
 
   async load(tx: Transaction, keys: readonly StakeKey[]): Promise<(key: StakeKey) => Stake> {
     const tradeDate = this.calendar.trading.tradeDateAt(this.clock.now());
-    const valued = await valueHoldings(tx, await findLegs(tx, keys), this.calendar.today());
-    const lots = groupBy(await findLots(tx, valued), keyText);
+    const [stored, trades] = await Promise.all([findLegs(tx, keys), findOpenTrades(tx, keys)]);
+    const [valued, allLots] = await Promise.all([
+      valueHoldings(tx, stored, this.calendar.today()),
+      findLots(tx, stored),
+    ]);
+    const lots = groupBy(allLots, keyText);
     const details = valued.map((holding) => {
-      const leg = { ...holding, lots: lots.get(keyText(holding)) ?? [] };
-      return { ...leg, sellableUnits: sellableUnits(leg, leg.terms.holdingDays, tradeDate) };
+      const leg = { lots: lots.get(keyText(holding)) ?? [], ...holding };
+      return { sellableUnits: sellableUnits(leg, leg.terms.holdingDays, tradeDate), ...leg };
     });
     const legs = groupBy(details, stakeText);
-    const openTrades = groupBy(await findOpenTrades(tx, keys), stakeText);
+    const openTrades = groupBy(trades, stakeText);
     return (key) => ({
       legs: legs.get(stakeText(key)) ?? [],
       openTradeId: openTrades.get(stakeText(key))?.[0]?.id ?? null,

@@ -33,12 +33,16 @@ export interface StatementFile {
 
 async function loadTables(tx: Transaction, userId: string, span: Span): Promise<Table[]> {
   const { realName } = orNotFound(await findHolder(tx, userId), '账户');
-  const ends = await loadEnds(tx, userId, span);
+  const [fundLines, moneyLines, ends] = await Promise.all([
+    listFundLines(tx, userId, span),
+    listMoneyLines(tx, userId, span),
+    loadEnds(tx, userId, span),
+  ]);
   return [
     summaryTable(realName, ends),
     holdingsTable(ends),
-    fundLinesTable(await listFundLines(tx, userId, span)),
-    moneyLinesTable(await listMoneyLines(tx, userId, span)),
+    fundLinesTable(fundLines),
+    moneyLinesTable(moneyLines),
   ];
 }
 

@@ -54,8 +54,8 @@ export function salesOf(mix: Mix, { stock, days, cappedDay }: Offer): PlannedSal
     if (through.eq(sold)) return [];
     const units = toUnits(through.minus(sold));
     const lots = sold.eq(0) ? stock.lots : takeFromLots(stock.lots, sold).left;
-    const sale = priceSale(lots, { ...dates, units, nav, ladder: fund.redemptionLadder });
+    const sale = priceSale(lots, { units, nav, ladder: fund.redemptionLadder, ...dates });
     sold = through;
-    return { ...sale, stock, units, dates, isCapped: day === cappedDay };
+    return { stock, units, dates, isCapped: day === cappedDay, ...sale };
   });
 }

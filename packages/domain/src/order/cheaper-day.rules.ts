@@ -19,6 +19,7 @@ export function cheaperDay(
   saleOn: (tradeDate: BusinessDate) => Sale | null,
 ): CheaperDay | null {
   const feeNow = saleOn(tradeDate)?.fee ?? '0';
+  if (Big(feeNow).eq(0)) return null;
   let best: CheaperDay | null = null;
   for (let days = 1; days <= LOOKAHEAD_DAYS; days += 1) {
     const day = addDays(tradeDate, days);

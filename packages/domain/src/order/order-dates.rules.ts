@@ -37,5 +37,5 @@ export function orderDates(
 ): OrderDates {
   const lag = Math.max(fund.confirmLag, target.confirmLag);
   const dates = { tradeDate, confirmDate: calendar.addTradingDays(tradeDate, lag) };
-  return { ...dates, settleDate: toBank ? payoutDate(calendar, fund, dates) : dates.confirmDate };
+  return { settleDate: toBank ? payoutDate(calendar, fund, dates) : dates.confirmDate, ...dates };
 }

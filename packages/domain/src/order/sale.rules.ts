@@ -43,7 +43,7 @@ export function estimateSale(
   { nav, redemptionLadder: ladder }: Pick<FundTerms, 'nav' | 'redemptionLadder'>,
   sale: Pick<SaleTerms, 'units' | 'confirmDate'>,
 ): Sale | null {
-  return nav === null ? null : priceSale(unfrozenLots(held), { ...sale, nav, ladder });
+  return nav === null ? null : priceSale(unfrozenLots(held), { nav, ladder, ...sale });
 }
 
 export const reasonNotSellable = (fund: Pick<FundTerms, 'status'>): string | null =>

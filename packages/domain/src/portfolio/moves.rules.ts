@@ -53,8 +53,8 @@ function sell(moves: readonly Move[], { calendar, tradeDate, toBank }: Timing): 
     const earlier = moves.slice(0, index).filter((other) => other.leg === leg);
     const held = { lots: leg.lots, frozenUnits: toUnits(unitsIn(earlier).plus(leg.frozenUnits)) };
     const dates = orderDates(calendar, tradeDate, { fund: leg.terms, target, toBank });
-    const sale = estimateSale(held, leg.terms, { ...dates, units });
-    return sale ? [{ ...move, ...sale, settleDate: dates.settleDate }] : [];
+    const sale = estimateSale(held, leg.terms, { units, ...dates });
+    return sale ? [{ settleDate: dates.settleDate, ...move, ...sale }] : [];
   });
 }
 

@@ -37,9 +37,16 @@ function parameterOf(value: unknown): unknown {
   return /[\\[{]/.test(elements) ? value : `{${elements}}`;
 }
 
+/** Each write to the socket costs as much as a small statement does. */
+function sendAsOne({ connection: { stream } }: PoolClient): void {
+  stream.cork();
+  queueMicrotask(() => stream.uncork());
+}
+
 /**
  * Runs parameterised SQL as named prepared statements, so the text must never contain values.
- * Columns come back in camel case.
+ * Columns come back in camel case. In a transaction, the statements of one `Promise.all` share a
+ * round trip, and run in their order.
  */
 export class Sql<Connection extends Pool | PoolClient = Pool | PoolClient> {
   constructor(
@@ -75,6 +82,7 @@ export class Sql<Connection extends Pool | PoolClient = Pool | PoolClient> {
     text: string,
     values: unknown[],
   ): Promise<QueryArrayResult<unknown[]>> {
+    if ('release' in this.connection) sendAsOne(this.connection);
     return this.connection.query({ name, text, values: values.map(parameterOf), rowMode: 'array' });
   }
 }
