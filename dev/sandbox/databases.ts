@@ -41,10 +41,16 @@ export async function databaseExists(name: string): Promise<boolean> {
   return (await administer('SELECT FROM pg_database WHERE datname = $1', [name])).rowCount === 1;
 }
 
-/** Answers with the new database's address. */
-export async function createDatabase(name: string, template = 'template0'): Promise<string> {
+/** Answers with the new database's address. `FILE_COPY` is the quicker for a large template. */
+export async function createDatabase(
+  name: string,
+  template = 'template0',
+  strategy: 'WAL_LOG' | 'FILE_COPY' = 'WAL_LOG',
+): Promise<string> {
   const [target, source] = [name, template].map(pg.escapeIdentifier);
-  await administer(`CREATE DATABASE ${target} TEMPLATE ${source} ENCODING 'UTF8'`);
+  await administer(
+    `CREATE DATABASE ${target} TEMPLATE ${source} ENCODING 'UTF8' STRATEGY ${strategy}`,
+  );
   return databaseUrlFor(name);
 }
 

@@ -7,7 +7,7 @@ import { insertPayouts } from './insert-payouts';
 
 const CHUNK_SIZE = 1_000;
 
-/** Records the payouts of the normal withdrawals that are due. The run's last step sends them. */
+/** Records the payouts of the normal withdrawals that are due. The run's next step sends them. */
 @Injectable()
 export class PayDueWithdrawalsUseCase {
   constructor(
