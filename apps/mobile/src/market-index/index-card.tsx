@@ -10,8 +10,7 @@ import { Return } from '../ui/Change';
 import { LegendChart } from '../ui/chart/LegendChart';
 import { useChartPeriod } from '../ui/chart/use-chart-period';
 import { Heading } from '../ui/Heading';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Text } from '../ui/Text';
 import { CodeAndTime } from './code-and-time';
 import { useIndexQuotes } from './use-index-quotes';
@@ -60,9 +59,9 @@ export function IndexCard({ code }: { code: string }): ReactNode {
   return (
     <Card>
       <LatestLevel code={code} />
-      <QueryView query={query} skeleton={<Skeleton bare />}>
+      <QueryPart query={query} bare>
         {(chart) => <IndexTrend {...chart} />}
-      </QueryView>
+      </QueryPart>
       {periodChips}
     </Card>
   );

@@ -1,7 +1,9 @@
 import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { formatAmount } from '../format/figures';
+import { useNarrow } from '../theme/use-narrow';
 import { Return } from '../ui/Change';
 import { useShownAsOf } from '../ui/OfflineBanner';
 import { Text } from '../ui/Text';
@@ -13,10 +15,32 @@ const HEADLINES = ['000001', '399001', '399006'];
 const headlinesFirst = (a: IndexQuote, b: IndexQuote): number =>
   Number(HEADLINES.includes(b.code)) - Number(HEADLINES.includes(a.code));
 
+function StripSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      className="h-[82px] flex-row items-center gap-8 rounded-2xl bg-card px-4"
+    >
+      {HEADLINES.map((code) => (
+        <View key={code} className="flex-1 gap-1.5">
+          <View className="h-3 w-2/3 rounded bg-page" />
+          <View className="h-4 rounded bg-rule" />
+          <View className="h-3 w-1/2 rounded bg-page" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function IndexStrip(): ReactNode {
   const { data, dataUpdatedAt, isLoading } = useIndexQuotes();
+  const narrow = useNarrow();
   useShownAsOf(dataUpdatedAt);
-  if (!isLoading && !data?.items.length) return null;
+  if (isLoading) return <StripSkeleton />;
+  if (!data?.items.length) return null;
   return (
     <ScrollView
       horizontal
@@ -24,8 +48,12 @@ export function IndexStrip(): ReactNode {
       className="min-h-[82px] grow-0 rounded-2xl bg-card"
       contentContainerClassName="px-1"
     >
-      {[...(data?.items ?? [])].sort(headlinesFirst).map((index) => (
-        <IndexLink key={index.code} index={index} className="min-w-[102px] p-3">
+      {[...data.items].sort(headlinesFirst).map((index) => (
+        <IndexLink
+          key={index.code}
+          index={index}
+          className={narrow ? 'min-w-[92px] py-3 pl-3' : 'min-w-[102px] p-3'}
+        >
           <Text size="caption" tone="secondary">
             {index.name}
           </Text>
