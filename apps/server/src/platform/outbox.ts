@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { Database } from './database/database';
 import type { Sql } from './database/sql';
 import { deleteJob, insertJobs, leaseNextJob, postponeJob, type Job } from './outbox.queries';
+import { startPolling, type Polling } from './polling';
 
 const WORKERS = 3;
 const POLL_MS = 500;
@@ -18,8 +18,7 @@ const warn = (fault: unknown): void => Logger.warn(fault, Outbox.name);
 @Injectable()
 export class Outbox implements BeforeApplicationShutdown {
   private readonly tasks = new Map<string, (payload: unknown) => Promise<void>>();
-  private readonly stopper = new AbortController();
-  private workers: Promise<void>[] = [];
+  private workers: Polling[] = [];
 
   constructor(private readonly db: Database) {}
 
@@ -30,12 +29,14 @@ export class Outbox implements BeforeApplicationShutdown {
   }
 
   start(): void {
-    this.workers = Array.from({ length: WORKERS }, () => this.work(this.stopper.signal));
+    this.workers = Array.from({ length: WORKERS }, () =>
+      startPolling({ work: (signal) => this.drain(signal), onFailure: warn, pauseMs: POLL_MS }),
+    );
   }
 
   /** Performs the jobs that are due now, and returns. */
-  async drain(): Promise<void> {
-    while (!this.stopper.signal.aborted) {
+  async drain(signal?: AbortSignal): Promise<void> {
+    while (!signal?.aborted) {
       const job = await leaseNextJob(this.db, [...this.tasks.keys()]);
       if (!job) return;
       if (await this.attempt(job)) await deleteJob(this.db, job.id);
@@ -44,15 +45,7 @@ export class Outbox implements BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    this.stopper.abort();
-    await Promise.all(this.workers);
-  }
-
-  private async work(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
-      await this.drain().catch(warn);
-      await sleep(POLL_MS, undefined, { signal }).catch(() => undefined);
-    }
+    await Promise.all(this.workers.map((worker) => worker.stop()));
   }
 
   private async attempt({ id, name, payload }: Job): Promise<boolean> {
