@@ -1,7 +1,10 @@
+import { Readable } from 'node:stream';
 import { addDays } from '@hecang/domain/calendar/business-date';
+import { indexCodeSchema } from '@hecang/domain/fund/quote.schema';
 import { describe, expect, it } from 'vitest';
 import { testMarket } from '../../../../test/harness/test-market';
 import { shanghai, startTestServer } from '../../../../test/harness/test-server';
+import { ImportMarketFileUseCase } from '../market-import/import-market-file.usecase';
 import { RefreshFiguresUseCase } from '../market/refresh-figures.usecase';
 import { SaveEstimatesUseCase } from '../market/save-estimates.usecase';
 import { SaveIndexQuotesUseCase } from '../market/save-index-quotes.usecase';
@@ -127,4 +130,21 @@ it("shows an index's close until a later day's quote arrives", async () => {
   const quoteAt = clock.now().toISOString();
   await app.get(SaveIndexQuotesUseCase).execute([{ indexCode: '000300', quote: '4158', quoteAt }]);
   expect(await latest()).toMatchObject({ pointChange: '-42.00', change: '-0.01', quoteAt });
+});
+
+it('counts a quote from the small hours in the session of the evening before', async () => {
+  const latest = async () => (await guest.get('/indices/quotes')).items.at(-1);
+  const close = (date, level) =>
+    app.get(ImportMarketFileUseCase).execute({
+      name: 'closes.csv',
+      open: () => Readable.from(`code,name,date,close\n^GSPC,标普500,${date},${level}`),
+    });
+  const quoteAt = shanghai('2026-03-06 04:59').toISOString();
+  await close('2026-03-04', '6000');
+  await app.get(SaveIndexQuotesUseCase).execute([{ indexCode: '^GSPC', quote: '6119', quoteAt }]);
+  expect(await latest()).toMatchObject({ date: '2026-03-05', pointChange: '119.00', quoteAt });
+
+  await close('2026-03-05', '6120');
+  expect(await latest()).toMatchObject({ date: '2026-03-05', change: '0.02', quoteAt: null });
+  expect(indexCodeSchema.safeParse((await latest()).code).success).toBe(true);
 });

@@ -1,4 +1,4 @@
-import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
+import { addDays, dateOf, timeOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { IndexClose } from '@hecang/domain/fund/fund-history.schema';
 import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
@@ -6,6 +6,12 @@ import { toMoney, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import { returnsSince } from './history.rules';
 import type { IndexRow } from './index.queries';
+
+/** In Shanghai. New York has closed by then, in winter too, and Sydney has not opened. */
+const FIRST_OPENING = '07:00';
+
+const sessionDateOf = (quoteAt: string): BusinessDate =>
+  addDays(dateOf(quoteAt), timeOf(quoteAt) < FIRST_OPENING ? -1 : 0);
 
 function movement(
   level: Decimal | null = null,
@@ -16,11 +22,11 @@ function movement(
   return { level, pointChange: toMoney(Big(level).minus(previous)), change };
 }
 
-/** An intraday quote stands until its day's close arrives. */
+/** An intraday quote stands until its session's close arrives. */
 export function latestQuote({ quote, quoteAt, closeDate, closes, ...index }: IndexRow): IndexQuote {
   const [close, previousClose] = closes ?? [];
-  return quoteAt && dateOf(quoteAt) > (closeDate ?? '')
-    ? { ...index, ...movement(quote, close), date: dateOf(quoteAt), quoteAt }
+  return quoteAt && sessionDateOf(quoteAt) > (closeDate ?? '')
+    ? { ...index, ...movement(quote, close), date: sessionDateOf(quoteAt), quoteAt }
     : { ...index, ...movement(close, previousClose), date: closeDate, quoteAt: null };
 }
 

@@ -5,7 +5,7 @@ import { fundCodeSchema } from './fund-terms.schema';
 
 export const INDEX_REGIONS = ['domestic', 'overseas'] as const;
 
-export const indexCodeSchema = z.string().regex(/^[\w.]{1,16}$/, '指数代码格式不正确');
+export const indexCodeSchema = z.string().regex(/^[\w.^-]{1,16}$/, '指数代码格式不正确');
 
 const quotedAtSchema = z.iso.datetime({ offset: true, error: '时间须为带时区的 ISO 8601 格式' });
 

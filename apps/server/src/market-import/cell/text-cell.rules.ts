@@ -1,3 +1,4 @@
+import { indexCodeSchema } from '@hecang/domain/fund/quote.schema';
 import type { CellParser } from '../sheet/column';
 import { FileFault } from '../sheet/file-fault';
 
@@ -21,7 +22,7 @@ export function fundCodeCell(text: string): string {
 /** Overseas indices have letters in their codes. */
 export function indexCodeCell(text: string): string {
   if (/^(s[hz])?\d{1,6}(\.(0|s[hz]))?$/i.test(text)) return fundCodeCell(text);
-  if (!/^[\w.^-]{1,16}$/.test(text)) throw new FileFault('不是指数代码');
+  if (!indexCodeSchema.safeParse(text).success) throw new FileFault('不是指数代码');
   return text.toUpperCase();
 }
 
