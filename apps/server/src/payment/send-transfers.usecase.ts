@@ -53,12 +53,14 @@ export class SendTransfersUseCase {
   }
 
   private async tryBank(attempt: TransferAttempt): Promise<Resolution> {
-    const unanswered = { id: attempt.id, userId: attempt.userId, reason: null };
+    const { id, userId } = attempt;
     try {
-      return { ...unanswered, ...(await withDeadline(BANK_DEADLINE_MS, this.callBank(attempt))) };
+      const outcome = await withDeadline(BANK_DEADLINE_MS, this.callBank(attempt));
+      // Our ids come last, since a gateway may pass on the bank's own.
+      return { reason: null, ...outcome, id, userId };
     } catch (error) {
-      Logger.warn(`Transfer ${attempt.id} has an unknown outcome: ${String(error)}`, 'Bank');
-      return { ...unanswered, status: 'pending' };
+      Logger.warn(`Transfer ${id} has an unknown outcome: ${String(error)}`, 'Bank');
+      return { id, userId, status: 'pending', reason: null };
     }
   }
 
