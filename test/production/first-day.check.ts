@@ -54,9 +54,11 @@ function faultsOn(page) {
 /** Production runs on the real clock, so the market is written around today. */
 function marketFiles() {
   const today = dateOf(new Date());
-  const nextYear = Number(today.slice(0, 4)) + 1;
+  // The calendar takes no year until it has those before it.
+  const years = Array.from({ length: parseInt(today) - 2024 }, (_, index) => 2026 + index);
+  const closures = years.flatMap((year) => [1, 2, 3].map((day) => `${year}-10-0${day},国庆节`));
   return {
-    'closures.csv': ['date,name', ...[1, 2, 3].map((day) => `${nextYear}-10-0${day},国庆节`)],
+    'closures.csv': ['date,name', ...closures],
     'funds.csv': ['code,name,type,standard_fee_pct', `${FUND.code},${FUND.name},hybrid,1.50`],
     'navs.csv': [
       'code,date,nav',

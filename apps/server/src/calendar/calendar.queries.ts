@@ -6,6 +6,19 @@ export function listClosures(sql: Sql): Promise<Closure[]> {
   return sql.rows('SELECT date, name FROM closures ORDER BY date');
 }
 
+/** From that of `since`, the first year that has no closure although a later one does. */
+export function findSkippedYear(
+  sql: Sql,
+  since: BusinessDate,
+): Promise<{ year: number } | undefined> {
+  return sql.first(
+    `WITH known AS (SELECT extract(year FROM date)::int AS year FROM closures)
+     SELECT generate_series(extract(year FROM $1::date)::int, max(year)) AS year FROM known
+     EXCEPT SELECT year FROM known ORDER BY year LIMIT 1`,
+    [since],
+  );
+}
+
 export function upsertClosures(sql: Sql, closures: readonly Closure[]): Promise<number> {
   return sql.run(
     `INSERT INTO closures (date, name)

@@ -204,6 +204,11 @@ describe('other kinds', () => {
     ]);
   });
 
+  it('takes no income for a fund that earns through its NAV', async () => {
+    const report = await load(['code,date,income_per_10k', '1,2026-03-02,0.45']);
+    expect(report).toMatchObject({ added: 0, skippedRows: [{ reason: '不是货币基金' }] });
+  });
+
   it('creates indices from their closes', async () => {
     await loadTwice(
       'code,name,date,close',
@@ -230,6 +235,15 @@ describe('other kinds', () => {
       count: '10',
       min: '0.02',
     });
+  });
+
+  it('refuses a closure that would leave a year in the calendar with no holidays', async () => {
+    await expect(load(['date,name', '2028-01-03,元旦', '2082-10-01,国庆节'])).rejects.toMatchObject(
+      {
+        code: 'CALENDAR_GAP',
+        message: expect.stringContaining('2029'),
+      },
+    );
   });
 
   it('extends the calendar', async () => {
