@@ -8,6 +8,7 @@ export interface AddressedNotice extends NewNotice, NoticeKey {
   chosen: NoticeSetting[];
 }
 
+/** A leaver's choices lapse, since their number may be somebody else's by now. */
 export function addressNotices(sql: Sql, keys: readonly NoticeKey[]): Promise<AddressedNotice[]> {
   return sql.rows(
     `SELECT user_id, notices.id, topic, title, body, link, mobile,
@@ -15,8 +16,8 @@ export function addressNotices(sql: Sql, keys: readonly NoticeKey[]): Promise<Ad
          SELECT token FROM devices JOIN push_tokens ON device_id = devices.id
          WHERE devices.user_id = users.id
        ) AS push_tokens,
-       (SELECT coalesce(json_agg(own), '[]') FROM notice_settings own WHERE own.user_id = users.id)
-         AS chosen
+       (SELECT coalesce(json_agg(own), '[]') FROM notice_settings own
+        WHERE own.user_id = users.id AND retired_at IS NULL) AS chosen
      FROM unnest($1::bigint[], $2::bigint[]) AS wanted (user_id, id)
      JOIN notices USING (user_id, id)
      JOIN users ON users.id = user_id

@@ -2,17 +2,14 @@ import type { ClosingObstacle } from '@hecang/domain/account/profile.schema';
 import type { PasswordProof } from '@hecang/domain/account/trade-proof.schema';
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { Injectable } from '@nestjs/common';
-import { AccountClosingEvent } from '../account/account-closing.event';
 import { findAccount, markAccountClosed } from '../account/account.queries';
 import { CheckTradeProofUseCase } from '../account/check-trade-proof.usecase';
 import { SecurityChanges } from '../account/security-changes';
-import { retireUser } from '../auth/mobile.queries';
 import { lockUser } from '../auth/user.queries';
-import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
-import type { Transaction } from '../platform/database/sql';
 import { Refusal } from '../platform/http/refusal';
 import { listClosingObstacles } from './open-business.queries';
+import { Registrations } from './registrations';
 
 const OBSTACLE_NAMES: Record<ClosingObstacle, string> = {
   cash: '活钱仓余额',
@@ -26,10 +23,9 @@ const OBSTACLE_NAMES: Record<ClosingObstacle, string> = {
 export class CloseAccountUseCase {
   constructor(
     private readonly db: Database,
-    private readonly clock: Clock,
     private readonly checkProof: CheckTradeProofUseCase,
     private readonly changes: SecurityChanges,
-    private readonly accountClosing: AccountClosingEvent,
+    private readonly registrations: Registrations,
   ) {}
 
   async execute(userId: string, proof: PasswordProof): Promise<void> {
@@ -41,7 +37,7 @@ export class CloseAccountUseCase {
         const left = obstacles.map((obstacle) => OBSTACLE_NAMES[obstacle]).join('、');
         throw new Refusal('ACCOUNT_NOT_EMPTY', `账户还有${left}，暂不能注销`, 409);
       }
-      await this.retire(tx, userId);
+      await this.registrations.retire(tx, userId);
       await markAccountClosed(tx, userId);
       return { title: '账户已注销', what: '您的账户已注销，交易记录将依法留存' };
     });
@@ -52,13 +48,8 @@ export class CloseAccountUseCase {
     return this.db.transaction(async (tx) => {
       await lockUser(tx, userId);
       if (await findAccount(tx, userId)) return false;
-      await this.retire(tx, userId);
+      await this.registrations.retire(tx, userId);
       return true;
     });
-  }
-
-  private async retire(tx: Transaction, userId: string): Promise<void> {
-    await this.accountClosing.emit(tx, { userId });
-    await retireUser(tx, userId, this.clock.now());
   }
 }

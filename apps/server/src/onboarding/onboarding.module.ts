@@ -9,11 +9,19 @@ import { ClosingController } from './closing.controller';
 import { OnboardingController } from './onboarding.controller';
 import { OpenAccountUseCase } from './open-account.usecase';
 import { ProfileController } from './profile.controller';
+import { Registrations } from './registrations';
 import { SignInController } from './sign-in.controller';
 
 @Module({
   imports: [AuthModule, PaymentModule, AccountModule],
   controllers: [SignInController, OnboardingController, ProfileController, ClosingController],
-  providers: [OpenAccountUseCase, ChangeMobileUseCase, CloseAccountUseCase, CardInUseListener],
+  providers: [
+    OpenAccountUseCase,
+    ChangeMobileUseCase,
+    CloseAccountUseCase,
+    CardInUseListener,
+    Registrations,
+  ],
+  exports: [Registrations],
 })
 export class OnboardingModule {}

@@ -18,7 +18,7 @@ import { Refusal } from '../platform/http/refusal';
 import { DAY_SECONDS, RateLimiter, type RateLimit } from '../platform/rate-limiter';
 import { Vault } from '../platform/vault';
 import type { StaffActor } from '../staff/staff-actor';
-import { moveMobile } from './move-mobile';
+import { Registrations } from './registrations';
 import { readUser } from './user.queries';
 
 const FAILURES: RateLimit = {
@@ -38,6 +38,7 @@ export class RebindMobileUseCase {
     private readonly limiter: RateLimiter,
     private readonly verifyCard: VerifyCardUseCase,
     private readonly securityChanges: SecurityChanges,
+    private readonly registrations: Registrations,
   ) {}
 
   async execute(
@@ -67,7 +68,7 @@ export class RebindMobileUseCase {
     const now = this.clock.now();
     await lockInvestor(tx, userId);
     const { mobile: formerMobile } = await readUser(tx, userId);
-    await moveMobile(tx, userId, newMobile, now);
+    await this.registrations.move(tx, userId, newMobile);
     await signOutEverywhere(tx, userId);
     await holdWithdrawals(tx, userId, now);
     const what = `您的登录手机号已换绑为 ${maskMobile(newMobile)}，${WITHDRAWAL_HOLD_HOURS} 小时内不能转出到银行卡`;

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from '../account/account.module';
 import { NotificationModule } from '../notification/notification.module';
+import { AccountClosingListener } from './account-closing.listener';
 import { AnswerChatUseCase } from './answer-chat.usecase';
 import { AskSupportUseCase } from './ask-support.usecase';
 import { ChatAssignments } from './chat-assignments';
@@ -10,7 +12,7 @@ import { NotifyMissedRepliesUseCase } from './notify-missed-replies.usecase';
 import { SupportController } from './support.controller';
 
 @Module({
-  imports: [NotificationModule],
+  imports: [NotificationModule, AccountModule],
   controllers: [FaqController, SupportController, DeskController],
   providers: [
     ChatWriter,
@@ -18,6 +20,7 @@ import { SupportController } from './support.controller';
     AskSupportUseCase,
     AnswerChatUseCase,
     NotifyMissedRepliesUseCase,
+    AccountClosingListener,
   ],
   exports: [NotifyMissedRepliesUseCase],
 })
