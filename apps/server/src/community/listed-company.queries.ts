@@ -6,11 +6,9 @@ import type { Sql } from '../platform/database/sql';
 
 type Changed = Promise<{ code: string } | undefined>;
 
-const MATCHES = '(starts_with(code, $1) OR strpos(lower(name), lower($1)) > 0)';
-
-export function searchCompanies(sql: Sql, q: string): Promise<{ code: string }[]> {
-  return sql.rows(`SELECT code FROM listed_companies WHERE ${MATCHES} ORDER BY code`, [q]);
-}
+/** $1 is the text searched for. Only Latin letters have a case, and "C" folds them fastest. */
+export const COMPANY_MATCHES = `(starts_with(code, $1)
+  OR strpos(lower(name COLLATE "C"), lower($1 COLLATE "C")) > 0)`;
 
 export async function listCompanies(
   sql: Sql,
@@ -22,7 +20,8 @@ export async function listCompanies(
          json_build_object('userId', user_id::text, 'nickname', nickname) ORDER BY user_id), '[]')
        FROM company_accounts JOIN users ON users.id = user_id WHERE company_code = code
      ) AS accounts
-     FROM listed_companies WHERE ${MATCHES} AND id < $2 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
+     FROM listed_companies WHERE ${COMPANY_MATCHES} AND id < $2
+     ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
     [q, cursor],
   );
   return pageById(rows);

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { testMarket } from '../../../../test/harness/test-market';
 import { outcomeOf, startTestServer } from '../../../../test/harness/test-server';
 
 const server = await startTestServer();
@@ -101,4 +102,21 @@ it('finds a listed company by its code or its present name', async () => {
     expect((await moderator.get(`/staff/listed-companies?q=${q}`)).items).toMatchObject(found);
   }
   expect((await guest.get('/boards/search?q=%25')).items).toEqual([]);
+});
+
+it("pages a search from companies on into funds, with each board's count", async () => {
+  await moderator.post('/staff/listed-companies', { code: '609002', name: '远山能源' });
+  const market = testMarket(server);
+  const codes = [];
+  while (codes.length < 21) codes.push(await market.addFund({ name: '远山混合' }));
+  await investors[9].post(`/boards/fund-${codes[20]}/posts`, { text: '第一帖' });
+
+  const first = await guest.get('/boards/search?q=远山');
+  const second = await guest.get(`/boards/search?q=远山&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ code }) => code)).toEqual(['609002', ...codes]);
+  expect(first.items[0]).toMatchObject({ id: 'company-609002', kind: 'company', postCount: 0 });
+  expect(second).toMatchObject({
+    items: [{ postCount: 0 }, { id: `fund-${codes[20]}`, name: '远山混合', postCount: 1 }],
+    nextCursor: null,
+  });
 });

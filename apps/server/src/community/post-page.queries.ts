@@ -1,6 +1,7 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import type { BoardPost, ReplyQuery, ThreadQuery } from '@hecang/domain/community/post.schema';
 import { ABOVE_ALL_IDS, PAGE_LIMIT, pageById, pageOf } from '../platform/database/page';
+import { pageOrder } from '../platform/database/page-order';
 import type { Sql } from '../platform/database/sql';
 import { BOARD_IS_SHOWN, BOARD_NAME, subjectOf } from './board.queries';
 import type { Reader } from './reader';
@@ -72,14 +73,10 @@ export async function listReplies(
   reader: Reader,
   { threadId, sort, cursor }: ReplyQuery & { threadId: string },
 ): PostPage {
-  const [start, onwards] =
-    sort === 'new'
-      ? [ABOVE_ALL_IDS, 'posts.id < $4 ORDER BY posts.id DESC']
-      : ['0', 'posts.id > $4 ORDER BY posts.id'];
+  const { onward, firstCursor } = pageOrder('posts.id', '$4', sort !== 'new');
   const rows = await sql.rows<BoardPost>(
-    `${SELECT_POSTS} AND opening_id = $3 AND posts.status = 'visible' AND ${onwards}
-     LIMIT ${PAGE_LIMIT}`,
-    [...valuesOf(reader), threadId, cursor ?? start],
+    `${SELECT_POSTS} AND opening_id = $3 AND posts.status = 'visible' AND ${onward}`,
+    [...valuesOf(reader), threadId, cursor ?? firstCursor],
   );
   return pageById(rows);
 }

@@ -7,6 +7,7 @@ import type {
   ReviewQuery,
 } from '@hecang/domain/private-fund/application.schema';
 import { ABOVE_ALL_IDS, PAGE_LIMIT } from '../platform/database/page';
+import { pageOrder } from '../platform/database/page-order';
 import type { Sql, Transaction } from '../platform/database/sql';
 
 export interface SealedProof {
@@ -59,12 +60,11 @@ export function listApplicationsByStatus(
   sql: Sql,
   { status, cursor }: ReviewQuery,
 ): Promise<ReviewedApplication[]> {
-  const [page, start] =
-    status === 'pending' ? ['> $2 ORDER BY 1', 0] : ['< $2 ORDER BY 1 DESC', ABOVE_ALL_IDS];
-  return sql.rows(
-    `${APPLICATIONS} WHERE application.status = $1 AND application.id ${page} LIMIT $3`,
-    [status, cursor ?? start, PAGE_LIMIT],
-  );
+  const { onward, firstCursor } = pageOrder('application.id', '$2', status === 'pending');
+  return sql.rows(`${APPLICATIONS} WHERE application.status = $1 AND ${onward}`, [
+    status,
+    cursor ?? firstCursor,
+  ]);
 }
 
 /** False when it was no longer pending. */

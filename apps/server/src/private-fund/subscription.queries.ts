@@ -1,6 +1,7 @@
 import type { Deadlines } from '@hecang/domain/private-fund/subscription.rules';
 import type { CallBackQuery, Subscription } from '@hecang/domain/private-fund/subscription.schema';
 import { ABOVE_ALL_IDS, PAGE_LIMIT } from '../platform/database/page';
+import { pageOrder } from '../platform/database/page-order';
 import type { Sql, Transaction } from '../platform/database/sql';
 import type { Ending, SubscriptionTerms } from './subscription.rules';
 
@@ -52,10 +53,9 @@ export function listSubscriptionsByStatus(
   sql: Sql,
   { status, cursor }: CallBackQuery,
 ): Promise<Subscription[]> {
-  const [page, start] =
-    status === 'awaitingCall' ? ['> $2 ORDER BY id', 0] : ['< $2 ORDER BY id DESC', ABOVE_ALL_IDS];
-  const text = `${SUBSCRIPTIONS} WHERE request.status = $1 AND id ${page} LIMIT $3`;
-  return sql.rows(text, [status, cursor ?? start, PAGE_LIMIT]);
+  const { onward, firstCursor } = pageOrder('id', '$2', status === 'awaitingCall');
+  const text = `${SUBSCRIPTIONS} WHERE request.status = $1 AND ${onward}`;
+  return sql.rows(text, [status, cursor ?? firstCursor]);
 }
 
 export function listDueSubscriptions(

@@ -1,15 +1,19 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import type { ChatState, DeskChat, DeskQuery } from '@hecang/domain/support/chat.schema';
-import { ABOVE_ALL_IDS, PAGE_LIMIT, pageOf } from '../platform/database/page';
+import { pageOf } from '../platform/database/page';
+import { pageOrder } from '../platform/database/page-order';
 import type { Sql, Transaction } from '../platform/database/sql';
 
 export type Chat = Pick<DeskChat, 'userId' | 'status' | 'agentId'>;
 
+/** Names are subqueries, which run for the rows of a page and not for the whole queue. */
 const DESK_CHATS = `
-  SELECT user_id, nickname, status, agent_id, staff.name AS agent_name, status_since, ticket,
+  SELECT user_id, status, agent_id, status_since, ticket,
+    (SELECT nickname FROM users WHERE id = user_id),
+    (SELECT name FROM staff WHERE id = agent_id) AS agent_name,
     (SELECT sender FROM support_messages WHERE user_id = chat.user_id ORDER BY id DESC LIMIT 1)
       IS DISTINCT FROM 'agent' AS awaits_reply
-  FROM support_chats chat JOIN users ON users.id = user_id LEFT JOIN staff ON staff.id = agent_id`;
+  FROM support_chats chat`;
 
 /** Starts the user's chat on first use. Its lock puts their messages in a single line. */
 export function lockOwnChat(tx: Transaction, userId: string): Promise<Chat> {
@@ -63,13 +67,11 @@ export async function listDeskChats(
   sql: Sql,
   { status, agentId, cursor }: DeskQuery,
 ): Promise<Page<DeskChat>> {
-  const [start, onward] =
-    status === 'waiting'
-      ? ['0', 'ticket > $3 ORDER BY ticket']
-      : [ABOVE_ALL_IDS, 'ticket < $3 ORDER BY ticket DESC'];
+  const { onward, firstCursor } = pageOrder('ticket', '$3', status === 'waiting');
   const rows = await sql.rows<DeskChat & { ticket: string }>(
-    `${DESK_CHATS} WHERE status = $1 AND ($2::bigint IS NULL OR agent_id = $2) AND ${onward} LIMIT $4`,
-    [status, agentId, cursor ?? start, PAGE_LIMIT],
+    `${DESK_CHATS} WHERE status = $1
+       AND ${agentId ? 'agent_id = $2' : '$2::bigint IS NULL'} AND ${onward}`,
+    [status, agentId, cursor ?? firstCursor],
   );
   return pageOf(rows, (last) => last.ticket);
 }
