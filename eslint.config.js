@@ -10,7 +10,7 @@ const SERVER_FEATURES = [
   ['platform'],
   ['calendar', 'ledger', 'auth', 'staff', 'live', 'notification'],
   ['payment', 'account', 'market', 'market-import', 'catalogue'],
-  ['cash', 'holding', 'order', 'settlement'],
+  ['cash', 'holding', 'order', 'settlement', 'postponement'],
   ['deposit', 'plan', 'backtest', 'portfolio', 'private-fund', 'alert'],
   ['watchlist', 'news', 'community', 'support'],
   ['feed', 'onboarding', 'cash-need', 'reconciliation', 'day-run'],

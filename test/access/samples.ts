@@ -45,6 +45,7 @@ const sharedIds = (things) => ({
   '/staff/listed-companies/accounts/:id': things.client,
   '/staff/members/:id': things.colleague,
   '/staff/news/:id': things.article,
+  '/staff/overview/overpayments/:id': '1',
   '/staff/overview/transfers/:id': '1',
   '/staff/portfolios/:id': things.portfolio,
   '/staff/posts/:id': things.post,

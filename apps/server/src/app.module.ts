@@ -27,6 +27,7 @@ import { PlanModule } from './plan/plan.module';
 import { PlatformModule } from './platform/platform.module';
 import { PrivateFundModule } from './private-fund/private-fund.module';
 import { PortfolioModule } from './portfolio/portfolio.module';
+import { PostponementModule } from './postponement/postponement.module';
 import { ReconciliationModule } from './reconciliation/reconciliation.module';
 import { SettlementModule } from './settlement/settlement.module';
 import { StaffModule } from './staff/staff.module';
@@ -51,6 +52,7 @@ import { WatchlistModule } from './watchlist/watchlist.module';
     HoldingModule,
     OrderModule,
     SettlementModule,
+    PostponementModule,
     DepositModule,
     PortfolioModule,
     PrivateFundModule,

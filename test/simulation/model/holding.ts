@@ -25,6 +25,8 @@ export class Holding {
   cashFlow = 0n;
   reinvests = false;
   everHeld = false;
+  /** Units that late reverse splits found sold, and could not take from the rest. */
+  oversold = 0n;
   private stake = new Stake();
 
   constructor(
@@ -104,7 +106,9 @@ export class Holding {
     grant(reinvested);
     if (ratio) {
       const soldSince = entitled - this.split(exDay, ratio);
-      grant(times(soldSince, ratio) - soldSince);
+      const owed = times(soldSince, ratio) - soldSince;
+      if (owed < 0n) this.takeBack(-owed, exDay + 1);
+      else grant(owed);
     }
     this.receivedThrough = exDay;
     return reinvested > 0n ? 0n : this.payOut(dividend);
@@ -125,6 +129,13 @@ export class Holding {
     this.lots = this.lots.map((lot) => (lot.tradeDay < exDay ? scaled(lot, ratio) : lot));
     this.stake.change(exDay + 1, gainOf(older));
     return total(older, 'units');
+  }
+
+  private takeBack(units, countsFrom) {
+    const taken = least(units, this.units - this.frozen);
+    this.lots = cut(this.lots, taken).left;
+    this.stake.change(countsFrom, -taken);
+    this.oversold += units - taken;
   }
 
   private proceedsOf(lots, nav, confirmedOn) {

@@ -1,6 +1,7 @@
 // The server names steps and differences in English, as its logs and commands do.
 
 const STEPS: Record<string, string> = {
+  postponements: '顺延休市日的交易',
   cashIncome: '发放活钱仓收益',
   deposits: '兑付到期理财',
   withdrawals: '支付普通取现',
@@ -9,7 +10,9 @@ const STEPS: Record<string, string> = {
   redemptions: '支付赎回款',
   autoFollow: '组合自动跟调',
   plans: '定投扣款',
+  rebalanceReminders: '发送调仓提醒',
   saleReminders: '发送卖出提醒',
+  awaitedIncomes: '检查缺少的万份收益',
   cashNeeds: '发送用钱提醒',
   assessments: '发送测评提醒',
   signIns: '清理过期登录',

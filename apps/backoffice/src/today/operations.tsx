@@ -4,7 +4,9 @@ import { Alert, Card, Flex, Table, Typography, type TableColumnsType } from 'ant
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Loaded } from '../ui/loaded';
+import { AwaitedIncomesCard } from './awaited-incomes-card';
 import { DayRunsCard } from './day-runs-card';
+import { OverpaymentsCard } from './overpayments-card';
 import { ReconciliationCard } from './reconciliation-card';
 import { TransfersCard } from './transfers-card';
 import { REFRESH_MS } from './use-work-queues';
@@ -45,7 +47,7 @@ function AwaitedNavsCard({ navs }: { navs: AwaitedNav[] }): ReactNode {
 export function Operations(): ReactNode {
   return (
     <Loaded query={useGetOperationsOverview({ query: { refetchInterval: REFRESH_MS } })}>
-      {({ now, runs, reconciliation, awaitedNavs, calendarEndsOn }) => (
+      {({ now, runs, reconciliation, awaitedNavs, awaitedIncomes, calendarEndsOn }) => (
         <>
           {calendarEndsOn && (
             <Alert
@@ -60,7 +62,9 @@ export function Operations(): ReactNode {
             <ReconciliationCard latest={reconciliation} />
           </Flex>
           <AwaitedNavsCard navs={awaitedNavs} />
+          <AwaitedIncomesCard incomes={awaitedIncomes} />
           <TransfersCard />
+          <OverpaymentsCard />
         </>
       )}
     </Loaded>

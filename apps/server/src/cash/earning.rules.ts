@@ -34,6 +34,8 @@ export interface EarningDay {
   arrivedBefore: string;
 }
 
+export const orderReference = (orderId: string): string => `order:${orderId}`;
+
 const total = (tranches: readonly Tranche[]): Big => sum(tranches.map(({ amount }) => amount));
 
 const hasStarted = ({ arrivedAt }: Tranche, day: EarningDay): boolean =>
@@ -88,9 +90,9 @@ export function applyEntry(pool: Pool, entry: PostedEntry): Pool {
     case 'subscriptionReleased':
       return pool;
     case 'orderFrozen':
-      return leave(pool, amount, { on, for: `order:${reference}` });
+      return leave(pool, amount, { on, for: orderReference(reference) });
     case 'orderReleased':
-      return comeBack(pool, entry, `order:${reference}`);
+      return comeBack(pool, entry, orderReference(reference));
     case 'instantWithdrawal':
     case 'normalWithdrawal':
       return leave(pool, amount, { on, for: withdrawalReference(reference) });

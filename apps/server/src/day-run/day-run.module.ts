@@ -11,11 +11,13 @@ import { PaymentModule } from '../payment/payment.module';
 import { PlanModule } from '../plan/plan.module';
 import { PrivateFundModule } from '../private-fund/private-fund.module';
 import { PortfolioModule } from '../portfolio/portfolio.module';
+import { PostponementModule } from '../postponement/postponement.module';
 import { ReconciliationModule } from '../reconciliation/reconciliation.module';
 import { SettlementModule } from '../settlement/settlement.module';
 import { SupportModule } from '../support/support.module';
 import { DaySteps } from './day-steps';
 import { DayTicker } from './day-ticker';
+import { NoteAwaitedIncomesUseCase } from './note-awaited-incomes.usecase';
 import { RunDueUseCase } from './run-due.usecase';
 
 @Module({
@@ -27,6 +29,7 @@ import { RunDueUseCase } from './run-due.usecase';
     MarketModule,
     CashModule,
     SettlementModule,
+    PostponementModule,
     DepositModule,
     PortfolioModule,
     PrivateFundModule,
@@ -36,7 +39,7 @@ import { RunDueUseCase } from './run-due.usecase';
     CashNeedModule,
     ReconciliationModule,
   ],
-  providers: [DaySteps, RunDueUseCase, DayTicker],
+  providers: [NoteAwaitedIncomesUseCase, DaySteps, RunDueUseCase, DayTicker],
   exports: [RunDueUseCase],
 })
 export class DayRunModule {}

@@ -17,11 +17,13 @@ import { WarnOfShortfallsUseCase } from '../plan/warn-of-shortfalls.usecase';
 import { AdvanceSubscriptionsUseCase } from '../private-fund/advance-subscriptions.usecase';
 import { AutoFollowUseCase } from '../portfolio/auto-follow.usecase';
 import { RebalanceReminders } from '../portfolio/rebalance-reminders';
+import { PostponeTradesUseCase } from '../postponement/postpone-trades.usecase';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
 import { PayRedemptionsUseCase } from '../settlement/pay-redemptions.usecase';
 import { SettleDayUseCase } from '../settlement/settle-day.usecase';
 import { NotifyMissedRepliesUseCase } from '../support/notify-missed-replies.usecase';
 import { warnOfCalendarEnd } from './calendar-end';
+import { NoteAwaitedIncomesUseCase } from './note-awaited-incomes.usecase';
 
 /** Named steps, in order. Each can be repeated, or killed and begun again, with the same result. */
 export type Steps = Record<string, () => Promise<unknown>>;
@@ -39,6 +41,7 @@ export class DaySteps {
     private readonly calendar: Calendar,
     private readonly chaseTransfers: ChaseTransfersUseCase,
     private readonly refreshFigures: RefreshFiguresUseCase,
+    private readonly postponeTrades: PostponeTradesUseCase,
     private readonly creditCashIncome: CreditCashIncomeUseCase,
     private readonly payDueWithdrawals: PayDueWithdrawalsUseCase,
     private readonly matureDeposits: MatureDepositsUseCase,
@@ -52,6 +55,7 @@ export class DaySteps {
     private readonly rebalanceReminders: RebalanceReminders,
     private readonly fireAlerts: FireAlertsUseCase,
     private readonly sendSaleReminders: SendSaleRemindersUseCase,
+    private readonly noteAwaitedIncomes: NoteAwaitedIncomesUseCase,
     private readonly remindOfSteps: RemindOfStepsUseCase,
     private readonly notifyMissedReplies: NotifyMissedRepliesUseCase,
     private readonly recordReconciliation: RecordReconciliationUseCase,
@@ -61,6 +65,7 @@ export class DaySteps {
 
   morning(day: RunDay): Steps {
     return {
+      postponements: () => this.postponeTrades.execute(),
       cashIncome: () => this.creditCashIncome.execute(day.date),
       deposits: () => this.matureDeposits.execute(day.date),
       withdrawals: () => this.payDueWithdrawals.execute(day.date),
@@ -72,6 +77,7 @@ export class DaySteps {
       rebalanceReminders: () => this.rebalanceReminders.send(day.date),
       saleReminders: () => this.sendSaleReminders.execute(day.date),
       ...(day.isLatest && {
+        awaitedIncomes: () => this.noteAwaitedIncomes.execute(day.date),
         cashNeeds: () => this.remindOfSteps.execute(day.date),
         assessments: () => this.remindOfAssessments.execute(day.date),
         signIns: () => this.forgetLapsedSignIns.execute(),

@@ -57,18 +57,24 @@ export class Position {
   }
 
   sell({ units, amount, ...trade }: Trade): void {
-    const { units: held, heldDividends } = this.holding;
-    const { taken, left } = takeFromLots(this.lots, units);
-    this.lots = left;
+    const cost = this.takeOldest(units, this.holding.units);
     this.unfreeze(units);
-    this.change({ heldDividends: toMoney(Big(held).minus(units).times(heldDividends).div(held)) });
     this.record({
       kind: 'sell',
       ...trade,
       units: toUnits(Big(units).neg()),
-      cost: toMoney(sum(taken.map((lot) => lot.cost)).neg()),
+      cost: toMoney(cost.neg()),
       cashFlow: amount,
     });
+  }
+
+  /** Takes `units` of the `held` out of the lots, and answers with their cost, for `record`. */
+  takeOldest(units: Big.BigSource, held: Big.BigSource): Big {
+    const { taken, left } = takeFromLots(this.lots, units);
+    const { heldDividends } = this.holding;
+    this.lots = left;
+    this.change({ heldDividends: toMoney(Big(held).minus(units).times(heldDividends).div(held)) });
+    return sum(taken.map((lot) => lot.cost));
   }
 
   /** The only way that a holding's units, cost and cash flow change. */

@@ -4,25 +4,30 @@ import {
   type Page,
   type PageQuery,
 } from '@hecang/domain/api/page.schema';
+import { reasonSchema, type Reason } from '@hecang/domain/staff/audit.schema';
 import {
+  overpaymentSchema,
   overviewSchema,
   unknownTransferSchema,
+  type Overpayment,
   type Overview,
   type UnknownTransfer,
 } from '@hecang/domain/staff/overview.schema';
-import { Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { RunDueUseCase } from '../day-run/run-due.usecase';
 import { SendTransfersUseCase } from '../payment/send-transfers.usecase';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
+import { orNotFound } from '../platform/http/refusal';
 import { IdParam, Replies, RepliesNothing } from '../platform/http/route.decorators';
 import { RecordReconciliationUseCase } from '../reconciliation/record-reconciliation.usecase';
+import { closeOverpayment, listOpenOverpayments } from '../settlement/overpayment.queries';
 import type { StaffActor } from '../staff/staff-actor';
 import { CurrentStaff, Staff } from '../staff/staff.decorators';
 import { listUnknownTransfers } from './overview.queries';
 import { ReadOverviewUseCase } from './read-overview.usecase';
 
-/** Each action here takes many transactions, so it is audited before it begins. */
+/** An action that takes many transactions is audited before it begins. */
 @Controller('staff/overview')
 @Staff('operations')
 export class OverviewController {
@@ -54,6 +59,32 @@ export class OverviewController {
   async chaseTransfer(@CurrentStaff() staff: StaffActor, @IdParam() id: string): Promise<void> {
     await staff.record(this.db, { action: '向银行查询转账', subject: `转账 ${id}` });
     await this.sendTransfers.execute([id]);
+  }
+
+  @Get('overpayments')
+  @Replies(pageSchema(overpaymentSchema))
+  listOverpayments(
+    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
+  ): Promise<Page<Overpayment>> {
+    return listOpenOverpayments(this.db, cursor);
+  }
+
+  @Post('overpayments/:id/close')
+  @RepliesNothing()
+  async closeOverpayment(
+    @CurrentStaff() staff: StaffActor,
+    @IdParam() id: string,
+    @Body({ schema: reasonSchema }) { reason }: Reason,
+  ): Promise<void> {
+    await staff.audited<Pick<Overpayment, 'userId' | 'orderId'>>(
+      ({ userId, orderId }) => ({
+        action: '了结多付款',
+        subject: `订单 ${orderId}`,
+        detail: reason,
+        investorId: userId,
+      }),
+      async (tx) => orNotFound(await closeOverpayment(tx, id), '多付款'),
+    );
   }
 
   @Post('day-runs')

@@ -1,5 +1,6 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import type {
+  AwaitedIncome,
   AwaitedNav,
   DayRunState,
   UnknownTransfer,
@@ -10,7 +11,7 @@ import type { Sql } from '../platform/database/sql';
 import { UNKNOWN_TRANSFERS, WAITING_ORDERS, type QueueSource } from './queues';
 
 export const RUNS_SHOWN = 4;
-const AWAITED_NAVS_SHOWN = 100;
+const AWAITED_DAYS_SHOWN = 100;
 
 export async function countQueue(sql: Sql, { title, page, rows }: QueueSource): Promise<WorkQueue> {
   const { count } = await sql.one<{ count: number }>(`SELECT count(*)::int FROM ${rows}`);
@@ -35,7 +36,16 @@ export function listAwaitedNavs(sql: Sql): Promise<AwaitedNav[]> {
      ) AS waiting
      JOIN funds ON code = fund_code LEFT JOIN navs USING (fund_code, date)
      WHERE flagged IS NOT FALSE ORDER BY date, fund_code LIMIT $1`,
-    [AWAITED_NAVS_SHOWN],
+    [AWAITED_DAYS_SHOWN],
+  );
+}
+
+export function listAwaitedIncomes(sql: Sql): Promise<AwaitedIncome[]> {
+  return sql.rows(
+    `SELECT fund_code, date, investor_count,
+       (SELECT name FROM funds WHERE code = fund_code) AS fund_name
+     FROM awaited_incomes ORDER BY date, fund_code LIMIT $1`,
+    [AWAITED_DAYS_SHOWN],
   );
 }
 

@@ -7,7 +7,12 @@ import { runsDue } from '../day-run/day-run.rules';
 import { Clock } from '../platform/clock.port';
 import { Database } from '../platform/database/database';
 import { findLatestReconciliation } from '../reconciliation/reconciliation.queries';
-import { listAwaitedNavs, listRecentRuns, RUNS_SHOWN } from './overview.queries';
+import {
+  listAwaitedIncomes,
+  listAwaitedNavs,
+  listRecentRuns,
+  RUNS_SHOWN,
+} from './overview.queries';
 
 const NOT_BEGUN = { startedAt: null, finishedAt: null, failedStep: null };
 
@@ -21,15 +26,17 @@ export class ReadOverviewUseCase {
 
   async execute(): Promise<Overview> {
     const now = this.clock.now();
-    const [runs, awaitedNavs, reconciliation = null] = await Promise.all([
+    const [runs, awaitedNavs, awaitedIncomes, reconciliation = null] = await Promise.all([
       listRecentRuns(this.db),
       listAwaitedNavs(this.db),
+      listAwaitedIncomes(this.db),
       findLatestReconciliation(this.db),
     ]);
     return {
       now: now.toISOString(),
       runs: [...this.nextDue(runs[0], now), ...runs].slice(0, RUNS_SHOWN),
       awaitedNavs,
+      awaitedIncomes,
       reconciliation,
       calendarEndsOn: nearCalendarEnd(this.calendar),
     };

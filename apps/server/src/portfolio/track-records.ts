@@ -46,13 +46,18 @@ export class TrackRecords {
   }
 
   private async workOut(id: string, today: BusinessDate): Promise<TrackRecord> {
-    const versions = await findAllVersions(this.db, id);
+    const { trading } = this.calendar;
+    // The exchange may have closed the day since its version was published.
+    const versions = (await findAllVersions(this.db, id)).map(({ components, effectiveDate }) => ({
+      components,
+      effectiveDate: unlessUnpublished(() => trading.onOrAfter(effectiveDate)) ?? effectiveDate,
+    }));
     const [start = today, ...rebalanceDates] = versions.map((version) => version.effectiveDate);
     const codes = versions.flatMap(({ components }) => components.map((each) => each.fundCode));
     const span = { end: today, days: daysBetween(start, today) + MAX_GAP_DAYS };
     const funds = await listReturnSeries(this.db, codes, span);
     const dates = [...new Set(funds.flatMap(({ series }) => series.map(({ date }) => date)))]
-      .filter((date) => unlessUnpublished(() => this.calendar.trading.isTradingDay(date)))
+      .filter((date) => unlessUnpublished(() => trading.isTradingDay(date)))
       .sort();
     const byCode = new Map(funds.map((fund) => [fund.fundCode, fund.series]));
     const series = chainVersions(versions, byCode, dates);

@@ -24,7 +24,8 @@ function wordsFor(received: Received): Pick<NewNotice, 'title' | 'body'> {
   const added = `${withThousands(Big(units).abs())} 份`;
   if (kind === 'split') {
     const change = `${Big(units).gt(0) ? '增加' : '减少'} ${added}`;
-    return { title: '份额已折算', body: `${subject}按 1:${rate} 折算，${change}，持仓成本不变` };
+    const remark = Big(received.cost).eq(0) ? '持仓成本不变' : '其中含折算日后多卖出的份额';
+    return { title: '份额已折算', body: `${subject}按 1:${rate} 折算，${change}，${remark}` };
   }
   const dividend = `${subject}每份分红 ${rate} 元，共 ${yuan(amount)}`;
   return Big(units).gt(0)

@@ -1,6 +1,6 @@
 import { accrueIncome } from '@hecang/domain/cash/income.rules';
 import { splitLot, splitOldestUnits, unitsIn } from '@hecang/domain/holding/lot.rules';
-import { toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
+import { larger, smaller, toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
 import { unitsBought } from '@hecang/domain/order/purchase.rules';
 import { valueOfUnits } from '@hecang/domain/order/sale.rules';
 import Big from 'big.js';
@@ -59,21 +59,30 @@ export function splitSales(
   return scaled;
 }
 
+/**
+ * A split that arrives late finds units sold at the new NAV. What it would have added to them comes
+ * as a lot, and what it would have taken leaves the free units. Answers with what those fall short by.
+ */
 export function splitLots(
   { day: confirmDate }: Books,
   position: Position,
   { date, splitRatio: rate, entitled }: Entitlement,
-): void {
+): Big {
   const isOlder = (lot: { tradeDate: string }): boolean => lot.tradeDate < date;
-  // A split that arrives late finds units sold at the new NAV, and owes the rest of their worth.
   const sold = entitled.minus(unitsIn(position.lots.filter(isOlder)));
-  const owed = toUnits(sold.times(rate).minus(sold));
+  const owed = toUnits(Big(toUnits(sold.times(rate))).minus(sold));
   position.lots = position.lots.map((lot) => (isOlder(lot) ? splitLot(lot, rate) : lot));
   if (Big(owed).gt(0)) position.addLot({ tradeDate: date, confirmDate, units: owed, cost: NONE });
 
-  const units = toUnits(unitsIn(position.lots).minus(position.holding.units));
-  if (Big(units).eq(0)) return;
-  position.record({ kind: 'split', date, confirmDate, rate, ...NO_CHANGE, units });
+  const oversold = larger(Big(owed).neg(), 0);
+  const held = unitsIn(position.lots);
+  const takenBack = smaller(oversold, held.minus(position.frozenUnits));
+  const cost = takenBack.gt(0) ? toMoney(position.takeOldest(takenBack, held).neg()) : NONE;
+  const units = toUnits(held.minus(takenBack).minus(position.holding.units));
+  if (!Big(units).eq(0)) {
+    position.record({ kind: 'split', date, confirmDate, rate, ...NO_CHANGE, units, cost });
+  }
+  return oversold.minus(takenBack);
 }
 
 /**

@@ -9,6 +9,7 @@ import { Clock } from '../platform/clock.port';
 import type { Transaction } from '../platform/database/sql';
 import { readBooks, type Books, type RunDate } from './books';
 import { cashEntryFor, noticesFor } from './distribution-outcome.rules';
+import { insertOverpayments } from './overpayment.queries';
 import { Settlement } from './settlement';
 
 export interface Settled {
@@ -32,9 +33,10 @@ export class SettleInvestorsUseCase {
     await holdMarketStill(tx);
     await lockInvestors(tx, userIds);
     const books = await readBooks(tx, run, userIds);
-    const { changes, missingNavs } = new Settlement(books).run();
+    const { changes, missingNavs, oversales } = new Settlement(books).run();
     await books.positions.save(tx);
     await this.payDistributions(tx, books);
+    await insertOverpayments(tx, oversales);
     const refundIds = await this.changeOrders.execute(tx, [...changes.values()]);
     return { missingNavs, refundIds };
   }

@@ -1,5 +1,6 @@
 import { addDays, type BusinessDate } from '@hecang/domain/calendar/business-date';
 import { monthDay } from '@hecang/domain/calendar/date-text';
+import { toUnits } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import type { DailyIncome, Distribution } from '../holding/due-distribution.queries';
 import type { Position } from '../holding/position';
@@ -10,6 +11,7 @@ import { groupBy } from '../platform/group-by';
 import type { Books } from './books';
 import { confirmBuy, confirmSale, divertToCash, failOrder } from './confirm-order.rules';
 import { earnIncome, payDividend, reinvests, splitLots, splitSales } from './distribution.rules';
+import type { Oversale } from './overpayment.queries';
 import { takeTurns, type Turn } from './turns.rules';
 
 /** Trading days for which something that is due waits for its NAV. */
@@ -20,6 +22,7 @@ export class Settlement {
   /** The latest change to each order, by its id. */
   readonly changes = new Map<string, OrderChange>();
   readonly missingNavs: NavKey[] = [];
+  readonly oversales: Oversale[] = [];
   private readonly sales: Map<Position, FundOrder[]>;
 
   constructor(private readonly books: Books) {
@@ -90,7 +93,10 @@ export class Settlement {
       const sales = (this.sales.get(position) ?? []).map((sale) => this.current(sale));
       const open = sales.filter((sale) => sale.status === 'submitted');
       for (const order of splitSales(position, open, distribution)) this.record({ order });
-      splitLots(books, position, due);
+      const short = splitLots(books, position, due);
+      if (short.gt(0)) {
+        this.oversales.push({ ...position.holding, splitDate: due.date, units: toUnits(short) });
+      }
     }
     position.change({ distributedThrough: distribution.date });
     return true;

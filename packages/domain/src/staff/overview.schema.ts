@@ -48,11 +48,21 @@ const awaitedNavSchema = z.object({
 });
 export type AwaitedNav = z.infer<typeof awaitedNavSchema>;
 
+const awaitedIncomeSchema = z.object({
+  fundCode: z.string(),
+  /** Null when the cash account's fund has not been imported. */
+  fundName: z.string().nullable(),
+  date: dateSchema,
+  investorCount: z.number(),
+});
+export type AwaitedIncome = z.infer<typeof awaitedIncomeSchema>;
+
 export const overviewSchema = z
   .object({
     now: instantSchema,
     runs: z.array(dayRunStateSchema),
     awaitedNavs: z.array(awaitedNavSchema),
+    awaitedIncomes: z.array(awaitedIncomeSchema),
     reconciliation: reconciliationSchema.nullable(),
     /** The calendar's last day, once it is near. */
     calendarEndsOn: dateSchema.nullable(),
@@ -72,3 +82,18 @@ export const unknownTransferSchema = z
   })
   .meta({ id: 'UnknownTransfer' });
 export type UnknownTransfer = z.infer<typeof unknownTransferSchema>;
+
+export const overpaymentSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    orderId: z.string(),
+    fundCode: z.string(),
+    fundName: z.string(),
+    splitDate: dateSchema,
+    units: decimalSchema,
+    /** At the NAV of the sale, before its fee. */
+    amount: decimalSchema,
+  })
+  .meta({ id: 'Overpayment' });
+export type Overpayment = z.infer<typeof overpaymentSchema>;

@@ -4,7 +4,7 @@ import {
   weekdayOf,
   type BusinessDate,
 } from '@hecang/domain/calendar/business-date';
-import { dateSchema } from '@hecang/domain/calendar/calendar.schema';
+import { dateSchema, type Closure } from '@hecang/domain/calendar/calendar.schema';
 import {
   closureTableSchema,
   holidaySchema,
@@ -16,10 +16,13 @@ import { Calendar } from '../../calendar/calendar';
 import { listClosures } from '../../calendar/calendar.queries';
 import { SaveClosuresUseCase } from '../../calendar/save-closures.usecase';
 import { Database } from '../../platform/database/database';
+import type { Transaction } from '../../platform/database/sql';
 import { Refusal } from '../../platform/http/refusal';
 import { Replies, RepliesNothing } from '../../platform/http/route.decorators';
 import type { StaffActor } from '../../staff/staff-actor';
 import { CurrentStaff, Staff } from '../../staff/staff.decorators';
+import { AnnounceMarketChangeUseCase } from '../announce-market-change.usecase';
+import { lockMarket } from '../market-change.queries';
 
 @Controller('staff/closures')
 @Staff('operations')
@@ -28,6 +31,7 @@ export class ClosureController {
     private readonly db: Database,
     private readonly calendar: Calendar,
     private readonly saveClosures: SaveClosuresUseCase,
+    private readonly announceChange: AnnounceMarketChangeUseCase,
   ) {}
 
   @Get()
@@ -50,7 +54,7 @@ export class ClosureController {
     if (closures.length === 0) throw new Refusal('WEEKEND_ONLY', '周末本来就不交易，无需添加');
     await staff.audited(
       { action: '添加休市', subject: `${first} 至 ${last}`, detail: name },
-      (tx) => this.saveClosures.execute(tx, closures),
+      (tx) => this.save(tx, closures),
     );
   }
 
@@ -61,9 +65,17 @@ export class ClosureController {
     @Param('date', { schema: dateSchema }) date: string,
   ): Promise<void> {
     this.requireAhead(date);
-    await staff.audited({ action: '取消休市', subject: date }, (tx) =>
-      this.saveClosures.execute(tx, [], [date]),
-    );
+    await staff.audited({ action: '取消休市', subject: date }, (tx) => this.save(tx, [], [date]));
+  }
+
+  private async save(
+    tx: Transaction,
+    closures: Closure[],
+    reopened?: BusinessDate[],
+  ): Promise<void> {
+    await lockMarket(tx);
+    const changed = await this.saveClosures.execute(tx, closures, reopened);
+    if (changed > 0) await this.announceChange.execute(tx);
   }
 
   private requireAhead(date: BusinessDate): void {
