@@ -38,6 +38,47 @@ const CHECKS = {
           `${id} ${status} due ${dateText(dueOn)} failures ${failures}`,
       ),
   },
+  overpayments: {
+    sql: `SELECT user_id, format('%s/%s oversold %s',
+            fund_code, portfolio_id, sum(overpayments.units)) AS line
+          FROM overpayments JOIN orders USING (user_id, fund_code) WHERE orders.id = order_id
+          GROUP BY user_id, fund_code, portfolio_id`,
+    model: ({ holdings }) =>
+      [...holdings]
+        .filter(([, { oversold }]) => oversold > 0n)
+        .map(([key, { oversold }]) => `${key} oversold ${text(oversold)}`),
+  },
+  'portfolio trades': {
+    sql: `SELECT user_id, format('#%s legs %s open %s cancelled %s',
+            row_number() OVER (PARTITION BY user_id ORDER BY parent_id), count(*),
+            count(*) FILTER (WHERE status = 'submitted'),
+            count(*) FILTER (WHERE status = 'cancelled')) AS line
+          FROM orders WHERE kind = 'portfolio' AND funded_by IS NULL GROUP BY user_id, parent_id`,
+    model: ({ follower }) =>
+      (follower?.trades ?? [])
+        .filter(({ legs }) => legs.length > 0)
+        .map(({ legs }, index) => {
+          const ended = (how) => legs.filter(({ ending }) => ending === how).length;
+          return `#${index + 1} legs ${legs.length} open ${ended(undefined)} cancelled ${ended('cancelled')}`;
+        }),
+  },
+  follows: {
+    sql: `SELECT user_id, format('behind %s automatic %s',
+            (followed_version < version)::text, auto_follow::text) AS line
+          FROM portfolio_follows JOIN portfolios ON id = portfolio_id
+          WHERE (user_id, id) IN (SELECT user_id, portfolio_id FROM holdings WHERE units > 0)`,
+    model: ({ follower }) =>
+      follower && total(follower.holdings, 'units') > 0n
+        ? [`behind ${follower.isBehind} automatic ${follower.followsAutomatically}`]
+        : [],
+  },
+  subscriptions: {
+    sql: `SELECT user_id, format('%s %s %s', id, amount, status) AS line FROM private_subscriptions`,
+    model: ({ subscriptions, endedSubscriptions }) =>
+      [...subscriptions, ...endedSubscriptions].map(
+        ({ id, request, status }) => `${id} ${text(request.amount)} ${status}`,
+      ),
+  },
   "the bank's record": {
     sql: `SELECT user_id, format('debited %s credited %s unanswered %s', coalesce(debited, 0.00),
             coalesce(credited, 0.00), coalesce(unanswered, 0)) AS line

@@ -28,6 +28,7 @@ export class Account {
   deposits = [];
   plans = [];
   subscriptions = [];
+  endedSubscriptions = [];
   inTransit = 0n;
   moved = { debit: 0n, credit: 0n };
   cardUse = new DailyUse();

@@ -24,22 +24,31 @@ export class Subscription {
     return this.account.world.now - this.madeAt;
   }
 
+  get status() {
+    return this.ending ?? (this.age < DAY ? 'cooling' : 'awaitingCall');
+  }
+
   withdraw() {
     refuseIf(this.age >= DAY, 'NOT_WITHDRAWABLE');
-    this.release();
+    this.release('withdrawn');
   }
 
   callBack(outcome) {
     refuseIf(this.age < DAY, 'NOT_CALLABLE');
-    if (outcome !== 'unreachable') this.release();
-    if (outcome === 'confirmed') attempt(() => buy(this.account, this.request));
+    if (outcome === 'declined') this.release('declined');
+    if (outcome !== 'confirmed') return;
+    this.release('ordered');
+    const order = attempt(() => buy(this.account, this.request));
+    if (order.outcome !== 'accepted') this.ending = 'failed';
   }
 
   lapseIfOld() {
-    if (this.age >= 7 * DAY) this.release();
+    if (this.age >= 7 * DAY) this.release('lapsed');
   }
 
-  private release() {
+  private release(ending) {
+    this.ending = ending;
+    this.account.endedSubscriptions.push(this);
     this.account.cash.hold(-this.request.amount);
     this.account.subscriptions = this.account.subscriptions.filter((other) => other !== this);
   }

@@ -38,14 +38,14 @@ export const PERSONAL = menuOf({
   pausePlan: 40,
   resumePlan: 50,
   endPlan: 25,
-  buyPortfolio: 25,
-  sellPortfolio: 10,
-  followRebalance: 50,
-  cancelPortfolioTrade: 20,
-  switchAutoFollow: 3,
-  subscribe: 50,
-  withdrawSubscription: 40,
-  recordCallBack: 60,
+  buyPortfolio: 45,
+  sellPortfolio: 30,
+  followRebalance: 250,
+  cancelPortfolioTrade: 35,
+  switchAutoFollow: 8,
+  subscribe: 200,
+  withdrawSubscription: 50,
+  recordCallBack: 120,
   retakeAssessment: 15,
   freezeOrUnfreeze: 1,
 });
@@ -57,7 +57,7 @@ export const SHARED = menuOf({
   buyFixedIncome: 30,
   issueFixedIncome: 3,
   setTermRates: 1,
-  publishVersion: 2,
+  publishVersion: 4,
 });
 
 /** The routes, and not the use cases, keep a frozen investor from the other operations. */
