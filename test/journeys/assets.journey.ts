@@ -10,12 +10,14 @@ test('a buy goes from money under way to a holding, a day in the calendar and th
   await phone.open('/buy/901610');
   await phone.field('买入金额').fill('10000');
   await phone.tap('确认买入 ¥10,000.00');
+  await expect(phone.field('买入金额')).toHaveValue('10,000');
   await phone.enterPassword();
   await phone.page.waitForURL(/\/orders\//);
 
   await phone.open('/holdings');
   await expect(phone.role('button', '1 笔买入待确认 · ¥10,000.00 3月3日')).toBeVisible();
   await expect(phone.text('在途 50%')).toBeVisible();
+  await expect(phone.role('heading', '买入正在确认')).toBeVisible();
   await phone.tap('隐藏金额');
   await expect(phone.text(/\d,\d{3}\.\d\d/)).toBeHidden();
   await phone.tap('显示金额');

@@ -53,7 +53,7 @@ test('a conversion cannot pick a suspended fund, and cancels as one', async ({ p
   await expect(phone.text('份额已解冻')).toBeVisible();
   await phone.open('/orders');
   await phone.tap('状态');
-  await phone.role('menuitem', '已撤单').click();
+  await phone.role('radio', '已撤单').click();
   await expect(
     phone.role('button', new RegExp(`^${hybrid.name} 转换 .* 1,000.00 份 已撤单`)),
   ).toBeVisible();

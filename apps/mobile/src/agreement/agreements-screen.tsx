@@ -54,7 +54,7 @@ export function AgreementsScreen(): ReactNode {
           </RowsCard>
         )}
       </QueryView>
-      <FailureBanner error={own.error} />
+      {inForce.data && <FailureBanner error={own.error} />}
       {accepted.length > 0 && <Footnote text={t('acceptedNote')} />}
     </Screen>
   );

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowsCard } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { AgreementLink } from './agreement-link';
 import type { Consent } from './use-consent';
 
 export function ConsentCard({ agreements, given, setGiven }: Consent): ReactNode {
   const { t } = useTranslation('agreement');
   return (
-    <QueryView query={agreements} skeleton={<Skeleton rows={2} />}>
+    <QueryPart query={agreements} rows={2}>
       {({ items }) => (
         <RowsCard>
           <Checkbox label={t('consent')} value={given !== undefined} onChange={setGiven} />
@@ -22,6 +21,6 @@ export function ConsentCard({ agreements, given, setGiven }: Consent): ReactNode
           </View>
         </RowsCard>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

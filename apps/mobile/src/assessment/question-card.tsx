@@ -17,7 +17,15 @@ export function QuestionCard({ index, answers, answer }: Questionnaire): ReactNo
     <>
       <Card className="gap-1 pb-1">
         <Caption>{t('progress', { number: index + 1, total: questions.length })}</Caption>
-        <Text role="heading" aria-level={2} aria-live="polite" size="title" strong>
+        <Text
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          size="title"
+          strong
+          textBreakStrategy="balanced"
+          className="web:text-balance"
+        >
           {question.text}
         </Text>
         <RadioList

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Button } from '../ui/Button';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { HeroSkeleton } from '../ui/HeroCard';
+import { QueryPart } from '../ui/QueryPart';
 import { AssetsHero } from './assets-hero';
 import { useAssets } from './use-assets';
 
@@ -11,12 +11,12 @@ export function AssetsEntry(): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
   return (
-    <QueryView query={useAssets()} skeleton={<Skeleton rows={2} />}>
+    <QueryPart query={useAssets()} skeleton={<HeroSkeleton />}>
       {(assets) => (
         <AssetsHero assets={assets}>
           <Button label={t('open')} variant="hero" compact onPress={() => navigate('Assets')} />
         </AssetsHero>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

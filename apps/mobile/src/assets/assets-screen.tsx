@@ -7,8 +7,10 @@ import { useWide } from '../theme/use-wide';
 import { Card } from '../ui/Card';
 import { AllocationBar } from '../ui/chart/AllocationBar';
 import { Columns } from '../ui/Columns';
+import { HeroSkeleton } from '../ui/HeroCard';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
 import { TextButton } from '../ui/TextButton';
 import { AssetsHero } from './assets-hero';
 import { AssetsShortcuts } from './assets-shortcuts';
@@ -23,6 +25,13 @@ const TONES = {
   deposits: 'chart-gold',
   transit: 'chart-grey',
 } as const;
+
+const SKELETON = (
+  <Columns>
+    <HeroSkeleton />
+    <Skeleton />
+  </Columns>
+);
 
 function PartsCard({ parts }: Pick<Assets, 'parts'>): ReactNode {
   const { t } = useTranslation('assets');
@@ -45,7 +54,7 @@ export function AssetsScreen(): ReactNode {
   const toOrders = <TextButton label={t('orders')} onPress={() => navigate('Orders')} />;
   return (
     <Screen broad title={t('title')} headerAction={toOrders}>
-      <QueryView query={useAssets()}>
+      <QueryView query={useAssets()} skeleton={SKELETON}>
         {(assets) => (
           <Columns>
             <>
@@ -55,7 +64,7 @@ export function AssetsScreen(): ReactNode {
               {wide && <AssetsShortcuts />}
             </>
             <>
-              <HoldingList holdings={assets.holdings} />
+              <HoldingList {...assets} />
               <SavingsCard parts={assets.parts} />
               {!wide && <AssetsShortcuts />}
             </>

@@ -1,4 +1,5 @@
-import type { Holding } from '@hecang/domain/holding/holding.schema';
+import type { Assets } from '@hecang/domain/insight/assets.schema';
+import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +27,26 @@ function SoldPositions({ positions }: { positions: readonly Position[] }): React
   );
 }
 
-/** Each portfolio as one line, then the funds held directly. */
-export function HoldingList({ holdings }: { holdings: readonly Holding[] }): ReactNode {
+function NoHoldings({ isBuying }: { isBuying: boolean }): ReactNode {
   const { t } = useTranslation('assets');
   const { navigate } = useAppNavigation();
+  if (isBuying)
+    return <EmptyState icon={Clock} title={t('list.buying')} hint={t('holding.noneHint')} />;
+  return (
+    <EmptyState
+      icon={Wallet}
+      title={t('list.empty')}
+      hint={t('list.emptyHint')}
+      action={{ label: t('list.emptyAction'), onPress: () => navigate('Cash') }}
+    />
+  );
+}
+
+/** Each portfolio as one line, then the funds held directly. */
+export function HoldingList({
+  holdings,
+  underWay,
+}: Pick<Assets, 'holdings' | 'underWay'>): ReactNode {
   const direct = holdings.filter((holding) => holding.portfolioId === null);
   const positions = [...usePortfolioPositions(holdings), ...useFundPositions(direct)];
   const held = positions.filter((position) => position.held);
@@ -39,12 +56,7 @@ export function HoldingList({ holdings }: { holdings: readonly Holding[] }): Rea
       {held.length > 0 ? (
         <HeldPositions positions={held} />
       ) : (
-        <EmptyState
-          icon={Wallet}
-          title={t('list.empty')}
-          hint={t('list.emptyHint')}
-          action={{ label: t('list.emptyAction'), onPress: () => navigate('Cash') }}
-        />
+        <NoHoldings isBuying={underWay.some(({ kind }) => kind === 'buy')} />
       )}
       {sold.length > 0 && <SoldPositions positions={sold} />}
     </RowsCard>

@@ -8,7 +8,7 @@ import { useOrderDates } from '../core/time/use-order-dates';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { Caption } from '../ui/Caption';
 import { Card, Divided, Divider } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { Sheet } from '../ui/Sheet';
 import { LotRow } from './lot-row';
 
@@ -39,6 +39,7 @@ function Lots({ holding: { lots, terms: fund }, calendar }: LotsProps): ReactNod
             keyExtractor={(lot) => lot.id}
             renderItem={({ item }) => <LotRow lot={item} fund={fund} saleDates={saleDates} />}
             ItemSeparatorComponent={Divider}
+            tabIndex={0}
           />
         </Sheet>
       )}
@@ -48,8 +49,8 @@ function Lots({ holding: { lots, terms: fund }, calendar }: LotsProps): ReactNod
 
 export function LotsCard({ holding }: Pick<LotsProps, 'holding'>): ReactNode {
   return (
-    <QueryView query={useTradingCalendar()}>
+    <QueryPart query={useTradingCalendar()}>
       {(calendar) => <Lots holding={holding} calendar={calendar} />}
-    </QueryView>
+    </QueryPart>
   );
 }

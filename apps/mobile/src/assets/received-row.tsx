@@ -3,13 +3,14 @@ import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount, formatProfit } from '../format/figures';
+import { useNarrow } from '../theme/use-narrow';
 import { useMask } from '../ui/Amount';
 import { MoneyRow } from '../ui/MoneyRow';
 
 export function ReceivedRow({ kind, date, rate, amount, units }: ReceivedDistribution): ReactNode {
   const { t } = useTranslation(['assets', 'core']);
   const mask = useMask();
-  const hint = `${date} · ${t(`received.rate.${kind}`, { rate })}`;
+  const hint = [date, t(`received.rate.${kind}`, { rate })].join(useNarrow() ? '\n' : ' · ');
   if (kind === 'split') {
     const added = t('core:unitCount', { units: formatProfit(units) });
     return (

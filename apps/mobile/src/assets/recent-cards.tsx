@@ -7,8 +7,8 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { OrderRow } from '../order/order-row';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
-import { QueryView, type QueryState } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
+import { type QueryState } from '../ui/QueryView';
 import { ReceivedRow } from './received-row';
 import { paramsOf, useReceived } from './use-holding';
 
@@ -28,7 +28,7 @@ function RecentCard({ title, query, rows = [], onShowAll }: RecentCardProps): Re
       title={title}
       more={rows.length > ROWS_ON_CARD ? { label: t('all'), onPress: onShowAll } : undefined}
     >
-      <QueryView query={query} skeleton={<Skeleton rows={1} bare />}>
+      <QueryPart query={query} rows={1} bare>
         {() =>
           rows.length === 0 ? (
             <Caption>{t('received.empty')}</Caption>
@@ -38,7 +38,7 @@ function RecentCard({ title, query, rows = [], onShowAll }: RecentCardProps): Re
             </View>
           )
         }
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

@@ -14,9 +14,8 @@ import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { PastReturnsNote } from '../ui/Footnote';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useQuantityField } from '../ui/use-quantity-field';
 import { useSettledText } from '../ui/use-settled-text';
@@ -55,7 +54,7 @@ export function BacktestScreen({ code, ...draft }: DraftParams & { code: string 
       }
     >
       <Card title={fund?.name} className="pb-2">
-        <QueryView query={query} skeleton={<Skeleton rows={5} bare />}>
+        <QueryPart query={query} rows={5} bare>
           {({ result }) =>
             result ? (
               <ResultView result={result} />
@@ -63,7 +62,7 @@ export function BacktestScreen({ code, ...draft }: DraftParams & { code: string 
               <Caption className="py-20 text-center">{t('result.none')}</Caption>
             )
           }
-        </QueryView>
+        </QueryPart>
         <View className="mt-1">
           <ChipGroup
             on="chart"

@@ -6,8 +6,7 @@ import { formatPercent } from '../format/figures';
 import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { TableHead, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { formatMonths } from './format-months';
@@ -22,7 +21,7 @@ export function HoldingOddsCard({ fund }: { fund: FundTerms }): ReactNode {
   return (
     <Card title={t('odds.title')}>
       <TableHead shares={SHARES} titles={titles} />
-      <QueryView query={query} skeleton={<Skeleton rows={2} bare />}>
+      <QueryPart query={query} rows={2} bare>
         {({ items }) =>
           items.map((odds) => (
             <TableRow key={odds.months} shares={SHARES}>
@@ -37,7 +36,7 @@ export function HoldingOddsCard({ fund }: { fund: FundTerms }): ReactNode {
             </TableRow>
           ))
         }
-      </QueryView>
+      </QueryPart>
       <Caption className="mt-1">{t('odds.note', { fees })}</Caption>
     </Card>
   );

@@ -1,9 +1,8 @@
 import { cardLabel, type BankCard } from '@hecang/domain/payment/bank-card.schema';
 import type { ReactNode } from 'react';
 import { RowsCard } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { RadioList } from '../ui/RadioList';
-import { Skeleton } from '../ui/Skeleton';
 import type { MoveForm } from './use-move-form';
 
 interface CardChoiceProps {
@@ -14,7 +13,7 @@ interface CardChoiceProps {
 
 export function CardChoice({ form, label, hintOf }: CardChoiceProps): ReactNode {
   return (
-    <QueryView query={form.cards} skeleton={<Skeleton rows={1} />}>
+    <QueryPart query={form.cards} rows={1}>
       {({ items }) => (
         <RowsCard>
           <RadioList
@@ -29,6 +28,6 @@ export function CardChoice({ form, label, hintOf }: CardChoiceProps): ReactNode 
           />
         </RowsCard>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

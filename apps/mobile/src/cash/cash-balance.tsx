@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount, formatNav, formatProfit } from '../format/figures';
 import { Banner } from '../ui/Banner';
 import { RowsCard } from '../ui/Card';
-import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { HeroCard, HeroSkeleton, HeroStats, HeroTotal } from '../ui/HeroCard';
+import { QueryPart } from '../ui/QueryPart';
 import { CashMoveRow } from './cash-move-row';
 
 function UnfinishedMoves(): ReactNode {
@@ -27,7 +26,7 @@ export function CashBalance(): ReactNode {
   const { t } = useTranslation('cash');
   const query = useGetCash();
   return (
-    <QueryView query={query} skeleton={<Skeleton rows={2} />}>
+    <QueryPart query={query} skeleton={<HeroSkeleton />}>
       {(cash) => (
         <>
           <HeroCard>
@@ -44,6 +43,6 @@ export function CashBalance(): ReactNode {
           <UnfinishedMoves />
         </>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

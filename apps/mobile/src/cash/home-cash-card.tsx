@@ -6,9 +6,8 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { formatAmount, formatProfit, formatYield } from '../format/figures';
 import { useTradingBlock } from '../trade-proof/use-trading-block';
 import { Button } from '../ui/Button';
-import { HeroCard, HeroStats, HeroTotal } from '../ui/HeroCard';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { HeroCard, HeroSkeleton, HeroStats, HeroTotal } from '../ui/HeroCard';
+import { QueryPart } from '../ui/QueryPart';
 
 export function HomeCashCard(): ReactNode {
   const { t } = useTranslation(['cash', 'assets']);
@@ -17,7 +16,7 @@ export function HomeCashCard(): ReactNode {
   const query = useGetCash();
   const assets = useAssets().data;
   return (
-    <QueryView query={query} skeleton={<Skeleton rows={2} />}>
+    <QueryPart query={query} skeleton={<HeroSkeleton />}>
       {(cash) => (
         <HeroCard>
           <HeroTotal label={t('homeBalance')} value={formatAmount(cash.balance)}>
@@ -46,6 +45,6 @@ export function HomeCashCard(): ReactNode {
           />
         </HeroCard>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

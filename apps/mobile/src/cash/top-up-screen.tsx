@@ -38,6 +38,7 @@ export function TopUpScreen(params: { amount?: string }): ReactNode {
           name="amount"
           label={t('amount')}
           placeholder={t('placeholder')}
+          fault={blockedBy}
           presets={amountPresets()}
           onSubmitEditing={blockedBy ? undefined : submit}
         />

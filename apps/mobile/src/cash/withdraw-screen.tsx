@@ -61,6 +61,7 @@ export function WithdrawScreen(params: WithdrawParams): ReactNode {
           label={t('amount')}
           hint={t('available', { amount: available })}
           placeholder={t('placeholder')}
+          fault={form.blockedBy}
           presets={amountPresets(form.cash?.balance)}
           onSubmitEditing={form.submit}
         />

@@ -9,7 +9,7 @@ import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { TrendChart } from '../ui/chart/TrendChart';
 import { ChipGroup } from '../ui/Chip';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { Text } from '../ui/Text';
 
 const PERIODS = ['month', 'year'] as const;
@@ -60,7 +60,7 @@ export function YieldCard(): ReactNode {
   const yields = useListCashYields({ period }, { query: { placeholderData } });
   const options = PERIODS.map((value) => ({ value, label: t(value) }));
   return (
-    <QueryView query={yields}>
+    <QueryPart query={yields}>
       {({ items }) => (
         <YieldHistory days={items}>
           <ChipGroup
@@ -72,6 +72,6 @@ export function YieldCard(): ReactNode {
           />
         </YieldHistory>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

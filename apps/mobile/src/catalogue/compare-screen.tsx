@@ -25,8 +25,8 @@ interface CompareParams {
 
 function ComparisonChart({ funds, points }: FundComparison): ReactNode {
   const { t } = useTranslation('catalogue', { keyPrefix: 'compare' });
-  const lines = funds.map(({ code }, place) => ({
-    label: code,
+  const lines = funds.map(({ name }, place) => ({
+    label: name,
     tone: toneOfCompared(place),
     values: points.map(({ returns }) => returns[place]),
   }));

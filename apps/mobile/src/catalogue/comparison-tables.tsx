@@ -11,12 +11,24 @@ import { RatingStars } from '../fund/rating-stars';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { Return } from '../ui/Change';
-import { LegendKey } from '../ui/chart/LegendChart';
+import { Dot } from '../ui/chart/Dot';
 import { toneOfCompared } from './compared-tones';
 
 const COLUMN_WIDTH = 62;
 
 type Row = [label: string, cell: (fund: FundDetail, place: number) => ReactNode];
+
+const NAMES: Row = [
+  '',
+  ({ name }, place) => (
+    <View className="max-w-full items-end gap-1 pl-2">
+      <Dot tone={toneOfCompared(place)} />
+      <Caption tone="ink" className="text-right">
+        {name}
+      </Caption>
+    </View>
+  ),
+];
 
 /** Where the columns leave no room for a label, it goes on a line above them. */
 function Table({
@@ -29,14 +41,10 @@ function Table({
   rows: Row[];
 }): ReactNode {
   const flexBasis = funds.length * COLUMN_WIDTH * useWindowDimensions().fontScale;
-  const head: Row = [
-    '',
-    ({ code }, place) => <LegendKey tone={toneOfCompared(place)} label={code} />,
-  ];
   return (
     <Card title={title}>
       <Divided>
-        {[head, ...rows].map(([label, cell]) => (
+        {[NAMES, ...rows].map(([label, cell]) => (
           <View key={label} className="flex-row flex-wrap items-center py-2">
             <Caption tone="secondary" className="min-w-16">
               {label}

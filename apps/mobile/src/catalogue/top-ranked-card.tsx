@@ -7,8 +7,7 @@ import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { FundRow } from '../fund/fund-row';
 import { Card, Divided } from '../ui/Card';
 import { PastReturnsNote } from '../ui/Footnote';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Sparkline } from './sparkline';
 
 const FUNDS_SHOWN = 3;
@@ -33,7 +32,7 @@ export function TopRankedCard(): ReactNode {
       title={t('rankings.title')}
       more={{ label: t('fund:period.year'), onPress: () => navigation.navigate('Rankings') }}
     >
-      <QueryView query={query} skeleton={<Skeleton bare rows={FUNDS_SHOWN} />}>
+      <QueryPart query={query} bare rows={FUNDS_SHOWN}>
         {() => (
           <Divided>
             {leaders?.map((fund) => (
@@ -41,7 +40,7 @@ export function TopRankedCard(): ReactNode {
             ))}
           </Divided>
         )}
-      </QueryView>
+      </QueryPart>
       <PastReturnsNote />
     </Card>
   );

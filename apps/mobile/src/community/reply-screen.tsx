@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Card } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Text } from '../ui/Text';
 import { ComposeScreen } from './compose-screen';
 import { usePostForm } from './use-post-form';
@@ -31,7 +30,7 @@ export function ReplyScreen({ id }: { id: string }): ReactNode {
       onSend={boardId ? () => form.send({ boardId, replyTo: id }) : undefined}
       onPublished={showInThread}
     >
-      <QueryView query={query} skeleton={<Skeleton rows={1} />}>
+      <QueryPart query={query} rows={1}>
         {({ authorName, text }) => (
           <Card className="gap-1">
             <Text size="label" strong>
@@ -42,7 +41,7 @@ export function ReplyScreen({ id }: { id: string }): ReactNode {
             </Text>
           </Card>
         )}
-      </QueryView>
+      </QueryPart>
     </ComposeScreen>
   );
 }

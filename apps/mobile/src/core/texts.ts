@@ -35,7 +35,7 @@ export const coreTexts = {
     notCached: '这部分内容还没有缓存，联网后会自动加载',
     banner: '当前离线，{{note}}交易暂不可用。',
     bannerAsOf: '当前离线，数据截至 {{time}}。\n{{note}}交易暂不可用。',
-    noTrading: '当前离线，暂不能交易',
+    noTrading: '当前离线，联网后才能办理',
   },
   leave: {
     title: '放弃已填写的内容？',

@@ -7,8 +7,7 @@ import { FundRow } from '../fund/fund-row';
 import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { PastReturnsNote } from '../ui/Footnote';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 
 const SHELF_SIZE = 5;
 
@@ -25,7 +24,7 @@ export function BondShelf(): ReactNode {
           <Caption className="shrink">{t('bondsHint')}</Caption>
           <Caption>{t('bondsPeriod')}</Caption>
         </View>
-        <QueryView query={funds} skeleton={<Skeleton bare />}>
+        <QueryPart query={funds} bare>
           {({ items }) => (
             <Divided>
               {items.slice(0, SHELF_SIZE).map((fund) => (
@@ -36,7 +35,7 @@ export function BondShelf(): ReactNode {
               )}
             </Divided>
           )}
-        </QueryView>
+        </QueryPart>
       </Card>
       <PastReturnsNote />
     </View>

@@ -5,7 +5,7 @@ export const depositTexts = {
   termLength: '期限',
   caution: '理财非存款，产品有风险，投资须谨慎',
   offer: {
-    perTenThousand: '每万元持有 {{days}} 天得 {{interest}}',
+    perTenThousand: '每万元 {{days}} 天得 {{interest}}',
     rules: '交易规则',
     start: '起息',
     startRule: '买入当天，利率即时锁定',

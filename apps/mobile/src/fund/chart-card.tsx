@@ -8,9 +8,8 @@ import { Card } from '../ui/Card';
 import { useChartPeriod } from '../ui/chart/use-chart-period';
 import { ChipGroup } from '../ui/Chip';
 import { DropdownChip } from '../ui/DropdownChip';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import type { ChoiceProps } from '../ui/RadioList';
-import { Skeleton } from '../ui/Skeleton';
 import { FundTrend, type ChartView } from './fund-trend';
 
 const NAV_VIEWS = ['totalReturn', 'nav'] as const;
@@ -53,9 +52,9 @@ export function ChartCard({ fund }: { fund: Fund }): ReactNode {
           <BenchmarkMenu value={query.data?.index?.code} onChange={setIndex} />
         )}
       </View>
-      <QueryView query={query} skeleton={<Skeleton bare />}>
+      <QueryPart query={query} bare>
         {(chart) => <FundTrend code={fund.code} chart={chart} view={view} />}
-      </QueryView>
+      </QueryPart>
       {periodChips}
     </Card>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNav, formatYield } from '../format/figures';
+import { useNarrow } from '../theme/use-narrow';
 import { Caption } from '../ui/Caption';
 import { Return } from '../ui/Change';
 import { TableHead, TableRow } from '../ui/Table';
@@ -22,15 +23,16 @@ export function DayColumns({ isMoney }: { isMoney: boolean }): ReactNode {
 
 export function DayRow({ day }: { day: FundDay }): ReactNode {
   const isMoney = day.incomePer10k !== null;
+  const size = useNarrow() ? 'caption' : 'label';
   return (
     <View>
       <TableRow shares={SHARES}>
         <Caption tone="secondary">{day.date}</Caption>
-        <Text size="label">{formatNav(day.incomePer10k ?? day.nav)}</Text>
-        <Text size="label">
+        <Text size={size}>{formatNav(day.incomePer10k ?? day.nav)}</Text>
+        <Text size={size}>
           {isMoney ? formatYield(day.sevenDayYield) : formatNav(day.accumulatedNav)}
         </Text>
-        {!isMoney && <Return value={day.dayChange} size="label" strong />}
+        {!isMoney && <Return value={day.dayChange} size={size} strong />}
       </TableRow>
       {day.distribution && (
         <View className="items-start pb-2">

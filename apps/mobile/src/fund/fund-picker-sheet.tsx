@@ -27,6 +27,7 @@ export function FundPickerSheet(props: FundPickerSheetProps): ReactNode {
   const q = useSettledText(text);
   // A search also shows what cannot be bought, so that the investor learns why it cannot be picked.
   const pages = useFundPages({ q, buyable: q || anyFund ? undefined : 'true' });
+  const isChosen = ({ code }: Fund): boolean => [except].flat().includes(code);
 
   function pick(fund: Fund): void {
     onPick(fund);
@@ -48,7 +49,8 @@ export function FundPickerSheet(props: FundPickerSheetProps): ReactNode {
           pages={pages}
           empty={{ hint: t('list.emptyHint') }}
           rowProps={(fund) => ({
-            disabled: [except].flat().includes(fund.code) || !(anyFund || isBuyable(fund)),
+            tag: isChosen(fund) ? t('list.chosen') : undefined,
+            disabled: isChosen(fund) || !(anyFund || isBuyable(fund)),
             onPress: () => pick(fund),
           })}
         />

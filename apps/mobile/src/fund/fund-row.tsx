@@ -23,6 +23,8 @@ export interface FundRowProps {
   onPress?: () => void;
   selected?: boolean;
   disabled?: boolean;
+  /** Takes the place of the trading status. */
+  tag?: string;
   /** Stands before the name. */
   leading?: ReactNode;
   /** Takes the place of the NAV and estimate. */
@@ -36,9 +38,8 @@ export function FundRow(props: FundRowProps): ReactNode {
   const navigation = useAppNavigation();
   // Beside two figures, a small phone would keep five characters of the name.
   const isStacked = useNarrow() && middle !== null;
-  const status = fund.reasonNotBuyable !== null && (
-    <Tag label={t(`status.${fund.status}`)} tone="gold" />
-  );
+  const { tag = fund.reasonNotBuyable === null ? undefined : t(`status.${fund.status}`) } = props;
+  const status = tag !== undefined && <Tag label={tag} tone="gold" />;
   const risk = <Tag label={fund.riskLevel} />;
   const look = `${selected ? 'bg-primary-tint' : ''} ${disabled ? 'opacity-50' : ''}`;
   return (

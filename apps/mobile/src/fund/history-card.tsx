@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../core/navigation/use-app-navigation';
 import { Card } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { DayColumns, DayRow } from './day-row';
 import { useFundDays } from './use-fund-days';
 
@@ -20,11 +19,11 @@ export function HistoryCard({ fund: { code, type } }: { fund: Fund }): ReactNode
       more={{ label: t('more'), onPress: () => navigation.navigate('FundHistory', { code }) }}
     >
       <DayColumns isMoney={isMoney} />
-      <QueryView query={useFundDays(code)} skeleton={<Skeleton bare rows={3} />}>
+      <QueryPart query={useFundDays(code)} bare rows={3}>
         {({ pages }) =>
           pages[0]?.items.slice(0, DAYS_SHOWN).map((day) => <DayRow key={day.date} day={day} />)
         }
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

@@ -28,6 +28,7 @@ export const fundTexts = {
     navAndEstimate: '净值 / 估算 {{time}}',
     estimate: '估',
     income: '万份 {{income}}',
+    chosen: '已选',
     total: '共 {{total}} 只',
     empty: '没有找到符合条件的基金',
     emptyHint: '可以输入代码、名称、拼音首字母或基金经理',

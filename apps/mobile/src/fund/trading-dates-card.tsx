@@ -7,8 +7,7 @@ import { useOrderDates } from '../core/time/use-order-dates';
 import { useTradingCalendar } from '../core/time/use-trading-calendar';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 
 interface TradingDatesProps {
   fund: FundTerms;
@@ -38,9 +37,9 @@ export function TradingDatesCard(order: TradingDatesProps): ReactNode {
   const { t } = useTranslation('fund', { keyPrefix: 'dates' });
   return (
     <Card title={t(order.side)}>
-      <QueryView query={useTradingCalendar()} skeleton={<Skeleton bare rows={1} />}>
+      <QueryPart query={useTradingCalendar()} bare rows={1}>
         {(calendar) => <DateFacts {...order} calendar={calendar} />}
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

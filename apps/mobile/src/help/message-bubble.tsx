@@ -46,18 +46,23 @@ function AutomaticAnswer({ text }: { text: string }): ReactNode {
   );
 }
 
-export function MessageBubble({ line }: { line: ChatLine }): ReactNode {
-  const { t } = useTranslation('help', { keyPrefix: 'chat' });
-  if (line.sender === 'investor') return <OwnBubble line={line} />;
-  if (line.sender === 'system') {
-    return (
-      <View className="rounded-xl bg-rule px-2.5 py-0.5">
-        <Text size="caption" tone="secondary">
-          {line.text}
+/** The library starts every row at one side, so a note needs the row's width to be centred. */
+function SystemNote({ text, width }: { text: string; width: number }): ReactNode {
+  return (
+    <View className="items-center" style={{ width }}>
+      <View className="max-w-full rounded-xl bg-rule px-2.5 py-0.5">
+        <Text size="caption" tone="secondary" className="text-center">
+          {text}
         </Text>
       </View>
-    );
-  }
+    </View>
+  );
+}
+
+export function MessageBubble({ line, rowWidth }: { line: ChatLine; rowWidth: number }): ReactNode {
+  const { t } = useTranslation('help', { keyPrefix: 'chat' });
+  if (line.sender === 'investor') return <OwnBubble line={line} />;
+  if (line.sender === 'system') return <SystemNote text={line.text} width={rowWidth} />;
   return (
     <View className="items-start gap-1">
       <Caption>{line.sender === 'auto' ? t('auto') : t('agent', { name: line.agentName })}</Caption>

@@ -1,6 +1,6 @@
 import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
 import type { SupportMessage } from '@hecang/domain/support/chat.schema';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useToday } from '../core/time/business-time';
@@ -14,6 +14,8 @@ import { sendMessage, useChatLines, type ChatLine } from './outgoing-messages';
 const INVESTOR = { id: 'investor' };
 /** The list is upside down, so this puts a short chat at the top. */
 const FROM_TOP = { flexGrow: 1, justifyContent: 'flex-end' } as const;
+/** What the library leaves at the start of a row. */
+const ROW_MARGIN = 20;
 
 const messageOf = (line: ChatLine): MessageType.Custom => ({
   type: 'custom',
@@ -47,18 +49,24 @@ interface TranscriptProps {
 export default function Transcript({ stored, loadEarlier }: TranscriptProps): ReactNode {
   const { t } = useTranslation('help', { keyPrefix: 'chat' });
   const today = useToday();
+  const [rowWidth, setRowWidth] = useState(0);
   const top = loadEarlier ? (
     <TextButton label={t('earlier')} onPress={() => loadEarlier()} />
   ) : (
     <ChatWelcome />
   );
   return (
-    <View className="-mx-4 flex-1">
+    <View
+      className="-mx-4 flex-1"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width - 2 * ROW_MARGIN)}
+    >
       <Chat
         user={INVESTOR}
         theme={useChatTheme()}
         messages={useChatLines(stored).map(messageOf)}
-        renderBubble={({ message }) => <MessageBubble line={message.metadata as ChatLine} />}
+        renderBubble={({ message }) => (
+          <MessageBubble line={message.metadata as ChatLine} rowWidth={rowWidth} />
+        )}
         customDateHeaderText={(at) => formatMoment(new Date(at), today)}
         customBottomComponent={() => null}
         onSendPress={({ text }) => sendMessage(text)}

@@ -26,9 +26,9 @@ function StripSkeleton(): ReactNode {
     >
       {HEADLINES.map((code) => (
         <View key={code} className="flex-1 gap-1.5">
-          <View className="h-3 w-2/3 rounded bg-page" />
+          <View className="h-3 w-2/3 rounded bg-rule opacity-50" />
           <View className="h-4 rounded bg-rule" />
-          <View className="h-3 w-1/2 rounded bg-page" />
+          <View className="h-3 w-1/2 rounded bg-rule opacity-50" />
         </View>
       ))}
     </View>

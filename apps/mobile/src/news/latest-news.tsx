@@ -2,8 +2,7 @@ import type { NewsQuery } from '@hecang/domain/news/news.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divided } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Text } from '../ui/Text';
 import { NewsRow } from './news-row';
 import { useNewsPages } from './use-news';
@@ -15,7 +14,7 @@ export function LatestNews({ filter }: { filter: NewsQuery }): ReactNode {
   const { t } = useTranslation('news');
   const query = useNewsPages(filter);
   return (
-    <QueryView query={query} skeleton={<Skeleton bare rows={SHOWN} />}>
+    <QueryPart query={query} bare rows={SHOWN}>
       {({ pages: [first] }) =>
         first?.items.length ? (
           <Divided>
@@ -29,6 +28,6 @@ export function LatestNews({ filter }: { filter: NewsQuery }): ReactNode {
           </Text>
         )
       }
-    </QueryView>
+    </QueryPart>
   );
 }

@@ -7,8 +7,7 @@ import { FundPickerSheet } from '../fund/fund-picker-sheet';
 import { Card, RowsCard } from '../ui/Card';
 import { FundTitle } from '../ui/FundTitle';
 import { ListRow } from '../ui/ListRow';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { TextButton } from '../ui/TextButton';
 import type { DraftParams } from './plan-draft';
 import { PlanForm } from './plan-form';
@@ -31,14 +30,14 @@ export function NewPlanScreen({ code = '', ...draft }: DraftParams & { code?: st
           />
         </RowsCard>
       ) : (
-        <QueryView query={query} skeleton={<Skeleton rows={1} />}>
+        <QueryPart query={query} rows={1}>
           {(fund) => (
             <Card className="flex-row items-center gap-2">
               <FundTitle fund={fund} />
               <TextButton label={t('changeFund')} onPress={pick} />
             </Card>
           )}
-        </QueryView>
+        </QueryPart>
       )}
       {picking && (
         <FundPickerSheet

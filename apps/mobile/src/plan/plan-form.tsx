@@ -17,9 +17,9 @@ import { Card, RowsCard } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Footnote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
-import { allOf, QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { draftParams, USUAL_AMOUNTS } from './plan-draft';
 import { ScheduleFields } from './schedule-fields';
 import { usePlanDays } from './use-plan-days';
@@ -70,7 +70,7 @@ export function PlanForm({ children, ...subject }: PropsWithChildren<PlanSubject
           <NextRunFact schedule={schedule} edited={edited} />
         </View>
       </RowsCard>
-      <QueryView query={payers} skeleton={<Skeleton rows={2} />}>
+      <QueryPart query={payers} rows={2}>
         {([{ balance }, { items: cards }]) => (
           <PaymentChoice
             balance={balance}
@@ -79,7 +79,7 @@ export function PlanForm({ children, ...subject }: PropsWithChildren<PlanSubject
             onChange={form.setSource}
           />
         )}
-      </QueryView>
+      </QueryPart>
       {fund && reasonNoBacktest(fund) === null && (
         <RowsCard>
           <ListRow

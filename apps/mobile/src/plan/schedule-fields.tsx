@@ -21,9 +21,13 @@ function DayGrid({ value, onChange }: ScheduleProps): ReactNode {
   const length = weekly ? LAST_DAYS.weekly : LAST_DAYS.monthly;
   const days = Array.from({ length }, (_day, index) => index + 1);
   return (
-    <View role="radiogroup" aria-label={t('day')} className="-mx-0.5 flex-row flex-wrap">
+    <View
+      role="radiogroup"
+      aria-label={t('day')}
+      className={`flex-row flex-wrap ${weekly ? '-mx-0.5' : '-mx-3'}`}
+    >
       {days.map((day) => (
-        <View key={day} className={`px-0.5 ${weekly ? 'w-1/5' : 'w-[14.28%] min-w-12'}`}>
+        <View key={day} className={weekly ? 'w-1/5 px-0.5' : 'w-[14.28%] items-center'}>
           <Chip
             role="radio"
             on="chart"

@@ -12,9 +12,8 @@ import { Card, RowsCard } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { PastReturnsNote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { CompositionCard } from './composition-card';
 import { FollowCard } from './follow-card';
@@ -49,9 +48,9 @@ function LatestVersionCard({ id, version }: PortfolioDetail): ReactNode {
   const onPress = (): void => navigate('PortfolioVersions', { id });
   return (
     <Card title={t('latest')} more={{ label: t('all', { count: version - 1 }), onPress }}>
-      <QueryView query={versions} skeleton={<Skeleton bare />}>
+      <QueryPart query={versions} bare>
         {({ items: [latest] }) => latest && <VersionEntry entry={latest} />}
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }
@@ -78,7 +77,7 @@ export function PortfolioScreen({ id }: { id: string }): ReactNode {
   const footer = query.data && <PortfolioActions portfolio={query.data} />;
   return (
     <Screen broad title={t('detail.title')} footer={footer}>
-      <QueryView query={query}>
+      <QueryPart query={query}>
         {(portfolio) => (
           <>
             <Columns>
@@ -98,7 +97,7 @@ export function PortfolioScreen({ id }: { id: string }): ReactNode {
             <PastReturnsNote />
           </>
         )}
-      </QueryView>
+      </QueryPart>
     </Screen>
   );
 }

@@ -7,8 +7,7 @@ import { Card } from '../ui/Card';
 import { LegendChart, LegendKey, type Line } from '../ui/chart/LegendChart';
 import type { Mark } from '../ui/chart/TrendChart';
 import { useChartPeriod } from '../ui/chart/use-chart-period';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 
 const REBALANCE_TONE = 'chart-plum';
 
@@ -32,9 +31,9 @@ export function ReturnChartCard({ id }: { id: string }): ReactNode {
   const query = useGetPortfolioChart(id, { period }, { query: { placeholderData } });
   return (
     <Card>
-      <QueryView query={query} skeleton={<Skeleton bare />}>
+      <QueryPart query={query} bare>
         {(chart) => <ReturnTrend {...chart} />}
-      </QueryView>
+      </QueryPart>
       {periodChips}
       <Caption className="mt-2">{t('detail.chartNote')}</Caption>
     </Card>

@@ -10,7 +10,9 @@ import { moneyKey } from '../core/api/use-money-query';
 import { usePages } from '../core/api/use-pages';
 import { Heading } from '../ui/Heading';
 import { PagedList } from '../ui/PagedList';
-import { allOf, QueryView } from '../ui/QueryView';
+import { HeroSkeleton } from '../ui/HeroCard';
+import { QueryPart } from '../ui/QueryPart';
+import { allOf } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { PortfolioActions } from './portfolio-actions';
 import { StakeOverview } from './stake-overview';
@@ -29,9 +31,9 @@ export function StakeScreen({ id }: { id: string }): ReactNode {
       <PagedList
         pages={trades}
         header={
-          <QueryView query={query}>
+          <QueryPart query={query} skeleton={<HeroSkeleton />}>
             {([portfolio, stake]) => <StakeOverview portfolio={portfolio} {...stake} />}
-          </QueryView>
+          </QueryPart>
         }
         columns={<Heading className="pt-4">{t('order:history')}</Heading>}
         keyOf={(trade) => trade.id}

@@ -13,8 +13,7 @@ import { Profit } from '../ui/Change';
 import { LegendKey } from '../ui/chart/LegendChart';
 import { TrendChart } from '../ui/chart/TrendChart';
 import { useChartPeriod } from '../ui/chart/use-chart-period';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { roundAmount } from './profit-words';
 
 const LINES = [
@@ -72,9 +71,9 @@ export function AssetsCurveCard(): ReactNode {
   );
   return (
     <Card title={t('curve.title')}>
-      <QueryView query={query} skeleton={<Skeleton bare />}>
+      <QueryPart query={query} bare>
         {({ items }) => <Curve points={items} />}
-      </QueryView>
+      </QueryPart>
       {periodChips}
     </Card>
   );

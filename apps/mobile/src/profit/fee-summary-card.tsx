@@ -8,8 +8,7 @@ import { formatYuan } from '../format/figures';
 import { useMask } from '../ui/Amount';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { useFeeBill } from './use-fee-bill';
 
 export function FeeSummaryCard(): ReactNode {
@@ -22,14 +21,14 @@ export function FeeSummaryCard(): ReactNode {
       title={t('fees.title')}
       more={{ label: t('assets:all'), onPress: () => navigate('FeeBill') }}
     >
-      <QueryView query={query} skeleton={<Skeleton rows={1} bare />}>
+      <QueryPart query={query} rows={1} bare>
         {({ paid, saved }) => (
           <>
             <Fact label={t('fees.paidInLastYear')} value={mask(formatYuan(paid))} />
             <Fact label={t('fees.saved')} value={mask(formatYuan(saved))} tone="gold" />
           </>
         )}
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

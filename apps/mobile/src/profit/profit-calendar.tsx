@@ -10,8 +10,7 @@ import { Profit } from '../ui/Change';
 import { ChipGroup } from '../ui/Chip';
 import { Heading } from '../ui/Heading';
 import { IconButton } from '../ui/IconButton';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { ProfitGrid } from './profit-grid';
 import { SourcesCard } from './sources-card';
 import { PAGE_UNITS, useProfitCalendar, type CalendarState } from './use-profit-calendar';
@@ -65,9 +64,9 @@ export function ProfitCalendar({
       </View>
       <Card>
         <PageHeader {...calendar} />
-        <QueryView query={calendar.profits} skeleton={<Skeleton bare />}>
+        <QueryPart query={calendar.profits} bare>
           {(profits) => <ProfitGrid calendar={calendar} profits={profits} />}
-        </QueryView>
+        </QueryPart>
       </Card>
       <SourcesCard period={calendar.opened} fundCode={fundCode} />
     </>

@@ -8,8 +8,7 @@ import { Caption } from '../ui/Caption';
 import { Card } from '../ui/Card';
 import { Return } from '../ui/Change';
 import { useChartPeriod } from '../ui/chart/use-chart-period';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Text } from '../ui/Text';
 import { explainGap } from './profit-words';
 
@@ -45,11 +44,11 @@ export function RealReturnCard(): ReactNode {
   );
   return (
     <Card title={t('title')}>
-      <QueryView query={query} skeleton={<Skeleton rows={2} bare />}>
+      <QueryPart query={query} rows={2} bare>
         {({ comparison }) =>
           comparison ? <Comparison {...comparison} /> : <Caption>{t('empty')}</Caption>
         }
-      </QueryView>
+      </QueryPart>
       {periodChips}
     </Card>
   );

@@ -9,8 +9,7 @@ import { Caption } from '../ui/Caption';
 import { Card, Divided } from '../ui/Card';
 import { Profit } from '../ui/Change';
 import { FundName } from '../ui/FundTitle';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -78,9 +77,9 @@ export function SourcesCard({
         </Text>
         <Profit value={data && sum(data.map((source) => source.profit)).toFixed()} strong />
       </View>
-      <QueryView query={query} skeleton={<Skeleton bare />}>
+      <QueryPart query={query} bare>
         {() => <SourceRows sources={data ?? []} />}
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { useTrade } from '../trade-proof/use-trade';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { QueryView } from '../ui/QueryView';
+import { QueryPart } from '../ui/QueryPart';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
@@ -75,7 +75,7 @@ export function CloseAccountScreen(): ReactNode {
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      {opened && <QueryView query={check}>{(found) => <ClosingChecklist {...found} />}</QueryView>}
+      {opened && <QueryPart query={check}>{(found) => <ClosingChecklist {...found} />}</QueryPart>}
       <Card title={t('after')} className="gap-1.5">
         {t('consequences', { returnObjects: true }).map((line) => (
           <Text key={line} size="label" tone="secondary">

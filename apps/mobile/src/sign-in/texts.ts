@@ -1,7 +1,7 @@
 export const signInTexts = {
   title: '登录 / 注册',
   welcome: '欢迎来到禾仓基金',
-  pitch: '申购费 1 折起，每笔费用和到账日期都提前说清',
+  pitch: '申购费 1 折起，费用和到账日提前说清',
   mobile: '手机号',
   mobilePlaceholder: '请输入 11 位手机号',
   mobileHint: '未注册的手机号将自动注册',

@@ -8,8 +8,7 @@ import { useMask } from '../ui/Amount';
 import { Card } from '../ui/Card';
 import { Profit } from '../ui/Change';
 import { Fact } from '../ui/Fact';
-import { QueryView } from '../ui/QueryView';
-import { Skeleton } from '../ui/Skeleton';
+import { QueryPart } from '../ui/QueryPart';
 
 export function SummaryCard({ span }: { span: Span }): ReactNode {
   const { t } = useTranslation('statement');
@@ -19,7 +18,7 @@ export function SummaryCard({ span }: { span: Span }): ReactNode {
   );
   return (
     <Card title={t('summary')} className="pb-2.5">
-      <QueryView query={query} skeleton={<Skeleton rows={3} bare />}>
+      <QueryPart query={query} rows={3} bare>
         {(summary) => (
           <>
             {(['openingValue', 'putIn', 'takenOut'] as const).map((figure) => (
@@ -31,7 +30,7 @@ export function SummaryCard({ span }: { span: Span }): ReactNode {
             <Fact label={t('closingValue')} value={mask(formatYuan(summary.closingValue))} strong />
           </>
         )}
-      </QueryView>
+      </QueryPart>
     </Card>
   );
 }

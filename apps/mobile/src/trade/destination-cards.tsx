@@ -29,7 +29,9 @@ function useOptions({
     ...cards.map((card) => ({ value: card.id, label: cardLabel(card), hint: arrival(true) })),
   ];
   const hint = t('redeem.confirms', { day: converted });
-  const conversion = { value: 'fund', label: t('convert.option'), hint };
+  const { target } = destination;
+  const label = target ? t('convert.into', { name: target.name }) : t('convert.option');
+  const conversion = { value: 'fund', label, hint };
   return fund.type === 'private' ? payouts : [...payouts, conversion];
 }
 

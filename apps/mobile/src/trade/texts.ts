@@ -65,6 +65,7 @@ export const tradeTexts = {
   },
   convert: {
     option: '转换为其他基金',
+    into: '转换为{{name}}',
     target: '转入基金',
     choose: '选择转入基金',
     change: '更换',
@@ -73,6 +74,6 @@ export const tradeTexts = {
     fee: '转入手续费 {{rate}}',
     amount: '预计转入',
     confirm: '确认转换',
-    summary: '{{name}} 转换为 {{target}}',
+    summary: '{{name}}\n转换为 {{target}}',
   },
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { edited, grouped, withoutCommas } from '../format/typed-amount';
 import type { Preset } from './amount-presets';
 import { Caption } from './Caption';
 import { Chip } from './Chip';
@@ -13,9 +14,11 @@ interface AmountFieldProps<Values extends FieldValues, Output> extends FieldProp
   measure?: 'yuan' | 'units';
   /** Chips that fill the field in. */
   presets?: readonly Preset[];
+  /** What is wrong by the latest balance or limit, which the form's own check may not know. */
+  fault?: string | null;
 }
 
-const withoutCommas = (amount = ''): string => amount.replaceAll(',', '');
+const numberIn = (amount: string): number => Number(withoutCommas(amount));
 
 /** The large field of a trade. `hint` stands at the end of the label's line. */
 export function AmountField<Values extends FieldValues, Output>({
@@ -25,10 +28,13 @@ export function AmountField<Values extends FieldValues, Output>({
   measure = 'yuan',
   presets = [],
   placeholder,
+  fault,
   ...input
 }: AmountFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const rule = fieldState.error ? 'border-danger' : 'border-primary';
+  const typed: string = field.value ?? '';
+  const error = fault ?? fieldState.error?.message;
+  const rule = error ? 'border-danger' : 'border-primary';
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -46,7 +52,8 @@ export function AmountField<Values extends FieldValues, Output>({
         <Input
           ref={field.ref}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => field.onChange(edited(typed, text))}
+          onBlur={() => typed !== grouped(typed) && field.onChange(grouped(typed))}
           // The field shows the sign itself.
           placeholder={placeholder?.replace(/^¥/, '')}
           inputMode="decimal"
@@ -56,14 +63,14 @@ export function AmountField<Values extends FieldValues, Output>({
           {...input}
         />
       </View>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error} />
       <View className="flex-row flex-wrap gap-x-2">
         {presets.map(({ label, value }) => (
           <Chip
             key={label}
             label={label}
             on="card"
-            selected={withoutCommas(field.value) === withoutCommas(value)}
+            selected={numberIn(typed) === numberIn(value)}
             onPress={() => field.onChange(value)}
           />
         ))}

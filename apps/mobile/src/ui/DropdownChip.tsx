@@ -4,10 +4,11 @@ import { StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useColors } from '../theme/use-colors';
 import { Icon } from './Icon';
+import { nameDialogAround } from './name-dialog';
 import type { ChoiceProps, RadioOption } from './RadioList';
 import { Text } from './Text';
 
-const MENU = { minWidth: 136, borderRadius: 12, overflow: 'hidden' } as const;
+const MENU = { minWidth: 136, borderRadius: 12, borderWidth: 1, overflow: 'hidden' } as const;
 /** The library adds Android's status bar to a position that, edge to edge, includes it already. */
 const STATUS_BAR = StatusBar.currentHeight ?? 0;
 const AT_THE_CHIP = { marginTop: -STATUS_BAR, marginBottom: STATUS_BAR };
@@ -22,16 +23,6 @@ interface DropdownChipProps<Value> extends ChoiceProps<Value> {
   on?: 'page' | 'card';
   /** For a chip at the end of a line, whose menu would otherwise leave the screen. */
   alignEnd?: boolean;
-}
-
-function renderOption({ label }: RadioOption<unknown>, selected?: boolean): ReactElement {
-  return (
-    <View accessible role="menuitem" className="min-h-11 justify-center px-4">
-      <Text size="label" tone={selected ? 'primary' : 'ink'} strong={selected}>
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 /** One choice from a menu that drops from a chip. */
@@ -62,6 +53,20 @@ export function DropdownChip<Value extends string>(props: DropdownChipProps<Valu
       </View>
     </View>
   );
+  const renderOption = (option: RadioOption<Value>, selected?: boolean): ReactElement => (
+    <View
+      ref={(view) => nameDialogAround(view, label)}
+      accessible
+      role="radio"
+      aria-checked={selected}
+      className="min-h-11 justify-center px-4"
+    >
+      <Text size="label" tone={selected ? 'primary' : 'ink'} strong={selected}>
+        {option.label}
+      </Text>
+    </View>
+  );
+
   return (
     <Dropdown
       mode="auto"
@@ -77,10 +82,15 @@ export function DropdownChip<Value extends string>(props: DropdownChipProps<Valu
       containerStyle={[
         MENU,
         AT_THE_CHIP,
-        { marginLeft, backgroundColor: colors.card, borderColor: colors.rule },
+        {
+          marginLeft,
+          backgroundColor: colors.card,
+          borderColor: colors.rule,
+          boxShadow: `0 8px 24px -8px ${colors.scrim}`,
+        },
       ]}
       activeColor={colors['primary-tint']}
-      flatListProps={{ role: 'menu', accessibilityLabel: label }}
+      flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
       maxHeight={374}
       autoScroll={false}
       inverted={false}

@@ -9,7 +9,9 @@ export function Footnote({ text, icon }: { text: string; icon?: LucideIcon }): R
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-2">
       {icon && <Icon glyph={icon} tone="muted" size={14} />}
-      <Caption className="shrink text-center">{text}</Caption>
+      <Caption textBreakStrategy="balanced" className="shrink text-center web:text-balance">
+        {text}
+      </Caption>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useColors } from '../theme/use-colors';
 import { useNarrow } from '../theme/use-narrow';
@@ -17,6 +18,24 @@ export function HeroCard({ children }: PropsWithChildren): ReactNode {
         <View className="gap-3 p-4">{children}</View>
       </LinearGradient>
     </View>
+  );
+}
+
+/** Holds a hero card's place and colour while its figures load. */
+export function HeroSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <HeroCard>
+      <View accessible role="progressbar" aria-label={t('loading')} className="gap-2.5 opacity-20">
+        <View className="h-3.5 w-24 rounded bg-on-hero" />
+        <View className="h-8 w-44 rounded bg-on-hero" />
+        <View className="mt-3 h-[34px] flex-row gap-8">
+          <View className="flex-1 rounded bg-on-hero" />
+          <View className="flex-1 rounded bg-on-hero" />
+          <View className="flex-1 rounded bg-on-hero" />
+        </View>
+      </View>
+    </HeroCard>
   );
 }
 

@@ -28,7 +28,12 @@ export function Outcome({ icon, tone = 'primary', title, figure, hint }: Outcome
         </Text>
       )}
       {hint !== undefined && (
-        <Text size="label" tone="secondary" className="text-center">
+        <Text
+          size="label"
+          tone="secondary"
+          textBreakStrategy="balanced"
+          className="text-center web:text-balance"
+        >
           {hint}
         </Text>
       )}

@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../core/api/connectivity';
+import { queryClient } from '../core/api/query-client';
 import { reasonOf } from '../core/api/reason-of';
 import { EmptyState } from './EmptyState';
 import { useShownAsOf } from './OfflineBanner';
@@ -29,7 +30,17 @@ export function allOf<Data extends unknown[]>(
   };
 }
 
-interface QueryViewProps<Data> {
+/** What failed together is read again together, so that one tap mends the whole screen. */
+export function retry(query: QueryState<unknown>): void {
+  query.refetch();
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
+
+export interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
@@ -54,7 +65,7 @@ export function QueryView<Data>({
       icon={CloudAlert}
       title={t('failure.title')}
       hint={reasonOf(query.error)}
-      action={{ label: t('retry'), onPress: query.refetch }}
+      action={{ label: t('retry'), onPress: () => retry(query) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
@@ -24,7 +25,8 @@ export function TabHeader({ title, children }: HeaderProps): ReactNode {
 export function BackHeader({ title, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (use(InDetailPane)) return <TabHeader title={title}>{children}</TabHeader>;
+  const onTab = use(BottomTabBarHeightContext) !== undefined;
+  if (use(InDetailPane) || onTab) return <TabHeader title={title}>{children}</TabHeader>;
   return (
     <>
       <View className="min-w-8 flex-1 items-start">

@@ -1,5 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +16,9 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
 
 const FILL = { flex: 1 };
+
+/** Tells a sheet that one opened from it lies on top. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -23,12 +33,22 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const wide = useWide();
   const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const shape = `${wide ? 'w-[440px] rounded-3xl' : 'rounded-t-3xl'} ${tall ? 'h-[85%]' : 'max-h-[90%]'}`;
+  const [covered, setCovered] = useState(false);
+  const cover = use(CoverContext);
+  const content = <CoverContext value={setCovered}>{children}</CoverContext>;
+
+  useEffect(() => {
+    cover?.(true);
+    return () => cover?.(false);
+  }, [cover]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       animationType="fade"
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={FILL}>
@@ -41,19 +61,19 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <View className={`bg-card ${shape}`} style={{ paddingBottom }}>
+          <View className={`overflow-hidden bg-card ${shape}`} style={{ paddingBottom }}>
             <View className="flex-row items-center justify-between py-2 pl-4 pr-1.5">
               <Heading className="shrink">{title}</Heading>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </View>
             {tall ? (
-              <View className="flex-1 gap-3 px-4">{children}</View>
+              <View className="flex-1 gap-3 px-4">{content}</View>
             ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-3 px-4 pb-5"
               >
-                {children}
+                {content}
               </ScrollView>
             )}
           </View>

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 export interface QuantityField {
   /** For `AmountField`. */
-  binding: { control: Control<{ quantity: string }>; name: 'quantity' };
+  binding: { control: Control<{ quantity: string }>; name: 'quantity'; fault?: string };
   /** Absent until what was typed is acceptable. */
   value?: Decimal;
   /** Absent while nothing is typed. */
@@ -30,5 +30,5 @@ export function useQuantityField(
   const typed = useWatch({ control, name: 'quantity' });
   const { data, error } = quantity.safeParse(typed);
   const fault = typed === '' ? undefined : error?.issues[0]?.message;
-  return { binding: { control, name: 'quantity' }, value: data, fault };
+  return { binding: { control, name: 'quantity', fault }, value: data, fault };
 }

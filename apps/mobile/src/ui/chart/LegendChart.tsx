@@ -46,9 +46,9 @@ export function LegendKey({
   children,
 }: PropsWithChildren<Omit<Line, 'values'>>): ReactNode {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Dot tone={tone} />
-      <Caption>{label}</Caption>
+      <Caption className="shrink">{label}</Caption>
       {children}
     </View>
   );
