@@ -22,7 +22,7 @@ export async function holdCalls(page) {
   return { fail, letThrough: () => page.unrouteAll({ behavior: 'ignoreErrors' }) };
 }
 
-/** Counts the downloads of code and the calls for data that the page is waiting for. */
+/** Lists the downloads of code and the calls for data that the page is waiting for. */
 export function watchCalls(page) {
   const waiting = new Set();
   page.on('request', (request) => {
@@ -33,5 +33,5 @@ export function watchCalls(page) {
   for (const end of ['requestfinished', 'requestfailed']) {
     page.on(end, (request) => waiting.delete(request));
   }
-  return () => waiting.size;
+  return () => [...waiting].map((request) => request.resourceType());
 }

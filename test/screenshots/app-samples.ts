@@ -1,6 +1,7 @@
 import { FEATURED_FUNDS, PRIVATE_FUNDS } from '../../dev/demo/featured-funds';
 
 const fund = (name) => ({ code: FEATURED_FUNDS[name].code });
+const codesOf = (...names) => `codes=${names.map((name) => fund(name).code).join()}`;
 const HELD_FUND = fund('hybrid');
 const FIRST = { id: '1' };
 const THREAD = { firstOf: `/boards/fund-${HELD_FUND.code}/posts` };
@@ -18,7 +19,7 @@ export const SAMPLES = {
   Received: fund('dividend'),
   Backtest: HELD_FUND,
   CashMove: { firstOf: '/cash/moves' },
-  Compare: { query: `codes=${HELD_FUND.code},${fund('index').code}` },
+  Compare: { query: codesOf('hybrid', 'index') },
   Manager: { managerOf: HELD_FUND.code },
   Board: { id: `fund-${HELD_FUND.code}` },
   NewPost: { query: `boardId=fund-${HELD_FUND.code}` },
@@ -64,6 +65,7 @@ export const VARIANTS = {
   Watchlist: { empty: { as: 'guest' } },
   Me: { ...GUEST, newcomer: { as: 'newcomer' } },
   Cash: GUEST,
+  Compare: { full: { query: codesOf('hybrid', 'index', 'qdii', 'bond') } },
   FundDetail: { money: fund('money'), new: fund('new'), usd: fund('usd') },
   Buy: { risky: { as: 'saver' } },
   Private: { unqualified: { as: 'seasoned' } },

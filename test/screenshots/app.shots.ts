@@ -1,28 +1,14 @@
-import { createRequire } from 'node:module';
 import { holdCalls } from './api-calls';
+import { addressOf, ROUTES } from './app-routes';
 import { SAMPLES, VARIANTS } from './app-samples';
 import { chosen } from './choices';
 import { moveTo } from './move-to';
 import { test } from './studio';
 
-// The app is a CommonJS package.
-const require = createRequire(import.meta.url);
-const { stackRoutes, tabRoutes } = require('../../apps/mobile/src/core/navigation/routes');
-
 const STATES = chosen('STATES', ['loading', 'failed', 'ready', 'offline']);
 
 const frameOf = ({ page }) =>
   page.locator('[aria-label=返回], [role=tab]').filter({ visible: true }).first();
-
-async function addressOf(path, { firstOf, managerOf, query, ...params }, read) {
-  if (firstOf) params.id = (await read(firstOf)).items[0].id;
-  if (managerOf) [params.name] = (await read(`/funds/${managerOf}`)).managers;
-  const filled = path.replace(/:(\w+)/g, (_match, parameter) => {
-    if (!params[parameter]) throw new Error(`app-samples.ts gives no ${parameter} for ${path}`);
-    return params[parameter];
-  });
-  return `/${filled}${query ? `?${query}` : ''}`;
-}
 
 async function setOffline(phone, offline) {
   await phone.page.context().setOffline(offline);
@@ -34,6 +20,7 @@ async function takeWithoutData(phone, address, take) {
   const held = await holdCalls(phone.page);
   await phone.open(address);
   await frameOf(phone).waitFor();
+  await phone.camera.awaitCode();
   await take('loading');
   held.fail();
   await take('failed');
@@ -42,10 +29,10 @@ async function takeWithoutData(phone, address, take) {
   await setOffline(phone, false);
 }
 
-function picture(name, path, { as = 'seasoned', typed = {}, ...sample }) {
+function picture(name, route, { as = 'seasoned', typed = {}, ...sample }) {
   test(name, async ({ phoneOf }) => {
     const phone = await phoneOf(as);
-    const address = await addressOf(path, sample, phone.read);
+    const address = await addressOf(route, sample, phone.read);
     const take = (state) => STATES.includes(state) && phone.camera.take(name, state);
     if (STATES.includes('loading') || STATES.includes('failed')) {
       await takeWithoutData(phone, address, take);
@@ -63,9 +50,9 @@ function picture(name, path, { as = 'seasoned', typed = {}, ...sample }) {
   });
 }
 
-for (const [name, { path }] of Object.entries({ ...tabRoutes, ...stackRoutes })) {
-  picture(name, path, { ...SAMPLES[name] });
-  for (const [variant, changes] of Object.entries(VARIANTS[name] ?? {})) {
-    picture(`${name}-${variant}`, path, { ...SAMPLES[name], ...changes });
+for (const route of Object.keys(ROUTES)) {
+  picture(route, route, { ...SAMPLES[route] });
+  for (const [variant, changes] of Object.entries(VARIANTS[route] ?? {})) {
+    picture(`${route}-${variant}`, route, { ...SAMPLES[route], ...changes });
   }
 }

@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: '*.shots.ts',
   globalSetup: '../journeys/support/seed-template.ts',
-  timeout: 180_000,
+  timeout: 240_000,
   use: {
     ...journeys.use,
     screenshot: 'off',

@@ -6,8 +6,8 @@ import { phoneOn } from '../journeys/support/phone';
 import { cameraOn } from './camera';
 
 // A service worker would answer before the calls that are held back could be seen.
-const DEVICE = { locale: 'zh-CN', reducedMotion: 'reduce', serviceWorkers: 'block' };
-const APP = { folder: 'app', widths: [390, 320, 1280], schemes: ['light', 'dark'] };
+export const DEVICE = { locale: 'zh-CN', reducedMotion: 'reduce', serviceWorkers: 'block' };
+export const APP = { folder: 'app', widths: [390, 320, 1280], schemes: ['light', 'dark'] };
 /** The back office is for a desk, and has one theme. */
 export const OFFICE = { folder: 'office', widths: [1280], schemes: ['light'] };
 
@@ -26,7 +26,7 @@ async function storedSession(url, login) {
 async function newPhone({ browser, url, findings }, login) {
   const { token, storageState } = login === 'guest' ? {} : await storedSession(url, login);
   const context = await browser.newContext({ ...DEVICE, storageState });
-  await context.addInitScript(() => localStorage.removeItem('hecang.queries'));
+  await context.addInitScript(() => location.host && localStorage.removeItem('hecang.queries'));
   const headers = token && { authorization: `Bearer ${token}` };
   const page = await context.newPage();
   return {

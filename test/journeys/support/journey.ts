@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { forkHost } from './fork-host';
 import { officeOn } from './office';
+import { onComplaint } from './on-complaint';
 import { phoneOn } from './phone';
 
 function serverAt(url) {
@@ -47,12 +48,7 @@ export const test = base.extend({
     await provide(async (options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      context.on('weberror', (error) => complaints.push(error.error().stack));
-      context.on('console', (message) => {
-        // Chromium itself logs every refused or failed request, the service worker's too.
-        const ours = !/^Failed to load resource|when fetching the script/.test(message.text());
-        if (ours && ['error', 'warning'].includes(message.type())) complaints.push(message.text());
-      });
+      onComplaint(context, (complaint) => complaints.push(complaint));
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
