@@ -51,6 +51,6 @@ CREATE INDEX orders_waiting ON orders (fund_code, trade_date)
   WHERE status = 'submitted' AND reason IS NOT NULL;
 CREATE INDEX orders_payable ON orders (settle_date)
   WHERE status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL;
-CREATE INDEX orders_parent ON orders (kind, parent_id, id) WHERE parent_id IS NOT NULL;
+CREATE INDEX orders_parent ON orders (parent_id, kind, id) WHERE parent_id IS NOT NULL;
 CREATE UNIQUE INDEX orders_funded_by ON orders (funded_by) WHERE funded_by IS NOT NULL;
 CREATE INDEX orders_trade_date ON orders USING brin (trade_date);

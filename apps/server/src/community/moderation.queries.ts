@@ -49,9 +49,10 @@ export async function insertReport(
 
 /** By the accounts' present state, so that closing one and opening another gains no second say. */
 export async function countInvestorReports(sql: Sql, postId: string): Promise<number> {
+  // Not a join, whose kept plan is a merge that walks through all accounts.
   const { count } = await sql.one<{ count: number }>(
-    `SELECT count(*)::integer FROM post_reports JOIN accounts USING (user_id)
-     WHERE post_id = $1 AND NOT reviewed AND accounts.status = 'open'`,
+    `SELECT count(*)::integer FROM post_reports WHERE post_id = $1 AND NOT reviewed
+       AND (SELECT status FROM accounts WHERE user_id = post_reports.user_id) = 'open'`,
     [postId],
   );
   return count;

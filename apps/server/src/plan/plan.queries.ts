@@ -67,10 +67,12 @@ export function findPlansOfOrders(
   sql: Sql,
   orderIds: readonly string[],
 ): Promise<(StoredPlan & { orderId: string })[]> {
+  // By id first, or PostgreSQL may choose to read the orders of every plan.
   return sql.rows(
-    `SELECT plan.*, orders.id AS order_id
-     FROM orders JOIN (${PLANS}) AS plan ON plan.id = orders.parent_id
-     WHERE orders.id = ANY($1) AND orders.kind = 'plan' ORDER BY orders.id`,
+    `WITH given AS MATERIALIZED (SELECT id, kind, parent_id FROM orders WHERE id = ANY($1))
+     SELECT plan.*, given.id AS order_id
+     FROM given JOIN (${PLANS}) AS plan ON plan.id = given.parent_id
+     WHERE given.kind = 'plan' ORDER BY given.id`,
     [orderIds],
   );
 }

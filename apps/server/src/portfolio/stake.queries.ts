@@ -16,9 +16,10 @@ export function findOpenTrades(
   sql: Sql,
   keys: readonly StakeKey[],
 ): Promise<(StakeKey & { id: string })[]> {
+  // Without the ANY, a plan made while few orders are open reads everybody's.
   return sql.rows(
     `SELECT user_id, portfolio_id, max(parent_id) AS id FROM orders ${OF_STAKES}
-     WHERE status = 'submitted' GROUP BY user_id, portfolio_id`,
+     WHERE orders.user_id = ANY($1) AND status = 'submitted' GROUP BY user_id, portfolio_id`,
     columnsOf(keys, ['userId', 'portfolioId']),
   );
 }
