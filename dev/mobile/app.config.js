@@ -10,5 +10,5 @@ module.exports = {
   icon,
   web: { ...expo.web, favicon: icon },
   // An export is served beside the API, as in production. Metro has a port of its own.
-  experiments: process.env.NODE_ENV === 'production' ? expo.experiments : {},
+  experiments: { baseUrl: process.env.WEB_FOLDER },
 };
