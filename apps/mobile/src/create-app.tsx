@@ -29,11 +29,10 @@ interface AppParts {
 function RunningApp(): ReactNode {
   useLiveEvents();
   useWatchlistSync();
-  useEffect(() => SplashScreen.hide(), []);
   return (
     <>
       <StatusBar style="auto" />
-      <AppNavigator />
+      <AppNavigator onReady={SplashScreen.hide} />
       <ToastHost />
     </>
   );

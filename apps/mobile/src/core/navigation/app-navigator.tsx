@@ -79,7 +79,8 @@ function currentTab(): string {
   return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
 }
 
-export function AppNavigator(): ReactNode {
+/** It draws nothing until it knows whether a link opened the app, and then calls `onReady`. */
+export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const wide = useWide();
   const background = useColors().page;
   const theme = useMemo(
@@ -99,6 +100,7 @@ export function AppNavigator(): ReactNode {
       onReady={() => {
         followTab();
         setReady(true);
+        onReady();
       }}
       onStateChange={followTab}
     >
