@@ -9,8 +9,10 @@ import { HeadlinesCard } from '../news/headlines-card';
 import { InboxBell } from '../notification/inbox-bell';
 import { useWide } from '../theme/use-wide';
 import { Columns } from '../ui/Columns';
+import { Deferred } from '../ui/Deferred';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
 import { HomeShortcuts } from './home-shortcuts';
 import { WelcomeCard } from './welcome-card';
 
@@ -36,10 +38,10 @@ export function HomeScreen(): ReactNode {
           <HomeShortcuts />
           <IndexStrip />
         </>
-        <>
+        <Deferred fallback={<Skeleton />}>
           <TopRankedCard />
           <HeadlinesCard />
-        </>
+        </Deferred>
       </Columns>
     </Screen>
   );

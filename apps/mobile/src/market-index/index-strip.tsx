@@ -1,5 +1,5 @@
 import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { formatAmount } from '../format/figures';
@@ -14,6 +14,9 @@ import { useIndexQuotes } from './use-index-quotes';
 const HEADLINES = ['000001', '399001', '399006'];
 const headlinesFirst = (a: IndexQuote, b: IndexQuote): number =>
   Number(HEADLINES.includes(b.code)) - Number(HEADLINES.includes(a.code));
+
+/** Those beyond a phone's edge render just after the screen. */
+const IN_VIEW = 4;
 
 function StripSkeleton(): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +41,11 @@ function StripSkeleton(): ReactNode {
 export function IndexStrip(): ReactNode {
   const { data, dataUpdatedAt, isLoading } = useIndexQuotes();
   const narrow = useNarrow();
+  const count = useDeferredValue(Infinity, IN_VIEW);
   useShownAsOf(dataUpdatedAt);
   if (isLoading) return <StripSkeleton />;
   if (!data?.items.length) return null;
+  const indices = [...data.items].sort(headlinesFirst).slice(0, count);
   return (
     <ScrollView
       horizontal
@@ -48,7 +53,7 @@ export function IndexStrip(): ReactNode {
       className="min-h-[82px] grow-0 rounded-2xl bg-card"
       contentContainerClassName="px-1"
     >
-      {[...data.items].sort(headlinesFirst).map((index) => (
+      {indices.map((index) => (
         <IndexLink
           key={index.code}
           index={index}
