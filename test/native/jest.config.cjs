@@ -7,6 +7,12 @@ const SCRIPTS = '\\.[jt]sx?$';
 
 /** These are written in Flow, or read the platform at compile time. SWC is far quicker for the rest. */
 const NEED_BABEL = 'react-native/|@react-native/|@?expo|jest-expo';
+/** Node runs whatever syntax Hermes does, and Reanimated is mocked. */
+const BABEL_OPTIONS = {
+  unstable_transformProfile: 'hermes-stable',
+  worklets: false,
+  reanimated: false,
+};
 /** These publish JSX, TypeScript or ES modules. */
 const UNCOMPILED =
   '@?react-native-|@react-navigation/|standard-navigation|@shopify/|@flyerhq/|victory-|d3-|internmap|color';
@@ -18,7 +24,7 @@ function swc(parser, importSource = 'react') {
 
 function project({ watchPlugins, ...preset }, leftToTheOther) {
   const { [SCRIPTS]: babel, ...assetTransforms } = preset.transform;
-  const presets = [[expoBabel, { worklets: false, reanimated: false }]];
+  const presets = [[expoBabel, BABEL_OPTIONS]];
   return {
     ...preset,
     rootDir,

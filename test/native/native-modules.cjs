@@ -2,6 +2,11 @@
 /* global jest */
 const { NativeModules } = require('react-native');
 
+// Node has these, and Hermes does not.
+for (const name of ['PluralRules', 'ListFormat', 'RelativeTimeFormat', 'Segmenter']) {
+  delete Intl[name];
+}
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -28,18 +33,26 @@ jest.mock('expo-crypto', () => {
 });
 
 // The worst start that the app can have. Signing out must still clear everything.
-jest.mock('expo-secure-store', () => ({
-  ...jest.requireActual('expo-secure-store'),
-  getItemAsync: () => Promise.reject(new Error('The keychain cannot be read')),
-}));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest
+      .fn(async (name) => keychain.get(name) ?? null)
+      .mockRejectedValueOnce(new Error('The keychain cannot be read')),
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => {
   const actual = jest.requireActual('expo-local-authentication');
-  return { ...actual, getEnrolledLevelAsync: async () => actual.SecurityLevel.NONE };
+  const getEnrolledLevelAsync = jest.fn(async () => actual.SecurityLevel.NONE);
+  return { ...actual, getEnrolledLevelAsync, authenticateAsync: jest.fn() };
 });
 
 // Dragging needs more of Reanimated than its mock has. A browser journey drags for real.

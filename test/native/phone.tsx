@@ -21,6 +21,10 @@ http.defaults.adapter = server.adapter;
 globalThis.fetch = server.fetch;
 const App = createApp({ apiUrl: '' });
 
+export const replying = (data) => async () => ({ status: 200, data });
+
+export const listing = (items) => replying({ items, nextCursor: null });
+
 /** Lets time pass, in rounds, since what one render asks for arrives only after it. */
 export async function wait(ms = 100) {
   for (let round = 0; round < ROUNDS; round++) {
@@ -28,7 +32,7 @@ export async function wait(ms = 100) {
   }
 }
 
-async function settleAfter(action) {
+export async function settleAfter(action) {
   await act(async () => action());
   await wait();
 }
@@ -50,12 +54,12 @@ export const tap = (name) =>
 export const type = (label, text) =>
   settleAfter(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
-/** A chart draws only once it knows its width. */
-export const layOutCharts = () =>
+/** A chart or a calendar draws only once it knows its size. */
+export const layOut = (...parts) =>
   settleAfter(() => {
-    for (const chart of screen.root.findAllByProps({ role: 'img' }, { deep: false })) {
-      const [plot] = chart.findAll((node) => node.props.onLayout);
-      plot?.props.onLayout({ nativeEvent: { layout } });
+    for (const part of parts) {
+      const [measured] = part.findAll((node) => node.props.onLayout);
+      measured?.props.onLayout({ nativeEvent: { layout } });
     }
   });
 
