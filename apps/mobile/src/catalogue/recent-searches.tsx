@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '../core/kept-on-device';
 import { onUserChange } from '../core/session/session-store';
 import { Caption } from '../ui/Caption';
 import { IconButton } from '../ui/IconButton';
@@ -13,10 +13,7 @@ import { TextButton } from '../ui/TextButton';
 const MOST_KEPT = 8;
 
 const useRecent = create(
-  persist<{ searches: string[] }>(() => ({ searches: [] }), {
-    name: 'hecang.searches',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist<{ searches: string[] }>(() => ({ searches: [] }), keptOnDevice('hecang.searches')),
 );
 
 const forgetSearches = (): void => void useRecent.setState({ searches: [] });

@@ -1,13 +1,13 @@
 import { askSupport } from '@hecang/api-client/support';
 import type { SupportMessage } from '@hecang/domain/support/chat.schema';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { refresh } from '../core/api/query-client';
 import { reasonOf } from '../core/api/reason-of';
+import { keptOnDevice } from '../core/kept-on-device';
 import { onUserChange } from '../core/session/session-store';
 import { businessTimeAt } from '../core/time/business-time';
 
@@ -19,8 +19,7 @@ export interface ChatLine extends SupportMessage {
 /** What the investor wrote, newest first. It stays on the device until the server's list has it. */
 const useOutgoing = create(
   persist(() => ({ lines: [] as ChatLine[] }), {
-    name: 'hecang.outgoing-messages',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...keptOnDevice('hecang.outgoing-messages'),
     partialize: ({ lines }) => ({
       lines: lines.map(({ sending, ...line }) =>
         sending ? { ...line, failure: t('chat.interrupted', { ns: 'help' }) } : line,

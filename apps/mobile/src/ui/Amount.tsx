@@ -1,21 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '../core/kept-on-device';
 import { IconButton } from './IconButton';
 import { Text, type TextProps } from './Text';
 
 const MASK = '****';
 
-const useEye = create(
-  persist(() => ({ closed: false }), {
-    name: 'hecang.eye',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+const useEye = create(persist(() => ({ closed: false }), keptOnDevice('hecang.eye')));
 
 /** For an investor's amount inside a sentence or a label. */
 export function useMask(): (amount: string) => string {

@@ -1,8 +1,8 @@
 import { mergeEdits, watchedIn } from '@hecang/domain/watchlist/merge.rules';
 import type { WatchEdit } from '@hecang/domain/watchlist/watchlist.schema';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '../core/kept-on-device';
 import { followOtherTabs } from '../core/session/follow-other-tabs';
 import { currentSession, onUserChange } from '../core/session/session-store';
 
@@ -15,8 +15,7 @@ interface EditQueue {
 
 export const useEditQueue = create(
   persist<EditQueue>(() => ({ edits: [] }), {
-    name: 'hecang.watchlist-edits',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...keptOnDevice('hecang.watchlist-edits'),
     partialize: ({ edits }) => ({ edits }),
   }),
 );

@@ -2,8 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { HomeScreen } from '../../home/home-screen';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { AwaitingScreen } from '../../ui/AwaitingScreen';
 import { downloads } from '../api/lazy-part';
 import type { RouteViewProps } from './route-view';
 
@@ -26,13 +25,8 @@ function OtherScreen(props: RouteViewProps): ReactNode {
   if (code) return <code.RouteView {...props} />;
   // A release may have replaced the file that this page asks for.
   const refetch = (): void => location.reload();
-  return (
-    <Screen title={t('appName')}>
-      <QueryView query={{ data: undefined, dataUpdatedAt: 0, error, refetch }}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  const query = { data: undefined, dataUpdatedAt: 0, error, refetch };
+  return <AwaitingScreen title={t('appName')} query={query} />;
 }
 
 /**

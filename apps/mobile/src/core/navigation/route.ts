@@ -2,7 +2,7 @@
 export type Access = 'signedIn' | 'investor';
 
 /** Its component has the same name in `screens.ts`. */
-export interface Route {
+interface Route {
   path: string;
   access?: Access;
 }

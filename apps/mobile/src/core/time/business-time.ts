@@ -1,19 +1,14 @@
 import { dateOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '../kept-on-device';
 
 const MINUTE_MS = 60_000;
 const TOLERANCE_MS = 2_000;
 
 /** How far the server's business time is ahead of this device's clock. */
-const skew = create(
-  persist(() => ({ ms: 0 }), {
-    name: 'hecang.clock',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+const skew = create(persist(() => ({ ms: 0 }), keptOnDevice('hecang.clock')));
 
 export function learnBusinessTime(serverTime: string): void {
   const ms = Date.parse(serverTime) - Date.now();
