@@ -38,10 +38,12 @@ export function HomeScreen(): ReactNode {
           <HomeShortcuts />
           <IndexStrip />
         </>
-        <Deferred fallback={<Skeleton />}>
+        <>
           <TopRankedCard />
-          <HeadlinesCard />
-        </Deferred>
+          <Deferred fallback={<Skeleton />}>
+            <HeadlinesCard />
+          </Deferred>
+        </>
       </Columns>
     </Screen>
   );
