@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requiredText } from '../api/text.schema';
 import { mobileSchema } from '../auth/auth.schema';
 import { reasonSchema } from '../staff/audit.schema';
 
@@ -11,11 +12,7 @@ export const stockCodeSchema = z
   .regex(/^\d{5,6}$/, '股票代码为 5 或 6 位数字');
 
 export const companyProfileSchema = z.object({
-  name: z
-    .string('请填写公司简称')
-    .trim()
-    .min(1, '请填写公司简称')
-    .max(MAX_NAME_LENGTH, `公司简称最多 ${MAX_NAME_LENGTH} 个字`),
+  name: requiredText('公司简称', MAX_NAME_LENGTH),
   profile: z
     .string()
     .trim()

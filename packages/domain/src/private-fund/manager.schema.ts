@@ -1,14 +1,12 @@
 import { z } from 'zod';
+import { requiredText } from '../api/text.schema';
 
 export const MAX_STRATEGY_LENGTH = 8;
 export const MAX_INTRODUCTION_LENGTH = 300;
 
-const words = (noun: string, max: number): z.ZodString =>
-  z.string(`请填写${noun}`).trim().min(1, `请填写${noun}`).max(max, `${noun}最多 ${max} 个字`);
-
 export const managerProfileSchema = z.object({
-  strategy: words('投资风格', MAX_STRATEGY_LENGTH),
-  introduction: words('简介', MAX_INTRODUCTION_LENGTH),
+  strategy: requiredText('投资风格', MAX_STRATEGY_LENGTH),
+  introduction: requiredText('简介', MAX_INTRODUCTION_LENGTH),
 });
 export type ManagerProfile = z.infer<typeof managerProfileSchema>;
 

@@ -2,17 +2,13 @@ import { z } from 'zod';
 import { maskLongNumbers } from '../account/identity.rules';
 import { idSchema } from '../api/id.schema';
 import { optionalParam, pageQuerySchema } from '../api/page.schema';
+import { requiredText } from '../api/text.schema';
 
 export const MAX_REASON_LENGTH = 200;
 
 /** The body of a staff action that must be justified. */
 export const reasonSchema = z.object({
-  reason: z
-    .string('请填写原因')
-    .trim()
-    .min(1, '请填写原因')
-    .max(MAX_REASON_LENGTH, `原因最多 ${MAX_REASON_LENGTH} 个字`)
-    .overwrite(maskLongNumbers),
+  reason: requiredText('原因', MAX_REASON_LENGTH).overwrite(maskLongNumbers),
 });
 export type Reason = z.infer<typeof reasonSchema>;
 

@@ -81,7 +81,7 @@ export function daysCell(least: number, most: number): CellParser<number> {
  * A percentage, as a fraction. With no sign in the cell or its header, a figure under
  * `doubtfulBelow` is more likely a fraction already, and is refused rather than guessed at.
  */
-export function percentCell(least: number, most: number, doubtfulBelow = 0): CellParser<Decimal> {
+function percentCell(least: number, most: number, doubtfulBelow = 0): CellParser<Decimal> {
   return (text, column) => {
     const percent = numberCell(text, column).round(8);
     const isStated = /[%％]|pct/i.test(text + column.title);
