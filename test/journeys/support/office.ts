@@ -21,7 +21,7 @@ export function officeOn(page, server) {
     async openAs(role, path = '') {
       await office.open(path);
       await office.click(ROLE_NAMES[role]);
-      await office.text('退出登录').waitFor();
+      await office.field('退出登录').waitFor();
     },
   };
   return office;

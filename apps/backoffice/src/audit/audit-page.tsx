@@ -1,8 +1,9 @@
 import { getListAuditEntriesQueryKey, listAuditEntries } from '@hecang/api-client/audit';
 import { useListStaff } from '@hecang/api-client/staff-member';
 import type { AuditEntry } from '@hecang/domain/staff/audit.schema';
-import { Card, Flex, Input, Select, type TableColumnsType } from 'antd';
+import { Card, Select, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
+import { Filters, SearchBox } from '../ui/filters';
 import { orUnknown, timeText, UNKNOWN } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { Page } from '../ui/page';
@@ -31,7 +32,7 @@ export default function AuditPage(): ReactNode {
       hint="每一次修改和每一次查看个人信息都记录在此，任何人都不能更改或删除。"
     >
       <Card>
-        <Flex gap={8} style={{ marginBottom: 16 }}>
+        <Filters>
           <Select
             aria-label="员工"
             placeholder="全部员工"
@@ -44,14 +45,12 @@ export default function AuditPage(): ReactNode {
             }))}
             onChange={(staffId?: string) => setFilter({ ...filter, staffId })}
           />
-          <Input.Search
+          <SearchBox
             aria-label="客户号"
             placeholder="按客户号筛选"
-            allowClear
-            style={{ width: 220 }}
             onSearch={(text) => setFilter({ ...filter, investorId: text.trim() })}
           />
-        </Flex>
+        </Filters>
         <PagedTable
           queryKey={getListAuditEntriesQueryKey(filter)}
           load={(cursor) => listAuditEntries({ ...filter, cursor })}

@@ -1,4 +1,3 @@
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import {
   addListedCompany,
   changeListedCompany,
@@ -14,7 +13,10 @@ import {
 import { Card, Form, Input, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, FULL_WIDTH, HEADING } from '../ui/data-table';
+import { Filters, SearchBox } from '../ui/filters';
 import { FormModal } from '../ui/form-modal';
+import { Noted } from '../ui/noted';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { CompanyAccounts, VerifyAccount } from './company-accounts';
@@ -31,29 +33,29 @@ const profileFields = (
 );
 
 const columns: TableColumnsType<ListedCompany> = [
-  { title: '股票代码', width: 96, dataIndex: 'code' },
-  { title: '公司简称', width: 130, dataIndex: 'name' },
-  { title: '简介', dataIndex: 'profile', ellipsis: true },
-  { title: '认证账号', width: 250, render: (_, company) => <CompanyAccounts {...company} /> },
   {
-    title: '操作',
-    width: 150,
-    render: (_, company) => (
-      <>
-        <FormModal
-          label="编辑"
-          title={`编辑 ${company.code}`}
-          button={ROW_BUTTON}
-          schema={companyProfileSchema}
-          initialValues={company}
-          onSubmit={(profile) => changeListedCompany(company.code, profile)}
-        >
-          {profileFields}
-        </FormModal>
-        <VerifyAccount {...company} />
-      </>
-    ),
+    title: '公司',
+    ...HEADING,
+    width: 130,
+    render: (_, { code, name }) => <Noted note={code}>{name}</Noted>,
   },
+  { title: '简介', ...FULL_WIDTH, dataIndex: 'profile' },
+  { title: '认证账号', width: 250, render: (_, company) => <CompanyAccounts {...company} /> },
+  actionsColumn(150, (company) => (
+    <>
+      <FormModal
+        label="编辑"
+        title={`编辑 ${company.code}`}
+        button={ROW_BUTTON}
+        schema={companyProfileSchema}
+        initialValues={company}
+        onSubmit={(profile) => changeListedCompany(company.code, profile)}
+      >
+        {profileFields}
+      </FormModal>
+      <VerifyAccount {...company} />
+    </>
+  )),
 ];
 
 const addCompany = (
@@ -75,14 +77,9 @@ export default function ListedCompaniesPage(): ReactNode {
   return (
     <Page title="上市公司" hint="这里的每家公司在社区都有一个讨论区。" actions={addCompany}>
       <Card>
-        <Input.Search
-          allowClear
-          aria-label="搜索上市公司"
-          placeholder="简称或股票代码"
-          maxLength={MAX_SEARCH_LENGTH}
-          style={{ width: 280, marginBottom: 16 }}
-          onSearch={setQ}
-        />
+        <Filters>
+          <SearchBox aria-label="搜索上市公司" placeholder="简称或股票代码" onSearch={setQ} />
+        </Filters>
         <PagedTable
           queryKey={getListListedCompaniesQueryKey({ q })}
           load={(cursor) => listListedCompanies({ q, cursor })}

@@ -4,20 +4,18 @@ import {
   removePost,
   restorePost,
 } from '@hecang/api-client/moderation';
-import {
-  MODERATION_QUEUES,
-  type ModeratedPost,
-  type ModerationQueue,
-} from '@hecang/domain/community/moderation.schema';
+import type { ModeratedPost, ModerationQueue } from '@hecang/domain/community/moderation.schema';
 import {
   excerptOf,
   REPORT_REASON_NAMES,
   REPORTS_TO_HIDE,
 } from '@hecang/domain/community/post.rules';
-import { Card, Flex, Segmented, Tag, Typography, type TableColumnsType } from 'antd';
+import { Card, Flex, Tag, Typography, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
-import { timeText } from '../ui/format';
+import { actionsColumn, FULL_WIDTH } from '../ui/data-table';
+import { Choice, Filters } from '../ui/filters';
+import { timeText, UNKNOWN } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
@@ -70,7 +68,7 @@ function Rulings({ id, text, status, reports }: ModeratedPost): ReactNode {
           label="移除"
           button={ROW_BUTTON}
           done="已移除"
-          consequence={`“${excerptOf(text)}”将不再显示，作者会收到您填写的原因。`}
+          consequence={`“${excerptOf(text)}”将不再显示，作者会收到你填写的原因。`}
           onSubmit={(reason) => removePost(id, reason)}
         />
       )}
@@ -79,7 +77,7 @@ function Rulings({ id, text, status, reports }: ModeratedPost): ReactNode {
 }
 
 const columns: TableColumnsType<ModeratedPost> = [
-  { title: '内容', render: (_, post) => <PostContent {...post} /> },
+  { title: '内容', ...FULL_WIDTH, render: (_, post) => <PostContent {...post} /> },
   {
     title: '作者',
     width: 180,
@@ -89,7 +87,7 @@ const columns: TableColumnsType<ModeratedPost> = [
         <Typography.Text type="secondary">
           客户号 <InvestorLink id={authorId} />
         </Typography.Text>
-        {companyName !== null && <Tag color="gold">{companyName}认证</Tag>}
+        {companyName !== null && <Tag color="warning">{companyName}认证</Tag>}
       </Flex>
     ),
   },
@@ -98,6 +96,7 @@ const columns: TableColumnsType<ModeratedPost> = [
     width: 150,
     render: (_, { reports }) => (
       <Flex wrap gap={4}>
+        {reports.length === 0 && UNKNOWN}
         {reports.map(({ reason, count }) => (
           <Tag key={reason}>
             {REPORT_REASON_NAMES[reason]} × {count}
@@ -106,7 +105,7 @@ const columns: TableColumnsType<ModeratedPost> = [
       </Flex>
     ),
   },
-  { title: '操作', width: 150, render: (_, post) => <Rulings {...post} /> },
+  actionsColumn(150, (post) => <Rulings {...post} />),
 ];
 
 export default function ModerationPage(): ReactNode {
@@ -117,12 +116,9 @@ export default function ModerationPage(): ReactNode {
       hint={`被 ${REPORTS_TO_HIDE} 位已开户的投资者举报后，帖子会隐藏并等待审核。恢复后，这些举报不再计入。`}
     >
       <Card>
-        <Segmented
-          options={MODERATION_QUEUES.map((value) => ({ value, label: QUEUE_NAMES[value] }))}
-          value={queue}
-          onChange={setQueue}
-          style={{ marginBottom: 16 }}
-        />
+        <Filters>
+          <Choice label="帖子状态" names={QUEUE_NAMES} value={queue} onChange={setQueue} />
+        </Filters>
         <PagedTable
           queryKey={getListModeratedPostsQueryKey({ queue })}
           load={(cursor) => listModeratedPosts({ queue, cursor })}

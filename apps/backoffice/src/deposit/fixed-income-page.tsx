@@ -9,11 +9,13 @@ import {
   saveFixedIncomeSchema,
   type FixedIncomeProduct,
 } from '@hecang/domain/deposit/fixed-income.schema';
-import { Badge, Card, Flex, Progress, Tag, Typography, type TableColumnsType } from 'antd';
+import { Badge, Card, Flex, Progress, Tag, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
 import { moneyText } from '../ui/format';
+import { Noted } from '../ui/noted';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { FixedIncomeFields } from './fixed-income-fields';
@@ -33,13 +35,9 @@ function SaleState(product: FixedIncomeProduct): ReactNode {
 const columns: TableColumnsType<FixedIncomeProduct> = [
   {
     title: '产品',
+    ...HEADING,
     render: (_, { name, issuer, riskLevel }) => (
-      <Flex vertical>
-        {name}
-        <Typography.Text type="secondary">
-          {issuer} · {riskLevel}
-        </Typography.Text>
-      </Flex>
+      <Noted note={`${issuer} · ${riskLevel}`}>{name}</Noted>
     ),
   },
   {
@@ -77,20 +75,16 @@ const columns: TableColumnsType<FixedIncomeProduct> = [
     align: 'center',
     render: (_, product) => <SaleState {...product} />,
   },
-  {
-    title: '操作',
-    width: 80,
-    render: (_, product) => (
-      <FormModal
-        {...FORM}
-        label="编辑"
-        title="编辑固收产品"
-        button={ROW_BUTTON}
-        initialValues={product}
-        onSubmit={(body) => changeFixedIncome(product.id, body)}
-      />
-    ),
-  },
+  actionsColumn(80, (product) => (
+    <FormModal
+      {...FORM}
+      label="编辑"
+      title="编辑固收产品"
+      button={ROW_BUTTON}
+      initialValues={product}
+      onSubmit={(body) => changeFixedIncome(product.id, body)}
+    />
+  )),
 ];
 
 export default function FixedIncomePage(): ReactNode {

@@ -2,8 +2,9 @@ import { useListTermRates } from '@hecang/api-client/deposit';
 import { saveTermRates } from '@hecang/api-client/staff-deposit';
 import { interestOf, rateText } from '@hecang/domain/deposit/deposit.rules';
 import { saveTermRatesSchema, type TermRate } from '@hecang/domain/deposit/term-rate.schema';
-import { Card, Table, type TableColumnsType } from 'antd';
+import { Card, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
+import { DataTable, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
 import { moneyText } from '../ui/format';
 import { Loaded } from '../ui/loaded';
@@ -13,15 +14,16 @@ import { RateRows } from './rate-rows';
 const columns: TableColumnsType<TermRate> = [
   {
     title: '期限',
+    ...HEADING,
     render: (_, { fromDays, toDays }) =>
       fromDays === toDays ? `${fromDays} 天` : `${fromDays} 至 ${toDays} 天`,
   },
   { title: '年化利率', dataIndex: 'rate', align: 'right', render: rateText },
   {
-    title: '每万元到期收益（按最短期限）',
+    title: '每万元收益',
     align: 'right',
     render: (_, { fromDays, rate }) =>
-      moneyText(interestOf({ principal: '10000', rate, termDays: fromDays })),
+      `${moneyText(interestOf({ principal: '10000', rate, termDays: fromDays }))} / ${fromDays} 天`,
   },
 ];
 
@@ -51,13 +53,7 @@ export default function TermRatesPage(): ReactNode {
       <Card>
         <Loaded query={rates}>
           {({ items }) => (
-            <Table
-              rowKey="fromDays"
-              size="middle"
-              columns={columns}
-              dataSource={items}
-              pagination={false}
-            />
+            <DataTable rowKey="fromDays" columns={columns} dataSource={items} empty="还没有利率" />
           )}
         </Loaded>
       </Card>

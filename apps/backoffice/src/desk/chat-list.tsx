@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useSignedInStaff } from '../session/signed-in-staff';
 import { timeText } from '../ui/format';
 import { Loaded } from '../ui/loaded';
+import { Caption } from '../ui/noted';
 import { useGrowingList } from './use-growing-list';
 
 interface Props {
@@ -25,9 +26,9 @@ function ChatButton({ chat, selectedId, onSelect }: Props & { chat: DeskChat }):
     >
       <Flex vertical align="start">
         {chat.nickname}
-        <Typography.Text type="secondary" style={{ fontSize: 12 }}>
+        <Caption>
           {timeText(chat.statusSince).slice(5)} {chat.agentName}
-        </Typography.Text>
+        </Caption>
       </Flex>
       {chat.status === 'active' && chat.awaitsReply && <Badge count="待回复" />}
     </Button>

@@ -80,7 +80,7 @@ export function Conversation({ userId }: { userId: string }): ReactNode {
         const isOwn = chat.status === 'active' && chat.agentId === self.id;
         return (
           <Flex vertical gap={12} style={{ height: '100%' }}>
-            <Flex align="center" justify="space-between" style={{ minHeight: 32 }}>
+            <Flex wrap align="center" justify="space-between" gap={8} style={{ minHeight: 32 }}>
               <Typography.Text strong style={{ fontSize: 17 }}>
                 {chat.nickname}
               </Typography.Text>

@@ -1,10 +1,11 @@
 import { useGetInvestor, useListInvestorOrders } from '@hecang/api-client/investor-record';
-import { Descriptions, Divider, Flex, Typography } from 'antd';
+import { Divider, Flex, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { AccountStatus } from '../investors/account-status';
 import { InvestorAlerts } from '../investors/investor-profile';
 import { OrderBrief } from '../investors/order-parts';
-import { moneyText, orUnknown } from '../ui/format';
+import { Facts } from '../ui/facts';
+import { moneyText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { Loaded } from '../ui/loaded';
 
@@ -15,16 +16,14 @@ export function InvestorAside({ userId }: { userId: string }): ReactNode {
         {(investor) => (
           <>
             <InvestorAlerts {...investor} />
-            <Descriptions
-              size="small"
-              column={1}
-              items={[
-                { label: '客户号', children: <InvestorLink id={userId} /> },
-                { label: '姓名', children: orUnknown(investor.realName) },
-                { label: '账户状态', children: <AccountStatus status={investor.accountStatus} /> },
-                { label: '风险等级', children: orUnknown(investor.riskLevel) },
-                { label: '活钱仓', children: moneyText(investor.balances.cash) },
-              ]}
+            <Facts
+              values={{
+                客户号: <InvestorLink id={userId} />,
+                姓名: investor.realName,
+                账户状态: <AccountStatus status={investor.accountStatus} />,
+                风险等级: investor.riskLevel,
+                活钱仓: moneyText(investor.balances.cash),
+              }}
             />
           </>
         )}

@@ -1,31 +1,16 @@
 import { answerChat, getListChatMessagesQueryKey } from '@hecang/api-client/desk';
-import { MAX_MESSAGE_LENGTH, type Reply } from '@hecang/domain/support/chat.schema';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { MAX_MESSAGE_LENGTH } from '@hecang/domain/support/chat.schema';
+import { useQueryClient } from '@tanstack/react-query';
 import { Button, Flex, Input, Typography } from 'antd';
 import { useState, useTransition, type KeyboardEvent, type ReactNode } from 'react';
 import { failureText } from '../ui/format';
-
-// Browsers have no `randomUUID` on plain HTTP.
-const newClientId = (): string => crypto.getRandomValues(new Uint32Array(4)).join('-');
-
-/** In the query cache a draft outlives a switch of chats, and ends at sign-out. */
-function useDraft(userId: string): [Reply, (text: string) => void] {
-  const queryKey = ['draft', userId];
-  const queryClient = useQueryClient();
-  const [draft, setDraft] = useState(
-    useQuery<Reply>({ queryKey, queryFn: skipToken, gcTime: Infinity }).data ?? { text: '' },
-  );
-  function edit(text: string): void {
-    const edited = { text, clientId: newClientId() };
-    setDraft(edited);
-    queryClient.setQueryData(queryKey, edited);
-  }
-  return [draft, edit];
-}
+import { useIsPhone } from '../ui/use-media';
+import { useDraft } from './use-draft';
 
 export function ReplyBox({ userId }: { userId: string }): ReactNode {
   const queryClient = useQueryClient();
   const [draft, edit] = useDraft(userId);
+  const isPhone = useIsPhone();
   const [failure, setFailure] = useState<string>();
   // Not a mutation, which would read the investor's whole record again after every line.
   const [sending, startSending] = useTransition();
@@ -54,17 +39,18 @@ export function ReplyBox({ userId }: { userId: string }): ReactNode {
     <Flex vertical gap={8}>
       <Input.TextArea
         aria-label="回复内容"
+        placeholder="输入回复"
         autoFocus
-        autoSize={{ minRows: 3, maxRows: 6 }}
+        autoSize={{ minRows: isPhone ? 1 : 3, maxRows: 6 }}
         maxLength={MAX_MESSAGE_LENGTH}
         readOnly={sending}
         value={draft.text}
         onChange={(event) => edit(event.target.value)}
         onPressEnter={onPressEnter}
       />
-      <Flex align="center" justify="space-between">
+      <Flex align="center" justify="space-between" gap={8}>
         <Typography.Text role="status" type={failure ? 'danger' : 'secondary'}>
-          {failure ?? 'Enter 发送，Shift + Enter 换行'}
+          {failure ?? (!isPhone && 'Enter 发送，Shift + Enter 换行')}
         </Typography.Text>
         <Button type="primary" loading={sending} onClick={send}>
           {failure ? '重新发送' : '发送'}

@@ -6,13 +6,14 @@ import type { ReactNode } from 'react';
 import { OrderBrief } from '../investors/order-parts';
 import { timeText } from '../ui/format';
 import { Loaded } from '../ui/loaded';
+import { Caption } from '../ui/noted';
 import { useGrowingList } from './use-growing-list';
 
 const SENDERS = { investor: '投资者', auto: '自动回复', agent: '客服' };
 
 function AttachedOrder({ userId, orderId }: { userId: string; orderId: string }): ReactNode {
   return (
-    <div style={{ minWidth: 220 }}>
+    <div style={{ width: 240, maxWidth: '100%' }}>
       <Loaded query={useGetInvestorOrder(userId, orderId)}>
         {(order) => <OrderBrief {...order} />}
       </Loaded>
@@ -37,15 +38,15 @@ function Bubble({ userId, message }: { userId: string; message: SupportMessage }
     padding: '8px 12px',
     borderRadius: token.borderRadiusLG,
     background: sender === 'agent' ? token.colorPrimary : token.colorBgContainer,
-    color: sender === 'agent' ? token.colorWhite : token.colorText,
+    color: sender === 'agent' ? token.colorTextLightSolid : token.colorText,
     whiteSpace: 'pre-wrap',
     overflowWrap: 'anywhere',
   } as const;
   return (
     <Flex vertical gap={2} align={incoming ? 'start' : 'end'}>
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
+      <Caption>
         {agentName ?? SENDERS[sender]} · {timeText(createdAt)}
-      </Typography.Text>
+      </Caption>
       <div style={bubble}>
         {orderId && <AttachedOrder userId={userId} orderId={orderId} />}
         {text}

@@ -7,17 +7,18 @@ import {
   Flex,
   Form,
   Input,
-  Select,
-  Table,
   Tag,
   Typography,
   type TableColumnsType,
 } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, DataTable, FULL_WIDTH } from '../ui/data-table';
+import { Filters } from '../ui/filters';
 import { FormModal } from '../ui/form-modal';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
+import { WordsInput } from '../ui/words-input';
 
 function FaqFields(): ReactNode {
   const categories = new Set(useGetHelp().data?.faqs.map((faq) => faq.category));
@@ -37,12 +38,7 @@ function FaqFields(): ReactNode {
         label="关键词"
         extra="投资者提问时可能用到的词，用空格或逗号分隔。"
       >
-        <Select
-          mode="tags"
-          open={false}
-          suffixIcon={null}
-          tokenSeparators={[' ', ',', '，', '、']}
-        />
+        <WordsInput />
       </Form.Item>
     </>
   );
@@ -75,9 +71,9 @@ function FaqActions(faq: Faq): ReactNode {
 }
 
 const columnsWith = (best?: Faq): TableColumnsType<Faq> => [
-  { title: '分类', dataIndex: 'category', width: 110 },
   {
     title: '问题与回答',
+    ...FULL_WIDTH,
     render: (_, faq) => (
       <Flex vertical gap={2}>
         <Typography.Text strong>
@@ -87,8 +83,9 @@ const columnsWith = (best?: Faq): TableColumnsType<Faq> => [
       </Flex>
     ),
   },
+  { title: '分类', dataIndex: 'category', width: 110 },
   { title: '关键词', width: 200, render: (_, { keywords }) => keywords.join('、') },
-  { title: '操作', width: 110, render: (_, faq) => <FaqActions {...faq} /> },
+  actionsColumn(110, (faq) => <FaqActions {...faq} />),
 ];
 
 export default function FaqPage(): ReactNode {
@@ -107,20 +104,19 @@ export default function FaqPage(): ReactNode {
   return (
     <Page title="常见问题" hint="显示在帮助中心，也是在线客服自动回复的来源。" actions={add}>
       <Card>
-        <Input
-          aria-label="试问"
-          placeholder="像投资者那样问一句，看看会匹配到哪一条"
-          allowClear
-          style={{ width: 400, marginBottom: 16 }}
-          onChange={(event) => setText(event.target.value)}
-        />
+        <Filters>
+          <Input
+            aria-label="试问"
+            placeholder="试问一句，看看匹配哪一条"
+            allowClear
+            style={{ width: 280 }}
+            onChange={(event) => setText(event.target.value)}
+          />
+        </Filters>
         <Loaded query={useGetHelp()}>
           {({ faqs }) => (
-            <Table
-              rowKey="id"
-              size="middle"
-              pagination={false}
-              locale={{ emptyText: '没有匹配的问题，可以新增一条或补充关键词' }}
+            <DataTable
+              empty="没有匹配的问题，可以新增一条或补充关键词"
               columns={columnsWith(matchFaqs(faqs, text)[0])}
               dataSource={searchFaqs(faqs, text)}
             />

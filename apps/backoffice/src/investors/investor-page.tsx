@@ -57,19 +57,23 @@ function Records({ id }: { id: string }): ReactNode {
 
 export default function InvestorPage(): ReactNode {
   const { id = '' } = useParams();
+  const query = useGetInvestor(id);
+  const { data: found } = query;
   return (
-    <Loaded query={useGetInvestor(id)}>
-      {(investor) => (
-        <Page
-          title={investor.realName ?? investor.nickname}
-          hint={`客户号 ${id} · 昵称 ${investor.nickname}`}
-          actions={<InvestorActions {...investor} />}
-        >
-          <InvestorAlerts {...investor} />
-          <InvestorProfile {...investor} />
-          <Records id={id} />
-        </Page>
-      )}
-    </Loaded>
+    <Page
+      title={found?.realName ?? '投资者资料'}
+      hint={found ? `客户号 ${id} · 昵称 ${found.nickname}` : `客户号 ${id}`}
+      actions={found && <InvestorActions {...found} />}
+    >
+      <Loaded query={query}>
+        {(investor) => (
+          <>
+            <InvestorAlerts {...investor} />
+            <InvestorProfile {...investor} />
+            <Records id={id} />
+          </>
+        )}
+      </Loaded>
+    </Page>
   );
 }

@@ -1,8 +1,10 @@
 import { cardLabel } from '@hecang/domain/payment/bank-card.schema';
 import type { InvestorDetail } from '@hecang/domain/staff/investor.schema';
-import { Alert, Card, Descriptions, Divider, Flex, Statistic } from 'antd';
+import { Alert, Card, Divider } from 'antd';
 import type { ReactNode } from 'react';
-import { moneyText, timeText, UNKNOWN } from '../ui/format';
+import { Facts } from '../ui/facts';
+import { Figures } from '../ui/figures';
+import { moneyText, timeText } from '../ui/format';
 import { AccountStatus } from './account-status';
 
 const QUALIFICATIONS = {
@@ -39,31 +41,16 @@ export function InvestorProfile(investor: InvestorDetail): ReactNode {
     银行卡: investor.cards.map(cardLabel).join('、'),
   };
   const money = {
-    活钱仓可用: balances.cash,
-    冻结资金: balances.frozen,
-    在途资金: balances.transit,
-    理财本金: balances.deposit,
+    活钱仓可用: moneyText(balances.cash),
+    冻结资金: moneyText(balances.frozen),
+    在途资金: moneyText(balances.transit),
+    理财本金: moneyText(balances.deposit),
   };
   return (
     <Card>
-      <Descriptions
-        column={4}
-        layout="vertical"
-        size="small"
-        colon={false}
-        styles={{ content: { marginBlock: '-6px 6px' } }}
-        items={Object.entries(facts).map(([label, fact]) => ({
-          label,
-          children: fact || UNKNOWN,
-          style: { width: '25%' },
-        }))}
-      />
+      <Facts values={facts} columns={3} />
       <Divider size="middle" />
-      <Flex>
-        {Object.entries(money).map(([title, amount]) => (
-          <Statistic key={title} title={title} value={moneyText(amount)} style={{ flex: 1 }} />
-        ))}
-      </Flex>
+      <Figures values={money} />
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { searchInvestors } from '@hecang/api-client/investor-record';
 import type { InvestorSummary } from '@hecang/domain/staff/investor.schema';
-import { Card, Input, type TableColumnsType } from 'antd';
+import { Card, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { useLocation, useNavigate } from 'react-router';
+import { Filters, SearchBox } from '../ui/filters';
 import { orUnknown, timeText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { Page } from '../ui/page';
@@ -24,20 +25,23 @@ export default function InvestorsPage(): ReactNode {
   const text = (useLocation().state as string | null) ?? '';
   const navigate = useNavigate();
   return (
-    <Page title="投资者" hint="个人信息已脱敏，每次查询都会记入审计日志。">
+    <Page
+      title="投资者"
+      hint="按完整的手机号、姓名、身份证号、客户号或订单号查找。个人信息已脱敏，每次查询都会记入审计日志。"
+    >
       <Card>
-        <Input.Search
-          key={text}
-          aria-label="搜索投资者"
-          placeholder="完整的手机号、姓名、身份证号、客户号或订单号"
-          enterButton="搜索"
-          autoComplete="off"
-          autoFocus
-          allowClear
-          defaultValue={text}
-          style={{ width: 480, marginBottom: 16 }}
-          onSearch={(state) => navigate('.', { state, replace: true })}
-        />
+        <Filters>
+          <SearchBox
+            key={text}
+            aria-label="搜索投资者"
+            placeholder="手机号、姓名等"
+            enterButton="搜索"
+            autoComplete="off"
+            autoFocus
+            defaultValue={text}
+            onSearch={(state) => navigate('.', { state, replace: true })}
+          />
+        </Filters>
         <PagedTable
           queryKey={['/staff/investors/search', text]}
           load={(cursor) => searchInvestors({ text, cursor })}

@@ -3,6 +3,7 @@ import type { Order, OrderKind, OrderStatus } from '@hecang/domain/order/order.s
 import { Flex, Tag, Typography, type TableColumnsType, type TagProps } from 'antd';
 import type { ReactNode } from 'react';
 import { moneyText, orUnknown, timeText, UNKNOWN } from '../ui/format';
+import { Caption, Noted } from '../ui/noted';
 
 const KINDS: Record<OrderKind, [buying: string, selling?: string]> = {
   buy: ['买入'],
@@ -27,33 +28,16 @@ const kindOf = ({ kind, side }: Order): string =>
 const unitsText = (units: string | null): string =>
   units ? `${withThousands(units)} 份` : UNKNOWN;
 
-const caption = (text: string | null): ReactNode =>
-  text && (
-    <Typography.Text type="secondary" style={{ display: 'block', fontSize: 12 }}>
-      {text}
-    </Typography.Text>
-  );
-
 export const orderColumns: TableColumnsType<Order> = [
   {
     title: '订单',
     width: 130,
-    render: (_, order) => (
-      <>
-        {order.id}
-        {caption(timeText(order.createdAt))}
-      </>
-    ),
+    render: (_, order) => <Noted note={timeText(order.createdAt)}>{order.id}</Noted>,
   },
   { title: '类型', width: 80, render: (_, order) => kindOf(order) },
   {
     title: '产品',
-    render: (_, order) => (
-      <>
-        {order.name}
-        {caption(order.fundCode)}
-      </>
-    ),
+    render: (_, order) => <Noted note={order.fundCode}>{order.name}</Noted>,
   },
   { title: '金额', dataIndex: 'amount', align: 'right', render: moneyText },
   { title: '份额', dataIndex: 'units', width: 110, align: 'right', render: unitsText },
@@ -62,22 +46,16 @@ export const orderColumns: TableColumnsType<Order> = [
     title: '交易日净值',
     width: 96,
     align: 'right',
-    render: (_, order) => (
-      <>
-        {orUnknown(order.nav)}
-        {caption(order.tradeDate)}
-      </>
-    ),
+    render: (_, order) => <Noted note={order.tradeDate}>{orUnknown(order.nav)}</Noted>,
   },
   {
     title: '状态',
     width: '13%',
     align: 'right',
     render: (_, order) => (
-      <>
+      <Noted note={order.reason}>
         <Tag {...STATUS_TAGS[order.status]} />
-        {caption(order.reason)}
-      </>
+      </Noted>
     ),
   },
 ];
@@ -92,8 +70,10 @@ export function OrderBrief(order: Order): ReactNode {
         <Tag {...STATUS_TAGS[order.status]} />
       </Flex>
       {order.name}
-      {caption(`订单 ${order.id} · ${timeText(order.createdAt)}`)}
-      {caption(order.reason)}
+      <Caption>
+        订单 {order.id} · {timeText(order.createdAt)}
+      </Caption>
+      <Caption>{order.reason}</Caption>
     </div>
   );
 }

@@ -1,7 +1,7 @@
 import { addHoliday, useGetClosureTable } from '@hecang/api-client/closure';
+import { addDays } from '@hecang/domain/calendar/business-date';
 import { holidaySchema, type ClosureTable } from '@hecang/domain/market-import/holiday.schema';
-import { Card, DatePicker, Form, Input, Select, Typography } from 'antd';
-import dayjs, { type Dayjs } from 'dayjs';
+import { Card, Flex, Form, Input, Select, Typography } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { FormModal } from '../ui/form-modal';
 import { Loaded } from '../ui/loaded';
@@ -15,26 +15,26 @@ const GRID = {
   gap: '16px 40px',
 };
 
-const dateOf = (day: Dayjs): string => day.format('YYYY-MM-DD');
-
 function AddHoliday({ today }: { today: string }): ReactNode {
+  const dateInput = <Input type="date" min={addDays(today, 1)} />;
   return (
     <FormModal
       label="添加休市"
       button={{ type: 'primary' }}
       schema={holidaySchema}
-      toBody={({ name, days }: { name?: string; days?: [Dayjs, Dayjs] }) => ({
-        name,
-        days: days && { first: dateOf(days[0]), last: dateOf(days[1]) },
-      })}
       onSubmit={(holiday) => addHoliday(holiday)}
     >
       <Form.Item name="name" label="名称">
         <Input placeholder="如 春节" />
       </Form.Item>
-      <Form.Item name="days" label="起止日期" extra="其中的周末会自动略过。">
-        <DatePicker.RangePicker minDate={dayjs(today).add(1, 'day')} style={{ width: '100%' }} />
-      </Form.Item>
+      <div className="halves">
+        <Form.Item name={['days', 'first']} label="第一天">
+          {dateInput}
+        </Form.Item>
+        <Form.Item name={['days', 'last']} label="最后一天" extra="其中的周末会自动略过。">
+          {dateInput}
+        </Form.Item>
+      </div>
     </FormModal>
   );
 }
@@ -44,14 +44,13 @@ function Year({ today, lastKnownDate, closures }: ClosureTable): ReactNode {
   const years = [...new Set(closures.map(({ date }) => date.slice(0, 4)))].reverse();
   const options = years.map((value) => ({ value, label: `${value} 年` }));
   return (
-    <Card
-      title={<Select aria-label="年份" value={year} options={options} onChange={setYear} />}
-      extra={
+    <Card>
+      <Flex wrap align="center" gap="8px 16px" style={{ marginBottom: 16 }}>
+        <Select aria-label="年份" value={year} options={options} onChange={setYear} />
         <Typography.Text type="secondary">
-          日历已排到 {lastKnownDate}。深色为休市日，点击未到的可恢复为交易日。
+          日历已排到 {lastKnownDate}。蓝色为休市日，点击未到的可恢复为交易日。
         </Typography.Text>
-      }
-    >
+      </Flex>
       <div style={GRID}>
         {MONTHS.map((month) => `${year}-${month}`).map((month) => (
           <Month

@@ -18,7 +18,7 @@ function FundCodeField({
   onChange: (code: string) => void;
 }): ReactNode {
   return (
-    <Flex align="center" gap={12}>
+    <Flex wrap align="center" gap={12}>
       <Typography.Text>这个文件属于基金</Typography.Text>
       <Input.Search
         key={code}
@@ -54,8 +54,8 @@ export function FileImport({ file, onLeave }: { file: File; onLeave: () => void 
   const needsCode = impliedCode !== undefined || problemOf(failure)?.code === 'FUND_CODE_NEEDED';
 
   const title = (
-    <Flex align="center" gap={8}>
-      <Typography.Text ellipsis style={{ fontSize: 'inherit' }}>
+    <Flex align="center" gap={8} style={{ minWidth: 0 }}>
+      <Typography.Text strong ellipsis style={{ fontSize: 17 }}>
         {file.name}
       </Typography.Text>
       {report && <Tag>{FILE_KIND_NAMES[report.kind]}</Tag>}
@@ -87,8 +87,12 @@ export function FileImport({ file, onLeave }: { file: File; onLeave: () => void 
   );
 
   return (
-    <Card title={title} extra={actions}>
+    <Card>
       <Flex vertical gap={16}>
+        <Flex wrap justify="space-between" gap={12}>
+          {title}
+          {actions}
+        </Flex>
         {failure && <Alert type="error" showIcon title={failureText(failure)} action={retry} />}
         {save.isSuccess && <Alert type="success" showIcon title="已导入，收益与排名已更新。" />}
         {report && save.isIdle && (

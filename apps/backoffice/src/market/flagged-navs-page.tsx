@@ -8,14 +8,15 @@ import { moveText } from '@hecang/domain/market-import/move-text';
 import { Card, Form, InputNumber, Typography, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
 import { orUnknown } from '../ui/format';
+import { Noted } from '../ui/noted';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { ReasonDialog, ReasonField } from '../ui/reason-dialog';
-import { Noted } from './noted';
 
-const navInput = <InputNumber stringMode step="0.0001" style={{ width: '100%' }} />;
+const navInput = <InputNumber stringMode step="0.0001" />;
 
 function Review({ fundCode, fundName, date, nav, accumulatedNav }: FlaggedNav): ReactNode {
   return (
@@ -49,7 +50,11 @@ function Review({ fundCode, fundName, date, nav, accumulatedNav }: FlaggedNav): 
 }
 
 const columns: TableColumnsType<FlaggedNav> = [
-  { title: '基金', render: (_, row) => <Noted note={row.fundCode}>{row.fundName}</Noted> },
+  {
+    title: '基金',
+    ...HEADING,
+    render: (_, row) => <Noted note={row.fundCode}>{row.fundName}</Noted>,
+  },
   {
     title: '上一净值',
     align: 'right',
@@ -65,7 +70,7 @@ const columns: TableColumnsType<FlaggedNav> = [
     align: 'right',
     render: (_, row) => <Typography.Text strong>{moveText(row)}</Typography.Text>,
   },
-  { title: '操作', align: 'center', width: 220, render: (_, row) => <Review {...row} /> },
+  actionsColumn(150, (row) => <Review {...row} />),
 ];
 
 export default function FlaggedNavsPage(): ReactNode {

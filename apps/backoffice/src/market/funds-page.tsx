@@ -1,25 +1,24 @@
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import { getListManagedFundsQueryKey, listManagedFunds } from '@hecang/api-client/managed-fund';
-import { FUND_TYPES } from '@hecang/domain/fund/fund-terms.schema';
 import {
   FUND_STATUS_NAMES,
   FUND_TYPE_NAMES,
   percentOf,
 } from '@hecang/domain/market-import/fund-settings.rules';
-import {
-  type ManagedFund,
-  type ManagedFundQuery,
+import type {
+  ManagedFund,
+  ManagedFundQuery,
 } from '@hecang/domain/market-import/fund-settings.schema';
 import { withThousands } from '@hecang/domain/number/decimal';
-import { Badge, Card, Flex, Input, Select, type TableColumnsType } from 'antd';
+import { Badge, Card, Select, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
+import { actionsColumn, HEADING } from '../ui/data-table';
+import { Filters, SearchBox } from '../ui/filters';
 import { moneyText, orUnknown, UNKNOWN } from '../ui/format';
+import { Noted } from '../ui/noted';
+import { optionsOf } from '../ui/options';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
-import { EditFund, STATUS_OPTIONS } from './edit-fund';
-import { Noted } from './noted';
-
-const TYPE_OPTIONS = FUND_TYPES.map((value) => ({ value, label: FUND_TYPE_NAMES[value] }));
+import { EditFund } from './edit-fund';
 
 function Status({ status, reasonNotBuyable }: ManagedFund): ReactNode {
   if (status !== 'open') return <Badge status="default" text={FUND_STATUS_NAMES[status]} />;
@@ -42,6 +41,7 @@ function Fee({ standardFeeRate, discountExcluded }: ManagedFund): ReactNode {
 const columns: TableColumnsType<ManagedFund> = [
   {
     title: '基金',
+    ...HEADING,
     render: (_, { code, name, type, riskLevel }) => (
       <Noted note={`${code} · ${FUND_TYPE_NAMES[type]} · ${riskLevel}`}>{name}</Noted>
     ),
@@ -63,7 +63,7 @@ const columns: TableColumnsType<ManagedFund> = [
     ),
   },
   { title: '确认', align: 'center', width: 90, render: (_, fund) => `T+${fund.confirmLag}` },
-  { title: '操作', align: 'center', width: 70, render: (_, fund) => <EditFund fund={fund} /> },
+  actionsColumn(70, (fund) => <EditFund fund={fund} />),
 ];
 
 export default function FundsPage(): ReactNode {
@@ -71,32 +71,29 @@ export default function FundsPage(): ReactNode {
   return (
     <Page title="基金" hint="修改立即生效。新基金和成批的修改，请在“行情导入”里上传基金资料。">
       <Card>
-        <Flex gap={8} style={{ marginBottom: 16 }}>
-          <Input.Search
-            allowClear
+        <Filters>
+          <SearchBox
             aria-label="搜索基金"
             placeholder="代码或名称"
-            maxLength={MAX_SEARCH_LENGTH}
-            style={{ width: 280 }}
             onSearch={(q) => setFilter({ ...filter, q })}
           />
           <Select<ManagedFundQuery['type']>
             allowClear
             aria-label="类型"
             placeholder="全部类型"
-            options={TYPE_OPTIONS}
-            style={{ width: 130 }}
+            options={optionsOf(FUND_TYPE_NAMES)}
+            style={{ width: 120 }}
             onChange={(type) => setFilter({ ...filter, type })}
           />
           <Select<ManagedFundQuery['status']>
             allowClear
             aria-label="状态"
             placeholder="全部状态"
-            options={STATUS_OPTIONS}
-            style={{ width: 130 }}
+            options={optionsOf(FUND_STATUS_NAMES)}
+            style={{ width: 120 }}
             onChange={(status) => setFilter({ ...filter, status })}
           />
-        </Flex>
+        </Filters>
         <PagedTable
           queryKey={getListManagedFundsQueryKey(filter)}
           load={(cursor) => listManagedFunds({ ...filter, cursor })}

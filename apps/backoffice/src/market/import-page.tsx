@@ -3,9 +3,10 @@ import {
   MAX_UPLOAD_MB,
   type FileKind,
 } from '@hecang/domain/market-import/import-report.schema';
-import { App, Card, Flex, Table, theme, Typography, Upload, type TableColumnsType } from 'antd';
+import { App, Card, Flex, theme, Typography, Upload, type TableColumnsType } from 'antd';
 import { FileUp } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { DataTable, HEADING } from '../ui/data-table';
 import { Page } from '../ui/page';
 import { FileImport } from './file-import';
 
@@ -23,7 +24,7 @@ const HEADERS: Record<FileKind, [needed: string, optional: string]> = {
 };
 
 const columns: TableColumnsType<{ kind: FileKind }> = [
-  { title: '文件内容', width: 140, render: (_, { kind }) => FILE_KIND_NAMES[kind] },
+  { title: '文件内容', ...HEADING, width: 140, render: (_, { kind }) => FILE_KIND_NAMES[kind] },
   { title: '必须有的列', width: 340, render: (_, { kind }) => HEADERS[kind][0] },
   { title: '可以有的列', render: (_, { kind }) => HEADERS[kind][1] },
 ];
@@ -46,7 +47,7 @@ function FilePicker({ onPick }: { onPick: (file: File) => void }): ReactNode {
           showUploadList={false}
           beforeUpload={pick}
         >
-          <Flex vertical align="center" gap={8} style={{ padding: 24 }}>
+          <Flex vertical align="center" gap={8} style={{ paddingBlock: 24 }}>
             <FileUp size={36} strokeWidth={1.5} color={token.colorPrimary} />
             <Typography.Text strong>点击选择文件，或把文件拖到这里</Typography.Text>
             <Typography.Text type="secondary">
@@ -56,10 +57,8 @@ function FilePicker({ onPick }: { onPick: (file: File) => void }): ReactNode {
         </Upload.Dragger>
       </Card>
       <Card title="可以导入的文件">
-        <Table
+        <DataTable
           rowKey="kind"
-          size="middle"
-          pagination={false}
           columns={columns}
           dataSource={(Object.keys(HEADERS) as FileKind[]).map((kind) => ({ kind }))}
         />

@@ -32,8 +32,8 @@ function Day({
   const day = Number(date.slice(8));
   const style = {
     gridColumn: weekdayOf(date),
-    height: 26,
-    lineHeight: '26px',
+    height: token.controlHeight - 4,
+    alignContent: 'center',
     padding: 0,
     borderRadius: token.borderRadiusSM,
     ...(weekdayOf(date) > 5 && {

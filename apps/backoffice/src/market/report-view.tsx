@@ -1,17 +1,10 @@
 import type { ImportReport, NavMove } from '@hecang/domain/market-import/import-report.schema';
 import { moveText } from '@hecang/domain/market-import/move-text';
-import {
-  Alert,
-  Flex,
-  Statistic,
-  Table,
-  Tabs,
-  Typography,
-  type TableColumnsType,
-  type TabsProps,
-} from 'antd';
+import { Alert, Tabs, Typography, type TableColumnsType, type TabsProps } from 'antd';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { DataTable } from '../ui/data-table';
+import { Figures } from '../ui/figures';
 
 const LINE = { title: '行号', dataIndex: 'line', width: 90 };
 const SUBJECT = { title: '对象', dataIndex: 'subject', width: 260 };
@@ -33,7 +26,8 @@ function tabOf<Row extends object>(
   if (rows.length === 0) return [];
   const showTotal = (): string => (total > rows.length ? `只列出前 ${rows.length} 条` : '');
   const children = (
-    <Table<Row>
+    <DataTable<Row>
+      rowKey="key"
       size="small"
       columns={columns}
       dataSource={rows.map((row, key) => ({ ...row, key }))}
@@ -45,13 +39,13 @@ function tabOf<Row extends object>(
 
 export function ReportView({ report }: { report: ImportReport }): ReactNode {
   const { read, added, changed, skipped, flagged, distributions, ignoredColumns } = report;
-  const figures = Object.entries({
+  const figures = {
     读取行数: read,
     新增: added,
     更新: changed,
     跳过: skipped,
     ...(report.kind === 'navs' && { 分红拆分: distributions, 待复核: flagged }),
-  });
+  };
   const tabs = [
     ...tabOf('待复核', flagged, report.flaggedNavs, FLAGGED),
     ...tabOf('更新', changed, report.changedRows, [
@@ -73,17 +67,16 @@ export function ReportView({ report }: { report: ImportReport }): ReactNode {
   ];
   const warning = (
     <>
-      {flagged} 条净值涨跌过大，又没有分红或拆分。导入后须到<Link to="/flagged-navs">净值复核</Link>
+      {flagged} 条净值涨跌过大，又没有分红或拆分。导入后须到
+      <Link to="/flagged-navs" style={{ textDecoration: 'underline' }}>
+        净值复核
+      </Link>
       处理，在那之前不用于确认订单。
     </>
   );
   return (
     <>
-      <Flex>
-        {figures.map(([title, value]) => (
-          <Statistic key={title} title={title} value={value} style={{ width: 150 }} />
-        ))}
-      </Flex>
+      <Figures values={figures} />
       {flagged > 0 && <Alert type="warning" showIcon title={warning} />}
       {tabs.length > 0 && <Tabs items={tabs} />}
       {ignoredColumns.length > 0 && (

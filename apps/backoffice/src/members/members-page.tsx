@@ -5,7 +5,7 @@ import {
   listStaff,
   resetStaff,
 } from '@hecang/api-client/staff-member';
-import { ROLE_NAMES, STAFF_ROLES } from '@hecang/domain/staff/role.rules';
+import { ROLE_NAMES } from '@hecang/domain/staff/role.rules';
 import {
   newStaffSchema,
   staffChangeSchema,
@@ -15,7 +15,9 @@ import { Badge, Card, Checkbox, Form, Input, Switch, type TableColumnsType } fro
 import type { ReactNode } from 'react';
 import { useSignedInStaff } from '../session/signed-in-staff';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
+import { optionsOf } from '../ui/options';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { useShowInvitation } from './use-show-invitation';
@@ -26,7 +28,7 @@ const memberFields = (
       <Input />
     </Form.Item>
     <Form.Item name="roles" label="角色">
-      <Checkbox.Group options={STAFF_ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }))} />
+      <Checkbox.Group options={optionsOf(ROLE_NAMES)} />
     </Form.Item>
   </>
 );
@@ -72,11 +74,11 @@ function MemberActions(member: StaffMember): ReactNode {
 }
 
 const columns: TableColumnsType<StaffMember> = [
-  { title: '姓名', dataIndex: 'name' },
+  { title: '姓名', ...HEADING, dataIndex: 'name' },
   { title: '账号', dataIndex: 'username' },
   { title: '角色', render: (_, { roles }) => roles.map((role) => ROLE_NAMES[role]).join('、') },
   { title: '状态', render: (_, member) => <MemberState {...member} /> },
-  { title: '操作', width: 180, render: (_, member) => <MemberActions {...member} /> },
+  actionsColumn(180, (member) => <MemberActions {...member} />),
 ];
 
 export default function MembersPage(): ReactNode {

@@ -1,6 +1,8 @@
-import { NEWS_CATEGORIES, type NewsCategory } from '@hecang/domain/news/news.rules';
-import { Flex, Form, Input, Select } from 'antd';
+import type { NewsCategory } from '@hecang/domain/news/news.rules';
+import { Form, Input, Select } from 'antd';
 import type { ReactNode } from 'react';
+import { optionsOf } from '../ui/options';
+import { WordsInput } from '../ui/words-input';
 
 export const CATEGORY_NAMES: Record<NewsCategory, string> = {
   headline: '要闻',
@@ -11,11 +13,6 @@ export const CATEGORY_NAMES: Record<NewsCategory, string> = {
   learn: '学堂',
   announcement: '公告',
 };
-
-export const CATEGORY_OPTIONS = NEWS_CATEGORIES.map((value) => ({
-  value,
-  label: CATEGORY_NAMES[value],
-}));
 
 const ONLY_PARAGRAPHS = /^(<p>[^<&]*<\/p>)+$/;
 
@@ -31,26 +28,20 @@ export function NewsFields(): ReactNode {
       <Form.Item name="title" label="标题">
         <Input />
       </Form.Item>
-      <Flex gap={16}>
-        <Form.Item name="category" label="栏目" style={{ flex: 1 }}>
-          <Select options={CATEGORY_OPTIONS} />
+      <div className="halves">
+        <Form.Item name="category" label="栏目">
+          <Select options={optionsOf(CATEGORY_NAMES)} />
         </Form.Item>
-        <Form.Item name="source" label="来源" style={{ flex: 1 }}>
+        <Form.Item name="source" label="来源">
           <Input />
         </Form.Item>
-      </Flex>
+      </div>
       <Form.Item
         name="fundCodes"
         label="关联基金"
         extra="关联或提及私募基金的资讯只对合格投资者展示。"
       >
-        <Select
-          mode="tags"
-          open={false}
-          suffix={null}
-          tokenSeparators={[' ', ',', '，', '、']}
-          placeholder="输入 6 位基金代码，以空格分隔"
-        />
+        <WordsInput placeholder="输入 6 位基金代码，以空格分隔" />
       </Form.Item>
       <Form.Item
         name="body"

@@ -1,4 +1,3 @@
-import { MAX_SEARCH_LENGTH } from '@hecang/domain/api/limits';
 import {
   correctNews,
   getListNewsForStaffQueryKey,
@@ -12,15 +11,17 @@ import {
   type NewsQuery,
   type StaffNewsItem,
 } from '@hecang/domain/news/news.schema';
-import { Badge, Card, Flex, Input, Segmented, Typography, type TableColumnsType } from 'antd';
+import { Badge, Card, Typography, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, HEADING } from '../ui/data-table';
+import { Choice, Filters, SearchBox } from '../ui/filters';
 import { FormModal } from '../ui/form-modal';
 import { timeText } from '../ui/format';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { ReasonDialog } from '../ui/reason-dialog';
-import { CATEGORY_NAMES, CATEGORY_OPTIONS, editableBody, NewsFields } from './news-fields';
+import { CATEGORY_NAMES, editableBody, NewsFields } from './news-fields';
 
 const EDITOR = { schema: newsDraftSchema, width: 720, children: <NewsFields /> };
 
@@ -56,13 +57,14 @@ function NewsActions(item: StaffNewsItem): ReactNode {
 const columns: TableColumnsType<StaffNewsItem> = [
   {
     title: '标题',
+    ...HEADING,
     render: (_, { title, summary }) => (
-      <Flex vertical>
-        {title}
+      <>
+        <div>{title}</div>
         <Typography.Text type="secondary" ellipsis>
           {summary}
         </Typography.Text>
-      </Flex>
+      </>
     ),
   },
   { title: '栏目', width: 64, render: (_, { category }) => CATEGORY_NAMES[category] },
@@ -75,7 +77,7 @@ const columns: TableColumnsType<StaffNewsItem> = [
       <Badge status={withdrawn ? 'default' : 'success'} text={withdrawn ? '已下架' : '已发布'} />
     ),
   },
-  { title: '操作', width: 120, render: (_, item) => <NewsActions {...item} /> },
+  actionsColumn(120, (item) => <NewsActions {...item} />),
 ];
 
 export default function NewsPage(): ReactNode {
@@ -98,20 +100,19 @@ export default function NewsPage(): ReactNode {
       actions={publish}
     >
       <Card>
-        <Flex justify="space-between" gap={16} wrap style={{ marginBottom: 16 }}>
-          <Segmented
-            options={[{ value: '' as const, label: '全部资讯' }, ...CATEGORY_OPTIONS]}
+        <Filters>
+          <Choice
+            label="栏目"
+            names={{ '': '全部资讯', ...CATEGORY_NAMES }}
+            value={filter.category ?? ''}
             onChange={(category) => setFilter({ ...filter, category: category || undefined })}
           />
-          <Input.Search
-            allowClear
+          <SearchBox
             aria-label="搜索资讯"
             placeholder="标题或基金代码"
-            maxLength={MAX_SEARCH_LENGTH}
-            style={{ width: 280 }}
             onSearch={(q) => setFilter({ ...filter, q })}
           />
-        </Flex>
+        </Filters>
         <PagedTable
           queryKey={getListNewsForStaffQueryKey(filter)}
           load={(cursor) => listNewsForStaff({ ...filter, cursor })}

@@ -2,13 +2,11 @@ import { percentOf } from '@hecang/domain/market-import/fund-settings.rules';
 import { sum } from '@hecang/domain/number/decimal';
 import type { Component } from '@hecang/domain/portfolio/portfolio.schema';
 import { MAX_COMPONENTS } from '@hecang/domain/portfolio/publishing.schema';
-import { Button, Flex, Form, InputNumber, Typography } from 'antd';
-import { Plus, Trash2 } from 'lucide-react';
+import { Form, InputNumber, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { AS_PERCENT } from '../ui/as-percent';
+import { FieldRows } from '../ui/field-rows';
 import { FundSelect } from './fund-select';
-
-const ROW = { marginBottom: 12 };
 
 function TotalWeight(): ReactNode {
   const components = Form.useWatch<Partial<Component>[] | undefined>('components') ?? [];
@@ -20,55 +18,28 @@ function TotalWeight(): ReactNode {
   );
 }
 
-function ComponentRow({ index, onRemove }: { index: number; onRemove: () => void }): ReactNode {
-  return (
-    <Flex gap={8}>
-      <Form.Item name={[index, 'fundCode']} style={{ ...ROW, flex: 1, minWidth: 0 }}>
-        <FundSelect />
-      </Form.Item>
-      <Form.Item name={[index, 'weight']} style={ROW} {...AS_PERCENT}>
-        <InputNumber
-          stringMode
-          aria-label="占比"
-          placeholder="占比"
-          suffix="%"
-          style={{ width: 130 }}
-        />
-      </Form.Item>
-      <Button
-        type="text"
-        aria-label="移除这只基金"
-        icon={<Trash2 size={16} />}
-        onClick={onRemove}
-      />
-    </Flex>
-  );
-}
-
 export function ComponentRows(): ReactNode {
   return (
     <Form.Item label="成分基金与占比">
-      <Form.List name="components">
-        {(rows, { add, remove }, { errors }) => (
+      <FieldRows
+        name="components"
+        addText="添加基金"
+        removeText="移除这只基金"
+        blank={{ weight: '' }}
+        max={MAX_COMPONENTS}
+        summary={<TotalWeight />}
+      >
+        {(index) => (
           <>
-            {rows.map(({ key, name }) => (
-              <ComponentRow key={key} index={name} onRemove={() => remove(name)} />
-            ))}
-            <Flex align="center" justify="space-between">
-              <Button
-                type="dashed"
-                icon={<Plus size={16} />}
-                disabled={rows.length >= MAX_COMPONENTS}
-                onClick={() => add({ weight: '' })}
-              >
-                添加基金
-              </Button>
-              <TotalWeight />
-            </Flex>
-            <Form.ErrorList errors={errors} />
+            <Form.Item name={[index, 'fundCode']} style={{ flex: '1 1 220px' }}>
+              <FundSelect />
+            </Form.Item>
+            <Form.Item name={[index, 'weight']} style={{ flex: '0 1 140px' }} {...AS_PERCENT}>
+              <InputNumber stringMode aria-label="占比" prefix="占比" suffix="%" />
+            </Form.Item>
           </>
         )}
-      </Form.List>
+      </FieldRows>
     </Form.Item>
   );
 }

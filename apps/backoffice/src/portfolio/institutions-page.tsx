@@ -9,6 +9,7 @@ import { saveInstitutionSchema } from '@hecang/domain/portfolio/publishing.schem
 import { Card, Form, Input, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, FULL_WIDTH, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
@@ -28,22 +29,18 @@ const FORM = {
 };
 
 const columns: TableColumnsType<Institution> = [
-  { title: '机构', dataIndex: 'name', width: 200 },
-  { title: '简介', dataIndex: 'introduction' },
-  {
-    title: '操作',
-    width: 80,
-    render: (_, institution) => (
-      <FormModal
-        {...FORM}
-        label="编辑"
-        title="编辑机构"
-        button={ROW_BUTTON}
-        initialValues={institution}
-        onSubmit={(body) => changeInstitution(institution.id, body)}
-      />
-    ),
-  },
+  { title: '机构', ...HEADING, dataIndex: 'name', width: 200 },
+  { title: '简介', ...FULL_WIDTH, dataIndex: 'introduction' },
+  actionsColumn(80, (institution) => (
+    <FormModal
+      {...FORM}
+      label="编辑"
+      title="编辑机构"
+      button={ROW_BUTTON}
+      initialValues={institution}
+      onSubmit={(body) => changeInstitution(institution.id, body)}
+    />
+  )),
 ];
 
 export default function InstitutionsPage(): ReactNode {

@@ -10,7 +10,7 @@ import {
   portfolioSettingsSchema,
   type ManagedPortfolio,
 } from '@hecang/domain/portfolio/publishing.schema';
-import { Flex, Form, Input, Select, Switch } from 'antd';
+import { Form, Input, Select, Switch } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
 import { FormModal } from '../ui/form-modal';
@@ -22,19 +22,19 @@ const DRAFT = { minAmount: '1000', onSale: true, components: [{ weight: '' }, { 
 function SettingsFields(): ReactNode {
   return (
     <>
-      <Flex gap={16}>
-        <Form.Item name="name" label="组合名称" style={{ flex: 2 }}>
+      <div className="halves">
+        <Form.Item name="name" label="组合名称">
           <Input />
         </Form.Item>
-        <Form.Item name="minAmount" label="起购金额" style={{ flex: 1 }}>
+        <Form.Item name="minAmount" label="起购金额">
           <Input prefix="¥" inputMode="decimal" />
         </Form.Item>
-        <Form.Item name="onSale" label="上架销售">
-          <Switch />
-        </Form.Item>
-      </Flex>
+      </div>
       <Form.Item name="description" label="策略说明">
         <Input.TextArea autoSize={{ minRows: 2 }} />
+      </Form.Item>
+      <Form.Item name="onSale" label="上架销售">
+        <Switch />
       </Form.Item>
     </>
   );

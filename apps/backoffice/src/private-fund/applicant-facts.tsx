@@ -1,6 +1,6 @@
 import { useGetApplicant } from '@hecang/api-client/qualification-review';
-import { Descriptions } from 'antd';
 import type { ReactNode } from 'react';
+import { Facts } from '../ui/facts';
 import { Loaded } from '../ui/loaded';
 
 /** Each read is audited, so it is made once for each opening of a dialog. */
@@ -15,20 +15,19 @@ interface Props {
 export function ApplicantFacts({ userId, more }: Props): ReactNode {
   return (
     <Loaded query={useGetApplicant(userId, READ_ONCE)}>
-      {({ realName, idNumberMasked, mobile, riskLevel }) => {
-        const own = {
-          姓名: realName,
-          手机号: mobile,
-          身份证号: idNumberMasked,
-          风险等级: riskLevel,
-        };
-        const items = Object.entries({ ...own, ...more }).map(([label, children]) => ({
-          key: label,
-          label,
-          children,
-        }));
-        return <Descriptions size="small" column={2} items={items} style={{ marginBottom: 16 }} />;
-      }}
+      {({ realName, idNumberMasked, mobile, riskLevel }) => (
+        <Facts
+          columns={2}
+          style={{ marginBottom: 16 }}
+          values={{
+            姓名: realName,
+            手机号: mobile,
+            身份证号: idNumberMasked,
+            风险等级: riskLevel,
+            ...more,
+          }}
+        />
+      )}
     </Loaded>
   );
 }

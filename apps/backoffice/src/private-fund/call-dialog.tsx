@@ -6,7 +6,6 @@ import {
 import { SUBSCRIPTION_STATUS_NAMES } from '@hecang/domain/private-fund/subscription.rules';
 import {
   CALL_OUTCOME_NAMES,
-  CALL_OUTCOMES,
   MAX_CALL_NOTE_LENGTH,
   recordCallSchema,
   type Call,
@@ -16,6 +15,7 @@ import {
 import { Alert, App, Flex, Form, Input, Modal, Radio, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { moneyText, timeText } from '../ui/format';
+import { optionsOf } from '../ui/options';
 import { PagedTable } from '../ui/paged-table';
 import { SchemaForm } from '../ui/schema-form';
 import { ApplicantFacts } from './applicant-facts';
@@ -27,7 +27,6 @@ interface Props {
 
 const SCRIPT =
   '请逐项确认：是本人接听；产品和金额无误；资金为本人自有；知悉锁定期、费用和可能损失全部本金；仍愿意认购。';
-const OUTCOMES = CALL_OUTCOMES.map((value) => ({ value, label: CALL_OUTCOME_NAMES[value] }));
 
 const columns: TableColumnsType<Call> = [
   { title: '回访时间', dataIndex: 'calledAt', width: 150, render: timeText },
@@ -60,7 +59,7 @@ function CallForm({ request, onClose }: Props): ReactNode {
         label="回访结果"
         extra="确认后立即下单，放弃则立即解冻，未接通可以再拨。"
       >
-        <Radio.Group options={OUTCOMES} />
+        <Radio.Group options={optionsOf(CALL_OUTCOME_NAMES)} />
       </Form.Item>
       <Form.Item name="note" label="通话记录">
         <Input.TextArea
@@ -79,7 +78,7 @@ export function CallDialog({ request, onClose }: Props): ReactNode {
   // A stray click or key must not lose the notes of a call.
   const deliberateClose = { keyboard: false, mask: { closable: false }, onCancel: onClose };
   return (
-    <Modal open centered width={720} title={`回访：${fundName}`} footer={null} {...deliberateClose}>
+    <Modal open width={720} title={`回访：${fundName}`} footer={null} {...deliberateClose}>
       <ApplicantFacts userId={userId} more={terms} />
       <Flex vertical gap={16}>
         <PagedTable

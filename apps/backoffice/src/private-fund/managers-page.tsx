@@ -12,6 +12,7 @@ import {
 import { Card, Form, Input, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn, FULL_WIDTH, HEADING } from '../ui/data-table';
 import { FormModal } from '../ui/form-modal';
 import { orUnknown } from '../ui/format';
 import { Page } from '../ui/page';
@@ -38,11 +39,11 @@ function EditProfile({ id, name, strategy, introduction }: PrivateManager): Reac
 }
 
 const columns: TableColumnsType<PrivateManager> = [
-  { title: '管理人', dataIndex: 'name', width: 160 },
+  { title: '管理人', ...HEADING, dataIndex: 'name', width: 160 },
   { title: '投资风格', dataIndex: 'strategy', width: 140, render: orUnknown },
-  { title: '简介', dataIndex: 'introduction', render: orUnknown },
+  { title: '简介', ...FULL_WIDTH, dataIndex: 'introduction', render: orUnknown },
   { title: '产品数', dataIndex: 'productCount', align: 'right', width: 90 },
-  { title: '操作', align: 'center', width: 100, render: (_, row) => <EditProfile {...row} /> },
+  actionsColumn(100, (row) => <EditProfile {...row} />),
 ];
 
 export default function ManagersPage(): ReactNode {

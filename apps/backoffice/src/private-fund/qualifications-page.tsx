@@ -3,16 +3,17 @@ import {
   listQualificationReviews,
 } from '@hecang/api-client/qualification-review';
 import {
-  APPLICATION_STATUSES,
   THRESHOLDS,
   type ReviewedApplication,
 } from '@hecang/domain/private-fund/application.schema';
-import { Button, Card, Segmented, type TableColumnsType } from 'antd';
+import { Button, Card, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
-import { Noted } from '../market/noted';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn } from '../ui/data-table';
+import { Choice, Filters } from '../ui/filters';
 import { orUnknown, timeText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
+import { Noted } from '../ui/noted';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { ReviewDialog } from './review-dialog';
@@ -20,7 +21,6 @@ import { ReviewDialog } from './review-dialog';
 type Status = ReviewedApplication['status'];
 
 const STATUS_NAMES = { pending: '待审核', approved: '已通过', rejected: '已驳回' };
-const OPTIONS = APPLICATION_STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] }));
 
 const columnsFor = (
   status: Status,
@@ -38,16 +38,11 @@ const columnsFor = (
     ),
   },
   { title: '原因', dataIndex: 'reason', width: 260, hidden: status !== 'rejected' },
-  {
-    title: '操作',
-    align: 'center',
-    width: 100,
-    render: (_, row) => (
-      <Button {...ROW_BUTTON} onClick={() => open(row)}>
-        {status === 'pending' ? '审核' : '查看材料'}
-      </Button>
-    ),
-  },
+  actionsColumn(100, (row) => (
+    <Button {...ROW_BUTTON} onClick={() => open(row)}>
+      {status === 'pending' ? '审核' : '查看材料'}
+    </Button>
+  )),
 ];
 
 export default function QualificationsPage(): ReactNode {
@@ -57,9 +52,11 @@ export default function QualificationsPage(): ReactNode {
     <Page
       title="私募认证"
       hint="审核合格投资者申请，核对材料上的姓名、金额和印章。每次查看材料都会记入审计日志。"
-      actions={<Segmented options={OPTIONS} value={status} onChange={setStatus} />}
     >
       <Card>
+        <Filters>
+          <Choice label="申请状态" names={STATUS_NAMES} value={status} onChange={setStatus} />
+        </Filters>
         <PagedTable
           queryKey={getListQualificationReviewsQueryKey({ status })}
           load={(cursor) => listQualificationReviews({ status, cursor })}

@@ -61,7 +61,6 @@ export function ReviewDialog(props: Props): ReactNode {
   return (
     <Modal
       open
-      centered
       width={720}
       title={`认证申请 ${id}`}
       footer={status === 'pending' ? <Verdicts {...props} /> : null}

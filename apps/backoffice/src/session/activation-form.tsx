@@ -7,6 +7,7 @@ import {
 } from '@hecang/domain/staff/staff.schema';
 import { Flex, Form, Input, QRCode, Typography } from 'antd';
 import { useState, type ReactNode } from 'react';
+import { QR_COLORS } from '../shell/theme';
 import { SchemaForm } from '../ui/schema-form';
 import { NewPasswordFields, TotpField } from './credential-fields';
 
@@ -24,7 +25,7 @@ function CredentialsForm({
       block
     >
       <Flex vertical align="center" gap={8} style={{ marginBottom: 16 }}>
-        <QRCode value={uri} type="svg" size={176} aria-label="验证器二维码" />
+        <QRCode value={uri} type="svg" size={176} aria-label="验证器二维码" {...QR_COLORS} />
         <Typography.Text>你的账号是 {username}。请用验证器扫码，或输入密钥：</Typography.Text>
         <Typography.Text code copyable>
           {secret}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Brand } from '../shell/brand';
 import { BRAND } from '../shell/theme';
 import { SchemaForm } from '../ui/schema-form';
+import { useIsPhone } from '../ui/use-media';
 import { ActivationForm } from './activation-form';
 import { TotpField } from './credential-fields';
 
@@ -26,17 +27,18 @@ function SignInForm(): ReactNode {
 
 export function SignInPage({ otherSignIn }: { otherSignIn: ReactNode }): ReactNode {
   const [activating, setActivating] = useState(false);
+  const isPhone = useIsPhone();
   return (
     <Flex
       component="main"
       align="center"
       justify="center"
-      style={{ minHeight: '100vh', padding: 16, background }}
+      style={{ minHeight: '100dvh', padding: 16, background }}
     >
-      <Card variant="borderless" style={{ width: 420, padding: 8 }}>
+      <Card variant="borderless" style={{ width: 420, minWidth: 0, padding: 8 }}>
         <Flex vertical gap={20}>
           <Brand />
-          <ConfigProvider componentSize="large">
+          <ConfigProvider componentSize={isPhone ? undefined : 'large'}>
             {activating ? <ActivationForm /> : <SignInForm />}
           </ConfigProvider>
           <Button type="link" onClick={() => setActivating(!activating)}>

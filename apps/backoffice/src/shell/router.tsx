@@ -1,25 +1,15 @@
-import { Button, Result, Skeleton } from 'antd';
+import { Skeleton } from 'antd';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { createBrowserRouter, Navigate, type DataRouter, type RouteObject } from 'react-router';
 import { PAGES } from '../pages';
+import { SessionGate } from '../session/session-gate';
 import { useHasRole } from '../session/signed-in-staff';
+import { crashed, forbidden, notFound } from './dead-ends';
 import { OfficeLayout } from './office-layout';
 import type { OfficePage } from './office-page';
 
-const homeButton = <Button href={import.meta.env.BASE_URL}>返回首页</Button>;
-
-const crashed = (
-  <Result
-    status="warning"
-    title="页面出错了"
-    subTitle="请刷新重试。如果仍然出错，请联系管理员。"
-    extra={<Button onClick={() => location.reload()}>刷新页面</Button>}
-  />
-);
-
 function PageGate({ page, children }: { page: OfficePage; children: ReactNode }): ReactNode {
-  if (!useHasRole(...page.roles))
-    return <Result title="你的角色不能查看此页面" extra={homeButton} />;
+  if (!useHasRole(...page.roles)) return forbidden;
   return (
     <Suspense fallback={<Skeleton active />}>
       <title>{`${page.title} · 禾仓基金运营后台`}</title>
@@ -38,13 +28,18 @@ function routeOf(page: OfficePage): RouteObject {
   return { path: page.path, element, errorElement: crashed };
 }
 
-export function createOfficeRouter(): DataRouter {
+export function createOfficeRouter(otherSignIn: ReactNode): DataRouter {
   const children = [
     { index: true, element: <Navigate to="today" replace /> },
     ...PAGES.map(routeOf),
-    { path: '*', element: <Result title="页面不存在" extra={homeButton} /> },
+    { path: '*', element: notFound },
   ];
-  return createBrowserRouter([{ element: <OfficeLayout />, errorElement: crashed, children }], {
+  const element = (
+    <SessionGate otherSignIn={otherSignIn}>
+      <OfficeLayout />
+    </SessionGate>
+  );
+  return createBrowserRouter([{ element, errorElement: crashed, children }], {
     basename: import.meta.env.BASE_URL,
   });
 }

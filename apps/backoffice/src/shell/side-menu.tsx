@@ -12,7 +12,7 @@ function useMenuPages(): OfficePage[] {
   return PAGES.filter((page) => page.group && isAllowed(roles, page.roles));
 }
 
-export function SideMenu(): ReactNode {
+export function SideMenu({ onChoose }: { onChoose?: () => void }): ReactNode {
   const pages = useMenuPages();
   const section = useLocation().pathname.split('/').slice(1, 2);
   const queues = useWorkQueues().data ?? [];
@@ -33,7 +33,13 @@ export function SideMenu(): ReactNode {
   const items = groups.filter(({ children }) => children.length > 0);
   return (
     <nav aria-label="主菜单">
-      <Menu mode="inline" inlineIndent={16} selectedKeys={section} items={items} />
+      <Menu
+        mode="inline"
+        inlineIndent={16}
+        selectedKeys={section}
+        items={items}
+        onClick={onChoose}
+      />
     </nav>
   );
 }

@@ -19,17 +19,18 @@ function badgeOf({ startedAt, finishedAt, failedStep }: DayRunState): BadgeProps
 }
 
 export function DayRunsCard({ now, runs }: Pick<Overview, 'now' | 'runs'>): ReactNode {
-  const extra = runs.some((run) => run.failedStep || !run.startedAt) ? (
+  const extra = runs.some((run) => run.failedStep || !run.startedAt) && (
     <ActionButton type="primary" done="批处理已完成" action={() => runDueNow({ timeout: 0 })}>
       立即执行
     </ActionButton>
-  ) : (
-    <Typography.Text type="secondary">业务时间 {timeText(now)}</Typography.Text>
   );
   return (
-    <Card title="每日批处理" extra={extra} style={{ flex: 1, minWidth: 0 }}>
+    <Card title="每日批处理" extra={extra}>
       <Flex vertical gap={12}>
-        {runs.length === 0 && <Typography.Text type="secondary">还没有执行过</Typography.Text>}
+        <Typography.Text type="secondary">
+          业务时间 {timeText(now)}
+          {runs.length === 0 && '，还没有执行过'}
+        </Typography.Text>
         {runs.map((run) => (
           <Flex key={run.kind + run.date} wrap justify="space-between">
             <span>

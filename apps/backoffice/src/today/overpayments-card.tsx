@@ -5,14 +5,16 @@ import {
 } from '@hecang/api-client/overview';
 import { withThousands } from '@hecang/domain/number/decimal';
 import type { Overpayment } from '@hecang/domain/staff/overview.schema';
-import { Card, Typography, type TableColumnsType } from 'antd';
+import type { TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn } from '../ui/data-table';
 import { moneyText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { PagedTable } from '../ui/paged-table';
 import { ReasonDialog } from '../ui/reason-dialog';
 import { REFRESH_MS } from './use-work-queues';
+import { WorkCard } from './work-card';
 
 const columns: TableColumnsType<Overpayment> = [
   { title: '客户号', render: (_, { userId }) => <InvestorLink id={userId} /> },
@@ -21,27 +23,20 @@ const columns: TableColumnsType<Overpayment> = [
   { title: '折算日', dataIndex: 'splitDate' },
   { title: '多卖份额', align: 'right', render: (_, { units }) => withThousands(units) },
   { title: '多付金额', dataIndex: 'amount', align: 'right', render: moneyText },
-  {
-    title: '操作',
-    width: 120,
-    render: (_, { id }) => (
-      <ReasonDialog
-        label="了结"
-        button={ROW_BUTTON}
-        done="已了结"
-        consequence="请写明款项已追回还是已核销。了结只记入审计日志，不会改动投资者的账户。"
-        onSubmit={(reason) => closeOverpayment(id, reason)}
-      />
-    ),
-  },
+  actionsColumn(120, ({ id }) => (
+    <ReasonDialog
+      label="了结"
+      button={ROW_BUTTON}
+      done="已了结"
+      consequence="请写明款项已追回还是已核销。了结只记入审计日志，不会改动投资者的账户。"
+      onSubmit={(reason) => closeOverpayment(id, reason)}
+    />
+  )),
 ];
 
 export function OverpaymentsCard(): ReactNode {
-  const note = (
-    <Typography.Text type="secondary">份额折算补录前已经卖出，剩余份额不够抵扣</Typography.Text>
-  );
   return (
-    <Card title="多付的赎回款" extra={note}>
+    <WorkCard title="多付的赎回款" note="份额折算补录前已经卖出，剩余份额不够抵扣。">
       <PagedTable
         queryKey={getListOverpaymentsQueryKey()}
         load={(cursor) => listOverpayments({ cursor })}
@@ -49,6 +44,6 @@ export function OverpaymentsCard(): ReactNode {
         columns={columns}
         empty="没有多付的赎回款"
       />
-    </Card>
+    </WorkCard>
   );
 }

@@ -1,8 +1,9 @@
 import { reconcileNow } from '@hecang/api-client/overview';
 import type { Reconciliation } from '@hecang/domain/staff/overview.schema';
-import { Alert, Card, Table, type AlertProps, type TableColumnsType } from 'antd';
+import { Alert, Card, type AlertProps, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../ui/action-button';
+import { DataTable } from '../ui/data-table';
 import { timeText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { subjectText } from './glossary';
@@ -42,10 +43,10 @@ export function ReconciliationCard({ latest }: { latest: Reconciliation | null }
     </ActionButton>
   );
   return (
-    <Card title="对账" extra={extra} style={{ flex: 1, minWidth: 0 }}>
+    <Card title="对账" extra={extra}>
       <Alert showIcon {...verdictOf(latest)} />
       {latest && latest.differenceCount > 0 && (
-        <Table
+        <DataTable
           rowKey={({ userId, subject }) => userId + subject}
           size="small"
           style={{ marginTop: 16 }}

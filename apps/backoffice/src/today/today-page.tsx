@@ -1,5 +1,5 @@
 import type { WorkQueue } from '@hecang/domain/staff/overview.schema';
-import { Card, Flex, Statistic, theme } from 'antd';
+import { Card, Flex, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useHasRole, useSignedInStaff } from '../session/signed-in-staff';
@@ -8,17 +8,22 @@ import { Page } from '../ui/page';
 import { Operations } from './operations';
 import { useWorkQueues } from './use-work-queues';
 
-const grid = { display: 'grid', gap: 16, gridTemplateColumns: 'repeat(4, 1fr)' };
+const TILE = {
+  root: { height: '100%' },
+  body: { height: '100%', paddingBlock: 14, display: 'grid', alignContent: 'space-between' },
+};
 
 function QueueCard({ title, count, page }: WorkQueue): ReactNode {
-  const { token } = theme.useToken();
-  const content = { fontWeight: 600, color: count > 0 ? token.colorError : token.colorText };
+  const hasPage = count > 0 && page !== 'today';
   return (
-    <Card styles={{ body: { paddingBlock: 16 } }}>
-      <Flex align="end" justify="space-between">
-        <Statistic title={title} value={count} styles={{ content }} />
-        {count > 0 && page !== 'today' && (
-          <Link to={`/${page}`} aria-label={`去处理 ${title}`}>
+    <Card hoverable={hasPage} styles={TILE}>
+      <Typography.Text type="secondary">{title}</Typography.Text>
+      <Flex align="baseline" justify="space-between">
+        <Typography.Text strong type={count > 0 ? 'danger' : undefined} style={{ fontSize: 22 }}>
+          {count}
+        </Typography.Text>
+        {hasPage && (
+          <Link className="whole-card" to={`/${page}`} aria-label={`去处理 ${title}`}>
             去处理
           </Link>
         )}
@@ -36,7 +41,7 @@ export default function TodayPage(): ReactNode {
     <Page title="今日" hint={`${name}，你好。${queues.data ? summary : ''}`}>
       <Loaded query={queues}>
         {(items) => (
-          <div style={grid}>
+          <div className="tiles">
             {items.map((queue) => (
               <QueueCard key={queue.title} {...queue} />
             ))}

@@ -4,13 +4,15 @@ import {
   listUnknownTransfers,
 } from '@hecang/api-client/overview';
 import type { UnknownTransfer } from '@hecang/domain/staff/overview.schema';
-import { Card, Typography, type TableColumnsType } from 'antd';
+import { Typography, type TableColumnsType } from 'antd';
 import type { ReactNode } from 'react';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
+import { actionsColumn } from '../ui/data-table';
 import { moneyText, timeText } from '../ui/format';
 import { InvestorLink } from '../ui/investor-link';
 import { PagedTable } from '../ui/paged-table';
 import { REFRESH_MS } from './use-work-queues';
+import { WorkCard } from './work-card';
 
 const DIRECTIONS = { debit: '扣款', credit: '付款' };
 
@@ -24,23 +26,16 @@ const columns: TableColumnsType<UnknownTransfer> = [
     render: (_, { reference }) => <Typography.Text copyable>{reference}</Typography.Text>,
   },
   { title: '已尝试', width: 64, render: (_, { attempts }) => `${attempts} 次` },
-  {
-    title: '操作',
-    width: 120,
-    render: (_, { id }) => (
-      <ActionButton {...ROW_BUTTON} done="已向银行查询" action={() => chaseTransfer(id)}>
-        向银行查询
-      </ActionButton>
-    ),
-  },
+  actionsColumn(120, ({ id }) => (
+    <ActionButton {...ROW_BUTTON} done="已向银行查询" action={() => chaseTransfer(id)}>
+      向银行查询
+    </ActionButton>
+  )),
 ];
 
 export function TransfersCard(): ReactNode {
-  const note = (
-    <Typography.Text type="secondary">系统按原参考号持续查询，不会重复扣款或付款</Typography.Text>
-  );
   return (
-    <Card title="结果未知的转账" extra={note}>
+    <WorkCard title="结果未知的转账" note="系统按原参考号持续查询，不会重复扣款或付款。">
       <PagedTable
         queryKey={getListUnknownTransfersQueryKey()}
         load={(cursor) => listUnknownTransfers({ cursor })}
@@ -48,6 +43,6 @@ export function TransfersCard(): ReactNode {
         columns={columns}
         empty="每笔转账都已有结果"
       />
-    </Card>
+    </WorkCard>
   );
 }

@@ -42,7 +42,6 @@ function Dialog<Body, Fields extends object>({
       title={title}
       width={width}
       footer={null}
-      styles={{ body: { paddingTop: 8 } }}
       onCancel={dismiss}
       afterClose={onClose}
     >

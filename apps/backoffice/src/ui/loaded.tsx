@@ -1,4 +1,5 @@
 import { Button, Result, Skeleton } from 'antd';
+import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { failureText } from './format';
 
@@ -11,7 +12,8 @@ interface Query {
 export function LoadFailure({ query }: { query: Query }): ReactNode {
   return (
     <Result
-      status="warning"
+      icon={<TriangleAlert size={36} strokeWidth={1.5} color="var(--ant-color-warning)" />}
+      styles={{ root: { padding: '32px 0' }, icon: { marginBottom: 8 } }}
       subTitle={failureText(query.error)}
       extra={<Button onClick={() => query.refetch()}>重试</Button>}
     />

@@ -11,13 +11,13 @@ interface Props {
 
 export function Page({ title, hint, actions, children }: Props): ReactNode {
   return (
-    <Flex vertical gap={16}>
-      <Flex align="center" justify="space-between" gap={16}>
-        <Flex vertical gap={2}>
+    <Flex vertical gap={16} style={{ minHeight: '100%' }}>
+      <Flex vertical gap={4}>
+        <Flex wrap align="center" justify="space-between" gap={8} className="page-title">
           <Typography.Title style={{ margin: 0, fontSize: 22 }}>{title}</Typography.Title>
-          {hint && <Typography.Text type="secondary">{hint}</Typography.Text>}
+          <Flex gap={8}>{actions}</Flex>
         </Flex>
-        <Flex gap={8}>{actions}</Flex>
+        {hint && <Typography.Text type="secondary">{hint}</Typography.Text>}
       </Flex>
       {children}
     </Flex>

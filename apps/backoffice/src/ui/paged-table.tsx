@@ -1,19 +1,19 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { Button, Empty, Flex, Table, Typography, type TableProps } from 'antd';
+import { Button, Flex, Skeleton, Typography } from 'antd';
 import { useState, type ReactNode } from 'react';
+import { DataTable, type DataTableProps } from './data-table';
 import { LoadFailure } from './loaded';
 
-interface Props<Row> extends Omit<TableProps<Row>, 'dataSource' | 'pagination' | 'loading'> {
+interface Props<Row> extends Omit<DataTableProps<Row>, 'dataSource' | 'pagination' | 'loading'> {
   /** The generated key of the list, with its filters. A new key starts again from page one. */
   queryKey: QueryKey;
   load: (cursor: string | undefined) => Promise<Page<Row>>;
-  empty: string;
   refetchInterval?: number;
 }
 
 function Pages<Row extends object>(props: Props<Row>): ReactNode {
-  const { queryKey, load, empty, refetchInterval, ...table } = props;
+  const { queryKey, load, refetchInterval, ...table } = props;
   const [cursors, setCursors] = useState<string[]>([]);
   const cursor = cursors.at(-1);
   const query = useQuery({
@@ -23,23 +23,13 @@ function Pages<Row extends object>(props: Props<Row>): ReactNode {
     refetchInterval,
   });
   if (query.isError) return <LoadFailure query={query} />;
+  if (query.isPending) return <Skeleton active />;
 
-  const loading = query.isPending || query.isPlaceholderData;
-  const next = query.data?.nextCursor;
-  const emptyText = (
-    <Empty image={Empty.PRESENTED_IMAGE_SIMPLE} description={loading ? '加载中' : empty} />
-  );
+  const loading = query.isPlaceholderData;
+  const next = query.data.nextCursor;
   return (
     <Flex vertical gap={16}>
-      <Table<Row>
-        rowKey="id"
-        size="middle"
-        locale={{ emptyText }}
-        {...table}
-        dataSource={query.data?.items}
-        loading={loading}
-        pagination={false}
-      />
+      <DataTable<Row> {...table} dataSource={query.data.items} loading={loading} />
       {(cursor || next) && (
         <Flex align="center" justify="end" gap={12}>
           <Button disabled={loading || !cursor} onClick={() => setCursors(cursors.slice(0, -1))}>

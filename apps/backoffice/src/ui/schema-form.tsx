@@ -34,6 +34,8 @@ function placeFaults(form: FormInstance, faults: Faults): string | undefined {
       return { name, errors: fault ? [fault.message] : [] };
     }),
   );
+  const first = fields.find(({ path }) => faults.some((fault) => fault.path === path));
+  if (first) form.scrollToField(first.name, { block: 'center' });
   return faults.find((fault) => fields.every(({ path }) => path !== fault.path))?.message;
 }
 

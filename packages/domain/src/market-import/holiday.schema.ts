@@ -4,6 +4,7 @@ import { closureSchema, dateSchema } from '../calendar/calendar.schema';
 
 const MAX_HOLIDAY_DAYS = 31;
 const MAX_NAME_LENGTH = 30;
+const NO_DATE = '请选择日期';
 
 export const holidaySchema = z.object({
   name: z
@@ -12,7 +13,7 @@ export const holidaySchema = z.object({
     .min(1, '请填写名称')
     .max(MAX_NAME_LENGTH, `名称最多 ${MAX_NAME_LENGTH} 个字`),
   days: z
-    .object({ first: dateSchema, last: dateSchema }, '请选择日期')
+    .object({ first: z.iso.date(NO_DATE), last: z.iso.date(NO_DATE) }, NO_DATE)
     .refine(({ first, last }) => first <= last, '结束日期不能早于开始日期')
     .refine(
       ({ first, last }) => daysBetween(first, last) < MAX_HOLIDAY_DAYS,

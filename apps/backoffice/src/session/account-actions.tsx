@@ -1,22 +1,28 @@
 import { changeStaffPassword, signOutStaff } from '@hecang/api-client/staff-session';
-import { ROLE_NAMES } from '@hecang/domain/staff/role.rules';
 import { passwordChangeSchema } from '@hecang/domain/staff/staff.schema';
-import { Flex, Form, Input, Tag, Typography } from 'antd';
+import { Flex, Form, Input, type ButtonProps } from 'antd';
+import { KeyRound, LogOut, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../ui/action-button';
 import { FormModal } from '../ui/form-modal';
+import { useIsPhone } from '../ui/use-media';
 import { NewPasswordFields } from './credential-fields';
-import { useSignedInStaff } from './signed-in-staff';
 
-export function AccountMenu(): ReactNode {
-  const { name, roles } = useSignedInStaff();
+const ICON_ONLY = { root: { paddingInline: 13 }, content: { display: 'none' } };
+
+export function AccountActions(): ReactNode {
+  const isPhone = useIsPhone();
+  const buttonOf = (label: string, Icon: LucideIcon): ButtonProps => ({
+    type: 'text',
+    'aria-label': label,
+    icon: <Icon size={16} />,
+    styles: isPhone ? ICON_ONLY : undefined,
+  });
   return (
-    <Flex align="center" gap={8}>
-      <Typography.Text strong>{name}</Typography.Text>
-      <Tag color="processing">{roles.map((role) => ROLE_NAMES[role]).join(' · ')}</Tag>
+    <Flex>
       <FormModal
         label="修改密码"
-        button={{ type: 'text' }}
+        button={buttonOf('修改密码', KeyRound)}
         schema={passwordChangeSchema}
         onSubmit={changeStaffPassword}
         done="密码已修改，其他设备已退出"
@@ -27,7 +33,7 @@ export function AccountMenu(): ReactNode {
         <NewPasswordFields name="newPassword" />
       </FormModal>
       <ActionButton
-        type="text"
+        {...buttonOf('退出登录', LogOut)}
         action={() => signOutStaff().then(() => location.assign(import.meta.env.BASE_URL))}
       >
         退出登录
