@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 const MAILS_KEPT = 100;
 
-export interface CaughtMail {
+interface CaughtMail {
   id: number;
   to: string;
   subject: string;

@@ -24,7 +24,7 @@ export const refuse = (status, code, detail) => async () => ({
   }),
 });
 
-export const answer = async ({ route }) =>
+const answer = async ({ route }) =>
   route in CANNED_REPLIES
     ? { status: 200, data: JSON.parse(JSON.stringify(CANNED_REPLIES[route])) }
     : refuse(404, 'NOT_FOUND', '未找到该内容')();

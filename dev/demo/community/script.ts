@@ -1,7 +1,7 @@
 import type { Report } from '@hecang/domain/community/post.schema';
 
 /** `by` is a nickname. `to` is the place of the reply answered, when it is not the opening post. */
-export type Line = [by: string, text: string, to?: number];
+type Line = [by: string, text: string, to?: number];
 
 export interface DemoThread {
   boardId: string;

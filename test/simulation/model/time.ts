@@ -2,7 +2,7 @@
 export const HOUR = 3_600;
 export const DAY = 24 * HOUR;
 
-export const dayFrom = (date) => Date.parse(date) / 1_000 / DAY;
+const dayFrom = (date) => Date.parse(date) / 1_000 / DAY;
 export const timeText = (time) => new Date(time * 1_000).toISOString().slice(0, 19);
 export const dateText = (day) => timeText(day * DAY).slice(0, 10);
 export const dayOf = (time) => Math.floor(time / DAY);

@@ -5,7 +5,7 @@ import type { Decimal } from '@hecang/domain/number/decimal';
  * An investor's money is spendable `cash`, cash `frozen` for an order, in `transit` between a bank
  * card and a product, or on `deposit`.
  */
-export type InvestorAccount = 'cash' | 'frozen' | 'transit' | 'deposit';
+type InvestorAccount = 'cash' | 'frozen' | 'transit' | 'deposit';
 type HouseAccount = 'bank' | 'funds' | 'fees' | 'income';
 export type LedgerAccount = InvestorAccount | HouseAccount;
 

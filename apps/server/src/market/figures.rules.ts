@@ -27,7 +27,7 @@ export interface Performance {
   volatility: number | null;
 }
 
-export interface FundFigures extends Performance {
+interface FundFigures extends Performance {
   ranks: (number | null)[];
   rating: number;
 }

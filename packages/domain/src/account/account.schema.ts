@@ -28,7 +28,7 @@ export type User = z.infer<typeof userSchema>;
 export const signInReplySchema = tokensSchema.extend({ user: userSchema }).meta({ id: 'SignIn' });
 export type SignInReply = z.infer<typeof signInReplySchema>;
 
-export const answersSchema = z
+const answersSchema = z
   .array(z.int().min(0).max(4))
   .length(QUESTION_COUNT, `请回答全部 ${QUESTION_COUNT} 道题`);
 

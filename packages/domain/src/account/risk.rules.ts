@@ -4,7 +4,7 @@ export const RISK_LEVELS = ['R1', 'R2', 'R3', 'R4', 'R5'] as const;
 export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 export const QUESTION_COUNT = 10;
-export const ASSESSMENT_VALID_DAYS = 365;
+const ASSESSMENT_VALID_DAYS = 365;
 const REMINDER_DAYS = 30;
 const POINTS_PER_LEVEL = 8;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../api/page.schema';
 import { postSchema, reportSchema } from './post.schema';
 
-export const MODERATION_QUEUES = ['hidden', 'reported', 'visible', 'removed'] as const;
+const MODERATION_QUEUES = ['hidden', 'reported', 'visible', 'removed'] as const;
 export type ModerationQueue = (typeof MODERATION_QUEUES)[number];
 
 export const moderationQuerySchema = pageQuerySchema.extend({

@@ -5,7 +5,7 @@ import { amountSchema, decimalSchema } from '../number/decimal.schema';
 import { buyTermSchema } from './deposit.schema';
 import { annualRateSchema, areDistinct } from './term-rate.schema';
 
-export const FIXED_INCOME_DAYS = { min: 7, max: 1825 };
+const FIXED_INCOME_DAYS = { min: 7, max: 1825 };
 const OUT_OF_RANGE = `期限须为 ${FIXED_INCOME_DAYS.min} 至 ${FIXED_INCOME_DAYS.max} 天的整数`;
 
 const termDaysSchema = z

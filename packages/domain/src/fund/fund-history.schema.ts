@@ -4,7 +4,7 @@ import { decimalSchema, figureSchema } from '../number/decimal.schema';
 import { fundDetailSchema } from './fund.schema';
 import { indexNameSchema } from './quote.schema';
 
-export const distributionSchema = z.object({
+const distributionSchema = z.object({
   date: dateSchema,
   cashPerUnit: decimalSchema,
   splitRatio: decimalSchema,
@@ -47,7 +47,7 @@ export const fundComparisonSchema = z
   .meta({ id: 'FundComparison' });
 export type FundComparison = z.infer<typeof fundComparisonSchema>;
 
-export const indexCloseSchema = z.object({ date: dateSchema, close: decimalSchema });
+const indexCloseSchema = z.object({ date: dateSchema, close: decimalSchema });
 export type IndexClose = z.infer<typeof indexCloseSchema>;
 
 export const indexChartSchema = z

@@ -19,7 +19,7 @@ export const FUND_STATUSES = ['open', 'suspended', 'closed'] as const;
 export const fundCodeSchema = z.string('请提供基金代码').regex(/^\d{6}$/, '基金代码为 6 位数字');
 
 /** A rate applies from `fromDays` held until the next step. The first step is from 0. */
-export const ladderSchema = z.array(z.object({ fromDays: z.number(), rate: decimalSchema }));
+const ladderSchema = z.array(z.object({ fromDays: z.number(), rate: decimalSchema }));
 export type Ladder = z.infer<typeof ladderSchema>;
 
 /** All that pricing and dating a trade needs to know about a fund. */

@@ -36,7 +36,7 @@ export const fundPageSchema = pageSchema(fundSchema)
   .meta({ id: 'FundPage' });
 export type FundPage = z.infer<typeof fundPageSchema>;
 
-export const topHoldingSchema = z.object({
+const topHoldingSchema = z.object({
   securityCode: z.string(),
   securityName: z.string(),
   weight: decimalSchema,

@@ -28,7 +28,6 @@ export type ProfitsQuery = z.infer<typeof profitsQuerySchema>;
 const datedProfitSchema = z
   .object({ date: dateSchema, profit: decimalSchema })
   .meta({ id: 'DatedProfit' });
-export type DatedProfit = z.infer<typeof datedProfitSchema>;
 
 export const profitsSchema = pageSchema(datedProfitSchema).extend({
   total: decimalSchema,

@@ -2,7 +2,7 @@ import { addDays, addMonths, weekdayOf, type BusinessDate } from '../calendar/bu
 import { unlessUnpublished, type TradingCalendar } from '../calendar/trading-calendar';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'daily'] as const;
-export type Frequency = (typeof FREQUENCIES)[number];
+type Frequency = (typeof FREQUENCIES)[number];
 
 /** Friday, and the last day that every month has. */
 export const LAST_DAYS = { weekly: 5, monthly: 28 };

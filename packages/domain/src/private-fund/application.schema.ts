@@ -18,7 +18,7 @@ export type ProofType = (typeof PROOF_TYPES)[number];
 /** The text fields that go with the proof file. */
 export const applicationFieldsSchema = z.object({ basis: z.enum(BASES, '请选择认证方式') });
 
-export const APPLICATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
+const APPLICATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
 
 export const applicationSchema = z
   .object({

@@ -6,7 +6,7 @@ import { instantSchema } from '../calendar/calendar.schema';
 import { fundCodeSchema } from '../fund/fund-terms.schema';
 import { amountSchema, decimalSchema } from '../number/decimal.schema';
 
-export const SUBSCRIPTION_STATUSES = [
+const SUBSCRIPTION_STATUSES = [
   'cooling',
   'awaitingCall',
   'ordered',

@@ -12,7 +12,7 @@ export const workQueueSchema = z
   .meta({ id: 'WorkQueue' });
 export type WorkQueue = z.infer<typeof workQueueSchema>;
 
-export const reconciliationSchema = z
+const reconciliationSchema = z
   .object({
     ranAt: instantSchema,
     differenceCount: z.number(),

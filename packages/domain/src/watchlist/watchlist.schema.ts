@@ -6,7 +6,7 @@ import { fundCodeSchema } from '../fund/fund-terms.schema';
 
 const MAX_EDITS = 4 * MAX_WATCHED;
 
-export const watchEditSchema = z.object({
+const watchEditSchema = z.object({
   fundCode: fundCodeSchema,
   position: z.int('位置须为整数').min(-MAX_POSITION).max(MAX_POSITION),
   updatedAt: z.iso.datetime({ offset: true, error: '时间须为带时区的 ISO 8601 格式' }).max(40),
