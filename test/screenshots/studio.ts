@@ -1,15 +1,12 @@
 import { test as base } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { forkHost } from '../journeys/support/fork-host';
-import { officeOn } from '../journeys/support/office';
 import { phoneOn } from '../journeys/support/phone';
 import { cameraOn } from './camera';
 
 // A service worker would answer before the calls that are held back could be seen.
 export const DEVICE = { locale: 'zh-CN', reducedMotion: 'reduce', serviceWorkers: 'block' };
 export const APP = { folder: 'app', widths: [390, 320, 1280], schemes: ['light', 'dark'] };
-/** The back office is for a desk, and has one theme. */
-export const OFFICE = { folder: 'office', widths: [1280], schemes: ['light'] };
 
 async function storedSession(url, login) {
   const reply = await fetch(`${url}/dev/sign-in`, {
@@ -51,17 +48,6 @@ export const test = base.extend({
     async ({ browser, url, findings }, provide) => {
       const phones = {};
       await provide((login) => (phones[login] ??= newPhone({ browser, url, findings }, login)));
-    },
-    { scope: 'worker' },
-  ],
-  administrator: [
-    async ({ browser, url, findings }, provide) => {
-      const context = await browser.newContext(DEVICE);
-      const page = await context.newPage();
-      await page.setViewportSize({ width: 1280, height: 800 });
-      const office = officeOn(page, { url });
-      await office.openAs('administrator');
-      await provide({ ...office, camera: cameraOn(page, { ...OFFICE, findings }) });
     },
     { scope: 'worker' },
   ],
