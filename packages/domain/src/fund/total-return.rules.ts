@@ -22,7 +22,7 @@ export function toFraction(value: number): Decimal {
 }
 
 /** What 1 grows to with dividends reinvested. A distribution counts at the first NAV since it. */
-export function totalReturnSeries(
+function totalReturnSeries(
   navs: readonly Point[],
   distributions: readonly Distribution[],
 ): Point[] {
