@@ -65,7 +65,7 @@ export default function InvestorPage(): ReactNode {
       hint={found ? `客户号 ${id} · 昵称 ${found.nickname}` : `客户号 ${id}`}
       actions={found && <InvestorActions {...found} />}
     >
-      <Loaded query={query}>
+      <Loaded framed query={query}>
         {(investor) => (
           <>
             <InvestorAlerts {...investor} />

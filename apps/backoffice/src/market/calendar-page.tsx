@@ -73,7 +73,9 @@ export default function CalendarPage(): ReactNode {
       hint="周末和休市日不交易。某一年只要有一个休市日，就视为全年已排定，所以新一年的安排请一次录完。"
       actions={table.data && <AddHoliday today={table.data.today} />}
     >
-      <Loaded query={table}>{(data) => <Year {...data} />}</Loaded>
+      <Loaded framed query={table}>
+        {(data) => <Year {...data} />}
+      </Loaded>
     </Page>
   );
 }

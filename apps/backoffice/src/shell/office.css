@@ -23,7 +23,7 @@ body {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(4, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(184px, 1fr));
   gap: 16px;
 }
 
@@ -87,6 +87,10 @@ body {
 @media (width >= 768px) {
   .data-table.roomy table {
     min-width: 860px;
+  }
+
+  .data-table .heading {
+    min-width: 12em;
   }
 
   /* Lines up with the text of the column's buttons. */

@@ -13,7 +13,7 @@ import { REFRESH_MS } from './use-work-queues';
 
 export function Operations(): ReactNode {
   return (
-    <Loaded query={useGetOperationsOverview({ query: { refetchInterval: REFRESH_MS } })}>
+    <Loaded framed query={useGetOperationsOverview({ query: { refetchInterval: REFRESH_MS } })}>
       {({ now, runs, reconciliation, awaitedNavs, awaitedIncomes, calendarEndsOn }) => (
         <>
           {calendarEndsOn && (

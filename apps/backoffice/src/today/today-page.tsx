@@ -39,7 +39,7 @@ export default function TodayPage(): ReactNode {
   const { name } = useSignedInStaff();
   return (
     <Page title="今日" hint={`${name}，你好。${queues.data ? summary : ''}`}>
-      <Loaded query={queues}>
+      <Loaded framed query={queues}>
         {(items) => (
           <div className="tiles">
             {items.map((queue) => (
@@ -48,7 +48,7 @@ export default function TodayPage(): ReactNode {
           </div>
         )}
       </Loaded>
-      {useHasRole('operations') && <Operations />}
+      {useHasRole('operations') && queues.data && <Operations />}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Result, Skeleton } from 'antd';
+import { Button, Card, Result, Skeleton } from 'antd';
 import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { failureText } from './format';
@@ -22,11 +22,14 @@ export function LoadFailure({ query }: { query: Query }): ReactNode {
 
 interface Props<Read extends Query> {
   query: Read;
+  /** For data that brings its own cards, so that the page is not bare without it. */
+  framed?: boolean;
   children: (data: NonNullable<Read['data']>) => ReactNode;
 }
 
 /** A skeleton, then the data, or the server's reason with a retry. */
-export function Loaded<Read extends Query>({ query, children }: Props<Read>): ReactNode {
+export function Loaded<Read extends Query>({ query, framed, children }: Props<Read>): ReactNode {
   if (query.data) return children(query.data);
-  return query.error ? <LoadFailure query={query} /> : <Skeleton active />;
+  const notice = query.error ? <LoadFailure query={query} /> : <Skeleton active />;
+  return framed ? <Card>{notice}</Card> : notice;
 }
