@@ -1,4 +1,4 @@
-import type { INestApplicationContext, Provider } from '@nestjs/common';
+import { ConsoleLogger, type INestApplicationContext, type Provider } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { Clock, systemClock } from './clock.port';
 import { DatabaseModule } from './database/database.module';
@@ -21,8 +21,9 @@ export async function runCommand(
     ];
     app = await NestFactory.createApplicationContext(
       HandedInModule.with([...handedIn, ...providers], [DatabaseModule]),
-      { logger: ['warn', 'error'], abortOnError: false },
+      { logger: false, abortOnError: false },
     );
+    app.useLogger(new ConsoleLogger({ logLevels: ['warn', 'error'] }));
     await work(app);
   } catch (error) {
     console.error(error instanceof Error && error.message ? error.message : error);
