@@ -19,6 +19,7 @@ const choose =
   (text) =>
   ({ page }) =>
     page.getByText(text, { exact: true }).first().click();
+const openStatuses = (office) => office.field('申请状态').click();
 
 async function searchForNobody(office) {
   await office.field('搜索投资者').fill('查无此人');
@@ -47,7 +48,7 @@ export const SCENES = {
   'qualifications-review': ['qualifications', '审核'],
   'qualifications-approve': ['qualifications', '审核', '通过认证'],
   'call-backs-call': ['call-backs', '回访'],
-  'call-backs-record': ['call-backs', choose('已下单'), '回访记录'],
+  'call-backs-record': ['call-backs', openStatuses, choose('已下单'), '回访记录'],
   'funds-edit': ['funds', '编辑', choose('单独设置')],
   'import-preview': ['import', upload(DOUBTFUL_NAVS)],
   'import-refused': ['import', upload('甲,乙\n1,2')],
