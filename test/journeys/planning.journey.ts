@@ -31,7 +31,7 @@ test('an investor who waits as suggested is reminded, and charged the lower rate
   await server.travelTo('2026-03-09 09:00');
   await phone.open('/notifications');
   await phone.tap(/赎回费率已降低/);
-  await expect(phone.field('卖出份额')).toHaveValue('1000.00');
+  await expect(phone.field('卖出份额')).toHaveValue('1,000.00');
   await submit(phone, '确认卖出');
   await expect(phone.text('卖出已提交')).toBeVisible();
 

@@ -3,7 +3,7 @@ export const alertTexts = {
   entry: '涨跌提醒',
   count: '已设 {{count}} 项',
   none: '还没有提醒',
-  noneHint: '在基金详情或持仓详情里点“涨跌提醒”，到了设定值会通知您',
+  noneHint: '在基金或持仓详情里点“涨跌提醒”\n到了设定值会通知您',
   findFund: '去看基金',
   latestNav: '最新净值 {{nav}}',
   firedOn: '{{day}}已提醒',

@@ -28,7 +28,7 @@ export const assetsTexts = {
     deposits: '我的理财',
     buying: '买入正在确认',
     empty: '还没有持有基金',
-    emptyHint: '先把闲钱放进活钱仓，每天有收益，买基金时可直接支付',
+    emptyHint: '先把闲钱放进活钱仓，每天有收益\n买基金时可直接支付',
     emptyAction: '去活钱仓',
   },
   holding: {

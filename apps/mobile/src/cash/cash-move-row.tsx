@@ -16,7 +16,7 @@ export function CashMoveRow({ move }: { move: CashMove }): ReactNode {
     <MoneyRow
       label={t(`kind.${move.kind}`)}
       hint={formatMoment(move.createdAt, today)}
-      amount={formatAmount(move.amount)}
+      amount={(move.kind === 'topUp' ? '+' : '-') + formatAmount(move.amount)}
       tone={move.status === 'failed' ? 'muted' : 'ink'}
       note={t(`moves.status.${move.status}`, { day: dayText(move.arrivalDate, today) })}
       onPress={() => navigation.navigate('CashMove', { id: move.id })}

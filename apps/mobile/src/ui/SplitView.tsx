@@ -1,6 +1,8 @@
+import Wheat from 'lucide-react-native/icons/wheat';
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWide } from '../theme/use-wide';
+import { Icon } from './Icon';
 
 /** True for a screen shown beside its list, which then needs no way back. */
 export const InDetailPane = createContext(false);
@@ -17,6 +19,12 @@ export function useReadingPane(topId: string | undefined): ReadingPane | undefin
   return useWide() ? { shownId: chosenId ?? topId, show } : undefined;
 }
 
+const IdlePane = (): ReactNode => (
+  <View className="m-4 flex-1 items-center justify-center rounded-2xl bg-card">
+    <Icon glyph={Wheat} tone="rule" size={96} />
+  </View>
+);
+
 /** A list screen, with a detail screen beside it where the window is wide enough. */
 export function SplitView({
   detail,
@@ -28,7 +36,7 @@ export function SplitView({
       <View className={wide ? '-mr-2 w-[44%]' : 'flex-1'}>{children}</View>
       {wide && (
         <View className="-ml-2 flex-1">
-          <InDetailPane value>{detail}</InDetailPane>
+          <InDetailPane value>{detail || <IdlePane />}</InDetailPane>
         </View>
       )}
     </View>

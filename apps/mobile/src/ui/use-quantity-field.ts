@@ -2,6 +2,7 @@ import type { Decimal } from '@hecang/domain/number/decimal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { grouped } from '../format/typed-amount';
 
 export interface QuantityField {
   /** For `AmountField`. */
@@ -24,7 +25,7 @@ export function useQuantityField(
   });
   const { control } = useForm({
     resolver: zodResolver(z.object({ quantity })),
-    defaultValues: { quantity: initial },
+    defaultValues: { quantity: grouped(initial) },
     mode: 'onChange',
   });
   const typed = useWatch({ control, name: 'quantity' });
