@@ -40,7 +40,10 @@ function picture(name, route, { as = 'seasoned', typed = {}, ...sample }) {
       await moveTo(phone, '/app', address);
       await frameOf(phone).waitFor();
     }
-    for (const [label, text] of Object.entries(typed)) await phone.field(label).fill(text);
+    for (const [label, text] of Object.entries(typed)) {
+      await phone.field(label).fill(text);
+      await phone.field(label).blur();
+    }
     await take('ready');
     if (!STATES.includes('offline')) return;
     await phone.camera.settle();

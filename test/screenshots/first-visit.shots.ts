@@ -91,6 +91,17 @@ async function startPlan(phone, take) {
   await take('planned');
 }
 
+async function post(phone, take) {
+  await phone.open(`/posts/new?boardId=fund-${code}`);
+  await phone.field('内容').fill('刚开始定投，打算坚持三年。');
+  await phone.tap('发布');
+  await phone.text('帖子详情').waitFor();
+  await phone.open('/profile/posts');
+  await take('posted');
+  await phone.tap('删除');
+  await take('delete');
+}
+
 test('FirstVisit', async ({ newPhone, server }) => {
   test.slow();
   const phone = await newPhone(DEVICE);
@@ -108,5 +119,6 @@ test('FirstVisit', async ({ newPhone, server }) => {
   await server.travelTo('2026-03-05 10:00');
   await redeem(phone, take);
   await startPlan(phone, take);
+  await post(phone, take);
   expect([...findings]).toEqual([]);
 });

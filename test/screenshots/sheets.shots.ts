@@ -62,6 +62,7 @@ views('BuyTerm', { invalid: [type('买入金额', '1000'), type('天数', '5'), 
 views('CashNeed', { draft: [type('需要多少钱', '80000')], calendar: [tap(/^最晚到账日/)] });
 views('Holding', { dividends: [tap(/^分红方式/)] });
 views('Holding', { lots: [tapBeside('份额明细')] }, { code: FEATURED_FUNDS.index.code });
+views('Profits', { months: [choose('月收益')] });
 views('Statement', {
   calendar: [tap(/^开始日期/)],
   address: [dismiss, tap('发到邮箱'), type('邮箱地址', 'li@'), tap('获取验证码')],
@@ -90,6 +91,7 @@ views('Watchlist', {
   move: [tap(new RegExp(FEATURED_FUNDS.bond.code))],
 });
 
+views('Discover', { community: [(phone) => phone.tab('社区')] });
 views('Thread', { report: [tap('举报')] });
 views('NewPost', {
   boards: [tap(/^发布到/)],
