@@ -25,7 +25,8 @@ const inShanghai = (instant: Date | string): number =>
 export const dateOf = (instant: Date | string): BusinessDate => dateAt(inShanghai(instant));
 
 /** The time in Shanghai, as `HH:mm`. */
-export const timeOf = (instant: Date | string): string => new Date(inShanghai(instant)).toISOString().slice(11, 16);
+export const timeOf = (instant: Date | string): string =>
+  new Date(inShanghai(instant)).toISOString().slice(11, 16);
 
 /** The instant at which Shanghai's clocks show `HH:mm` on a date. */
 export const instantAt = (date: BusinessDate, time: string): Date =>
