@@ -14,6 +14,7 @@ it.each([
   ['10,000', '10,0005', '100005'],
   ['1,000', '1,000,', '1,000,'],
   ['1,', '1,5', '1,5'],
+  ['1,000', '1,50', '1,50'],
 ])('reads "%s" changed to "%s" as "%s"', (before, after, read) =>
   expect(edited(before, after)).toBe(read),
 );

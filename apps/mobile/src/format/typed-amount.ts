@@ -11,8 +11,16 @@ export function grouped(text: string): string {
   return match ? withThousands(text, match[1]?.length ?? 0) : text;
 }
 
-/** An edit leaves the old commas in the wrong places. A new one stays, as it may mean a point. */
-export const edited = (before: string, after: string): string =>
-  before === grouped(withoutCommas(before)) && commasIn(after) <= commasIn(before)
-    ? withoutCommas(after)
-    : after;
+const growsInto = (short: string, long: string): boolean =>
+  short.length < long.length &&
+  [...short, ''].some(
+    (_character, at) => long.startsWith(short.slice(0, at)) && long.endsWith(short.slice(at)),
+  );
+
+/** An edit leaves the old commas in the wrong places. A typed or pasted one may mean a point, and stays. */
+export function edited(before: string, after: string): string {
+  const commasAreOurs =
+    before === grouped(withoutCommas(before)) && commasIn(after) <= commasIn(before);
+  const isEdit = growsInto(before, after) || growsInto(after, before);
+  return commasAreOurs && isEdit ? withoutCommas(after) : after;
+}
