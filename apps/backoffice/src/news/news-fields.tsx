@@ -1,18 +1,8 @@
-import type { NewsCategory } from '@hecang/domain/news/news.rules';
+import { CATEGORY_NAMES } from '@hecang/domain/news/news.rules';
 import { Form, Input, Select } from 'antd';
 import type { ReactNode } from 'react';
 import { optionsOf } from '../ui/options';
 import { WordsInput } from '../ui/words-input';
-
-export const CATEGORY_NAMES: Record<NewsCategory, string> = {
-  headline: '要闻',
-  fund: '基金',
-  market: '市场',
-  company: '公司',
-  global: '海外',
-  learn: '学堂',
-  announcement: '公告',
-};
 
 const ONLY_PARAGRAPHS = /^(<p>[^<&]*<\/p>)+$/;
 

@@ -11,6 +11,7 @@ import {
   type NewsQuery,
   type StaffNewsItem,
 } from '@hecang/domain/news/news.schema';
+import { CATEGORY_NAMES } from '@hecang/domain/news/news.rules';
 import { Badge, Card, Typography, type TableColumnsType } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, ROW_BUTTON } from '../ui/action-button';
@@ -21,7 +22,7 @@ import { timeText } from '../ui/format';
 import { Page } from '../ui/page';
 import { PagedTable } from '../ui/paged-table';
 import { ReasonDialog } from '../ui/reason-dialog';
-import { CATEGORY_NAMES, editableBody, NewsFields } from './news-fields';
+import { editableBody, NewsFields } from './news-fields';
 
 const EDITOR = { schema: newsDraftSchema, width: 720, children: <NewsFields /> };
 

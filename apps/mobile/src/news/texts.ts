@@ -1,15 +1,9 @@
+import { CATEGORY_NAMES } from '@hecang/domain/news/news.rules';
+
 export const newsTexts = {
   categories: '资讯栏目',
   latest: '最新',
-  category: {
-    headline: '要闻',
-    fund: '基金',
-    market: '市场',
-    company: '公司',
-    global: '海外',
-    learn: '学堂',
-    announcement: '公告',
-  },
+  category: CATEGORY_NAMES,
   newItems: '有 {{number}} 条新资讯',
   headlines: '今日要闻',
   more: '更多',
