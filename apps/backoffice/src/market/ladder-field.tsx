@@ -16,7 +16,8 @@ function Step({ index }: { index: number }): ReactNode {
           aria-label={`${step}持有天数`}
           placeholder="持有"
           suffix="天起"
-          disabled={index === 0}
+          readOnly={index === 0}
+          variant={index === 0 ? 'filled' : undefined}
         />
       </Form.Item>
       <Form.Item name={[index, 'rate']} {...AS_PERCENT}>
