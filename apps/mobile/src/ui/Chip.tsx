@@ -13,7 +13,8 @@ const PADDINGS = {
   page: 'px-3',
   card: 'px-3',
   chart: 'px-2.5',
-}; /** How much of the next chip shows that the line goes on. */
+};
+/** How much of the next chip shows that the line goes on. */
 const PEEK = 32;
 
 type Surface = keyof typeof GROUNDS;
