@@ -1,6 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { takeFromLots } from '@hecang/domain/holding/lot.rules';
-import { sum, toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
+import { quotient, sum, toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
 import type { HeldLot, HoldingKey, StoredHolding, UnitEntry } from './holding.rules';
 
@@ -73,7 +73,8 @@ export class Position {
     const { taken, left } = takeFromLots(this.lots, units);
     const { heldDividends } = this.holding;
     this.lots = left;
-    this.change({ heldDividends: toMoney(Big(held).minus(units).times(heldDividends).div(held)) });
+    const stillHeld = quotient(Big(held).minus(units).times(heldDividends), held, 2);
+    this.change({ heldDividends: toMoney(stillHeld) });
     return sum(taken.map((lot) => lot.cost));
   }
 

@@ -17,9 +17,15 @@ export const toNav = (value: Big.BigSource): Decimal => fixed(value, 4);
 
 const Divider = Big();
 
-/** Rounds half up. Dividing to big.js's usual twenty places first would take five times as long. */
-export function quotient(dividend: Big.BigSource, divisor: Big.BigSource, places: number): Big {
+/** Dividing to big.js's usual twenty places, and then rounding, would take five times as long. */
+export function quotient(
+  dividend: Big.BigSource,
+  divisor: Big.BigSource,
+  places: number,
+  rounding: Big.RoundingMode = Big.roundHalfUp,
+): Big {
   Divider.DP = places;
+  Divider.RM = rounding;
   return Big(Divider(dividend).div(divisor));
 }
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { daysBetween, type BusinessDate } from '../calendar/business-date';
 import type { FundTerms, Ladder } from '../fund/fund-terms.schema';
-import { takeFromLots, unfrozenLots, type HeldLots, type Lot } from '../holding/lot.rules';
+import { takeFromLots, unfrozenLots, unitsIn, type HeldLots, type Lot } from '../holding/lot.rules';
 import { sum, toMoney, withThousands, type Decimal } from '../number/decimal';
 import type { SoldLot } from './order.schema';
 
@@ -25,17 +25,21 @@ export const redemptionRate = (ladder: Ladder, daysHeld: number): Decimal =>
 export const valueOfUnits = (units: Big.BigSource, nav: Decimal): Decimal =>
   toMoney(Big(units).times(nav));
 
-export function priceSale(lots: readonly Lot[], terms: SaleTerms): Sale {
-  const soldLots = takeFromLots(lots, terms.units).taken.map(({ confirmDate, units, cost }) => {
+/** The sale of all that these lots hold. */
+export function priceLots(lots: readonly Lot[], terms: Omit<SaleTerms, 'units'>): Sale {
+  const soldLots = lots.map(({ confirmDate, units, cost }) => {
     const daysHeld = daysBetween(confirmDate, terms.confirmDate);
     const rate = redemptionRate(terms.ladder, daysHeld);
     const fee = toMoney(Big(units).times(terms.nav).times(rate));
     return { confirmDate, units, cost, daysHeld, rate, fee };
   });
   const fee = toMoney(sum(soldLots.map((lot) => lot.fee)));
-  const proceeds = toMoney(Big(valueOfUnits(terms.units, terms.nav)).minus(fee));
+  const proceeds = toMoney(Big(valueOfUnits(unitsIn(lots), terms.nav)).minus(fee));
   return { soldLots, fee, proceeds };
 }
+
+export const priceSale = (lots: readonly Lot[], terms: SaleTerms): Sale =>
+  priceLots(takeFromLots(lots, terms.units).taken, terms);
 
 /** What the holding's next sale would come to at the fund's latest NAV. */
 export function estimateSale(

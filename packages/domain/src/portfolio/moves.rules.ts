@@ -4,11 +4,11 @@ import { unlessUnpublished, type TradingCalendar } from '../calendar/trading-cal
 import type { FundTerms } from '../fund/fund-terms.schema';
 import { subscriptionFee } from '../fund/subscription-fee.rules';
 import type { HoldingDetail } from '../holding/holding.schema';
-import { unitsIn } from '../holding/lot.rules';
+import { takeFromLots, unfrozenLots, type Lot } from '../holding/lot.rules';
 import { sum, toMoney, toUnits, type Decimal } from '../number/decimal';
 import { cheaperDay } from '../order/cheaper-day.rules';
 import { orderDates } from '../order/order-dates.rules';
-import { estimateSale, reasonNotSellable, type Sale } from '../order/sale.rules';
+import { priceLots, reasonNotSellable, type Sale } from '../order/sale.rules';
 import type { MovesQuote, PricedMove } from './portfolio-trade.schema';
 
 /** Units that leave one leg: for another fund, or with no target, for money. */
@@ -30,6 +30,7 @@ interface Timing {
   toBank?: boolean;
 }
 
+type DrawnMove = Move & { lots: Lot[] };
 type SoldMove = Move & Sale & { settleDate: BusinessDate };
 
 export const isStuck = (leg: HoldingDetail): boolean =>
@@ -47,14 +48,23 @@ export function planSale(legs: readonly HoldingDetail[], ratio: Decimal): MovesP
 }
 
 /** Moves out of one leg draw on its lots one after another, as their orders will. */
-function sell(moves: readonly Move[], { calendar, tradeDate, toBank }: Timing): SoldMove[] {
-  return moves.flatMap((move, index) => {
-    const { leg, units, target } = move;
-    const earlier = moves.slice(0, index).filter((other) => other.leg === leg);
-    const held = { lots: leg.lots, frozenUnits: toUnits(unitsIn(earlier).plus(leg.frozenUnits)) };
+function draw(moves: readonly Move[]): DrawnMove[] {
+  const lotsLeft = new Map<HoldingDetail, Lot[]>();
+  return moves.map((move) => {
+    const { leg, units } = move;
+    const { taken, left } = takeFromLots(lotsLeft.get(leg) ?? unfrozenLots(leg), units);
+    lotsLeft.set(leg, left);
+    return { lots: taken, ...move };
+  });
+}
+
+function sell(moves: readonly DrawnMove[], { calendar, tradeDate, toBank }: Timing): SoldMove[] {
+  return moves.flatMap((move) => {
+    const { leg, lots, target } = move;
+    const { nav, redemptionLadder: ladder } = leg.terms;
+    if (nav === null) return [];
     const dates = orderDates(calendar, tradeDate, { fund: leg.terms, target, toBank });
-    const sale = estimateSale(held, leg.terms, { units, ...dates });
-    return sale ? [{ settleDate: dates.settleDate, ...move, ...sale }] : [];
+    return { settleDate: dates.settleDate, ...move, ...priceLots(lots, { nav, ladder, ...dates }) };
   });
 }
 
@@ -77,9 +87,10 @@ const priced = ({ leg, target, units, proceeds, fee }: SoldMove): PricedMove => 
 
 export function quoteMoves(planned: readonly Move[], timing: Timing): MovesQuote {
   const { calendar, tradeDate } = timing;
+  const drawn = draw(planned);
   const saleOn = (day: BusinessDate): Sale | null =>
-    unlessUnpublished(() => asOneSale(sell(planned, { ...timing, tradeDate: day }))) ?? null;
-  const sold = sell(planned, timing);
+    unlessUnpublished(() => asOneSale(sell(drawn, { ...timing, tradeDate: day }))) ?? null;
+  const sold = sell(drawn, timing);
   const moves = sold.map(priced);
   const { fee, proceeds } = asOneSale(sold);
   return {

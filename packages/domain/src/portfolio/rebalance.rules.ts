@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { FundTerms } from '../fund/fund-terms.schema';
 import type { HoldingDetail } from '../holding/holding.schema';
-import { larger, smaller, sum, toUnits, yuan, type Decimal } from '../number/decimal';
+import { larger, quotient, smaller, sum, toUnits, yuan, type Decimal } from '../number/decimal';
 import { isStuck, stuckNote, type Move, type MovesPlan } from './moves.rules';
 import { namingFund, splitByWeight } from './weights.rules';
 
@@ -66,7 +66,7 @@ function movesOf(surplus: Spanned<Surplus>, outlets: readonly Spanned<Outlet>[])
     .filter(({ weight }) => weight.gte(SMALLEST_MOVE));
   if (parts.length === 0) return isDropped ? [{ leg, units: leg.units }] : [];
   const moved = sum(parts.map(({ weight }) => weight));
-  const units = isDropped ? leg.units : toUnits(moved.times(leg.units).div(valueOf(leg)));
+  const units = isDropped ? leg.units : toUnits(quotient(moved.times(leg.units), valueOf(leg), 2));
   return splitByWeight(units, parts)
     .filter(({ share }) => Big(share).gt(0))
     .map(({ target, share }) => ({ leg, target, units: share }));

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { RISK_LEVELS, type RiskLevel } from '../account/risk.rules';
-import { sum, toMoney, yuan, type Decimal } from '../number/decimal';
+import { quotient, sum, toMoney, yuan, type Decimal } from '../number/decimal';
 import type { PortfolioTerms } from './portfolio.schema';
 
 const HUNDREDTH = '0.01';
@@ -15,9 +15,9 @@ export function splitByWeight<Part extends { weight: Big.BigSource }>(
 ): (Part & { share: Decimal })[] {
   const whole = sum(parts.map((part) => part.weight));
   const cuts = parts.map((part, index) => {
-    const exact = Big(total).times(part.weight).div(whole);
-    const floor = exact.round(2, Big.roundDown);
-    return { part, index, floor, remainder: exact.minus(floor) };
+    const weighted = Big(total).times(part.weight);
+    const floor = quotient(weighted, whole, 2, Big.roundDown);
+    return { part, index, floor, remainder: weighted.minus(floor.times(whole)) };
   });
   const spare = Big(total).minus(sum(cuts.map((cut) => cut.floor)));
   const roundedUp = [...cuts]
