@@ -6,7 +6,7 @@ import {
   maxDrawdown,
   pointsOfPeriod,
   returnOver,
-  toFraction,
+  roundedFraction,
   yearlyVolatility,
   type Point,
 } from '@hecang/domain/fund/total-return.rules';
@@ -41,7 +41,7 @@ export interface TypeFigures {
 
 // Rounding first lets equal returns tie, whatever noise their doubles carry.
 const rounded = (value: number | null): number | null =>
-  value === null ? null : Number(toFraction(value));
+  value === null ? null : roundedFraction(value);
 
 export function performanceOf(
   fund: { fundCode: string; type: FundType; series: Point[] },

@@ -1,6 +1,8 @@
+import { Readable } from 'node:stream';
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import { MAX_GAP_DAYS } from '@hecang/domain/fund/total-return.rules';
 import { Injectable } from '@nestjs/common';
+import { chunksOf } from '../platform/chunks-of';
 import { Broadcast } from '../platform/database/broadcast';
 import { Database } from '../platform/database/database';
 import type { Sql } from '../platform/database/sql';
@@ -11,6 +13,8 @@ import { MARKET_TOPIC } from './market-topics';
 import { listFundCodes, listReturnSeries } from './return-series.queries';
 
 const FUNDS_PER_CHUNK = 40;
+/** PostgreSQL reads one while the other is worked out. */
+const CHUNKS_AT_ONCE = 2;
 const LONGEST_PERIOD_DAYS = 3 * 366 + MAX_GAP_DAYS;
 
 /** Works out returns, ranks, averages and ratings from the data dated up to `today`. */
@@ -36,12 +40,10 @@ export class RefreshFiguresUseCase {
 async function measureFunds(sql: Sql, today: BusinessDate): Promise<Performance[]> {
   const codes = await listFundCodes(sql);
   const span = { end: today, days: LONGEST_PERIOD_DAYS };
-  const performances: Performance[] = [];
-  for (let start = 0; start < codes.length; start += FUNDS_PER_CHUNK) {
-    const funds = await listReturnSeries(sql, codes.slice(start, start + FUNDS_PER_CHUNK), span);
-    for (const fund of funds) {
-      if (fund.series.length > 1) performances.push(performanceOf(fund, today));
-    }
-  }
-  return performances;
+  const measure = async (chunk: string[]): Promise<Performance[]> =>
+    (await listReturnSeries(sql, chunk, span))
+      .filter(({ series }) => series.length > 1)
+      .map((fund) => performanceOf(fund, today));
+  const chunks = Readable.from(chunksOf(codes, FUNDS_PER_CHUNK));
+  return (await chunks.map(measure, { concurrency: CHUNKS_AT_ONCE }).toArray()).flat();
 }

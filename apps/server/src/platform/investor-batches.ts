@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { Injectable, Logger } from '@nestjs/common';
+import { chunksOf } from './chunks-of';
 import { Database } from './database/database';
 import { isPassingFault } from './database/database-errors';
 import type { Transaction } from './database/sql';
@@ -14,12 +15,6 @@ export interface BatchWork<Result> {
   chunkSize?: number;
   apply: (tx: Transaction, userIds: string[]) => Promise<Result>;
   afterCommit?: (result: Result) => Promise<void>;
-}
-
-function* chunksOf(userIds: readonly string[], size: number): Generator<string[]> {
-  for (let start = 0; start < userIds.length; start += size) {
-    yield userIds.slice(start, start + size);
-  }
 }
 
 /**

@@ -14,9 +14,12 @@ export interface Point {
   value: number;
 }
 
-/** A statistic as it goes on the wire. Eight places leave the rounding to whoever shows it. */
+/** Eight places leave the rounding to whoever shows it. */
+export const roundedFraction = (value: number): number => Math.round(value * 1e8) / 1e8;
+
+/** A statistic as it goes on the wire. */
 export function toFraction(value: number): Decimal {
-  const text = String(Math.round(value * 1e8) / 1e8);
+  const text = String(roundedFraction(value));
   // A chart has hundreds, so big.js gets only the few that come with an exponent.
   return /[a-z]/.test(text) ? Big(text).toFixed() : text;
 }
