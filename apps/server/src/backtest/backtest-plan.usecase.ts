@@ -1,9 +1,9 @@
 import { reasonNoBacktest } from '@hecang/domain/backtest/backtest.rules';
 import type { Backtest, BacktestQuery } from '@hecang/domain/backtest/backtest.schema';
 import { addMonths } from '@hecang/domain/calendar/business-date';
-import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import { Injectable } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
+import type { Listing } from '../catalogue/load-listings';
 import { Database } from '../platform/database/database';
 import { refuseFault } from '../platform/http/refusal';
 import { readFundPast } from './fund-past';
@@ -16,7 +16,7 @@ export class BacktestPlanUseCase {
     private readonly calendar: Calendar,
   ) {}
 
-  async execute(fund: FundTerms, { months, ...plan }: BacktestQuery): Promise<Backtest> {
+  async execute(fund: Listing, { months, ...plan }: BacktestQuery): Promise<Backtest> {
     refuseFault('NO_BACKTEST', reasonNoBacktest(fund));
     if (fund.navDate === null) return { result: null };
     const start = addMonths(fund.navDate, -months);

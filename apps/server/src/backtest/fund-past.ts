@@ -3,12 +3,9 @@ import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import type { FundTerms } from '@hecang/domain/fund/fund-terms.schema';
 import { chargedFeeRate } from '@hecang/domain/fund/subscription-fee.rules';
 import type { Decimal } from '@hecang/domain/number/decimal';
-import {
-  listDistributions,
-  listPublishedDays,
-  type PublishedDay,
-} from '../catalogue/history.queries';
+import { listPublishedDays, type PublishedDay } from '../catalogue/history.queries';
 import { BASE_REACH_DAYS } from '../catalogue/history.rules';
+import type { Listing } from '../catalogue/load-listings';
 import type { Sql } from '../platform/database/sql';
 
 /** What a fund has published, oldest first, with today's fees. */
@@ -23,7 +20,7 @@ export interface FundPast {
 /** Reaches back at least to `since`, if the fund does. */
 export async function readFundPast(
   sql: Sql,
-  fund: FundTerms,
+  fund: Listing,
   since: BusinessDate,
 ): Promise<FundPast> {
   const upTo = fund.navDate ?? since;
@@ -31,6 +28,6 @@ export async function readFundPast(
     fund,
     feeRate: chargedFeeRate({ ...fund, standardFeeRate: fund.standardFeeRate ?? '0' }),
     days: await listPublishedDays(sql, fund, { upTo, since: addDays(since, -BASE_REACH_DAYS) }),
-    distributions: await listDistributions(sql, [fund.code]),
+    distributions: fund.distributions,
   };
 }

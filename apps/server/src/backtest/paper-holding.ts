@@ -62,14 +62,15 @@ export class PaperHolding {
     return Big(valueOfUnits(this.units, nav)).plus(paidOut).minus(this.invested);
   }
 
-  /** For drawing only: it is in doubles, and the value is not rounded to the fen. */
-  roughReturnAt(nav: Decimal): number {
+  /** Its return at any NAV until it next changes. For drawing only, since it is in doubles. */
+  roughReturns(): (nav: Decimal) => number {
     let [paidIn, paidOut] = [0, 0];
     for (const { amount } of this.flows) {
       if (amount < 0) paidIn -= amount;
       else paidOut += amount;
     }
-    return (this.units.toNumber() * Number(nav) + paidOut) / paidIn - 1;
+    const units = this.units.toNumber();
+    return (nav) => (units * Number(nav) + paidOut) / paidIn - 1;
   }
 
   private addLot(date: BusinessDate, units: Decimal, cost: Decimal = '0'): void {

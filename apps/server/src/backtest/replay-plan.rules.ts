@@ -9,11 +9,10 @@ import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import { MONEY_FUND_NAV } from '@hecang/domain/fund/fund-terms.rules';
 import type { Ladder } from '@hecang/domain/fund/fund-terms.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
-import { unitsIn } from '@hecang/domain/holding/lot.rules';
 import { isAnnualised, xirr } from '@hecang/domain/insight/xirr.rules';
 import { toMoney, toUnits, type Decimal } from '@hecang/domain/number/decimal';
 import { orderDates } from '@hecang/domain/order/order-dates.rules';
-import { priceSale, valueOfUnits } from '@hecang/domain/order/sale.rules';
+import { priceLots, valueOfUnits } from '@hecang/domain/order/sale.rules';
 import { scheduledAfter } from '@hecang/domain/plan/schedule.rules';
 import type { FundPast } from './fund-past';
 import { PaperHolding } from './paper-holding';
@@ -69,6 +68,7 @@ function liveThrough(
   purchaseOn: (day: PlanDay) => Decimal | false,
 ): Decimal[] {
   let idle = '0';
+  let roughReturnAt = holding.roughReturns();
   const returns: Decimal[] = [];
   days.forEach((day, index) => {
     const { date, nav, incomePer10k } = day;
@@ -77,9 +77,12 @@ function liveThrough(
     for (const distribution of day.distributions) holding.receive(distribution, nav);
     const amount = purchaseOn(day);
     if (amount) idle = holding.buy(date, amount, nav);
+    if (amount || incomePer10k || day.distributions.length > 0) {
+      roughReturnAt = holding.roughReturns();
+    }
     // The line ends on the very figure that is stated beside it.
     if (index === days.length - 1) returns.push(returnAt(holding, nav));
-    else if (isCharted(index, days)) returns.push(toFraction(holding.roughReturnAt(nav)));
+    else if (isCharted(index, days)) returns.push(toFraction(roughReturnAt(nav)));
   });
   return returns;
 }
@@ -100,7 +103,7 @@ function outcomeOf(
     marketValue,
     dividends: toMoney(holding.dividends),
     subscriptionFees: toMoney(holding.fees),
-    redemptionFee: priceSale(holding.lots, { ...end, units: toUnits(unitsIn(holding.lots)) }).fee,
+    redemptionFee: priceLots(holding.lots, end).fee,
     profit: toMoney(holding.profitAt(end.nav)),
     totalReturn: returnAt(holding, end.nav),
     yearlyReturn: yearly === null ? null : toFraction(yearly),

@@ -7,7 +7,8 @@ import { LRUCache } from 'lru-cache';
 import { isVisibleTo, type Audience } from '../market/fund-visibility';
 import { groupBy } from '../platform/group-by';
 import type { Listing } from './load-listings';
-import { normalised, SearchIndex } from './search-index';
+import { normalised } from './search-fields';
+import { SearchIndex } from './search-index';
 
 const MAX_REMEMBERED_ROWS = 2_000_000;
 const MAX_REMEMBERED_LISTS = 2_000;

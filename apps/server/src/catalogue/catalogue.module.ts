@@ -5,11 +5,13 @@ import { Catalogue } from './catalogue';
 import { ChartFundUseCase } from './chart-fund.usecase';
 import { ChartIndexUseCase } from './chart-index.usecase';
 import { CompareFundsUseCase } from './compare-funds.usecase';
-import { EstimateBoard } from './estimate-board';
 import { FundController } from './fund.controller';
+import { LatestEstimates } from './latest-estimates';
+import { ListEstimatesUseCase } from './list-estimates.usecase';
 import { ListFundDaysUseCase } from './list-fund-days.usecase';
 import { ListFundsUseCase } from './list-funds.usecase';
 import { MarketIndexController } from './market-index.controller';
+import { QuoteBoard } from './quote-board';
 import { ReadFundUseCase } from './read-fund.usecase';
 
 @Module({
@@ -17,7 +19,9 @@ import { ReadFundUseCase } from './read-fund.usecase';
   controllers: [FundController, MarketIndexController],
   providers: [
     Catalogue,
-    EstimateBoard,
+    LatestEstimates,
+    QuoteBoard,
+    ListEstimatesUseCase,
     Benchmarks,
     ListFundsUseCase,
     ReadFundUseCase,

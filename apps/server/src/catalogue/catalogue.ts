@@ -1,6 +1,5 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
-import type { Fund } from '@hecang/domain/fund/fund.schema';
 import { Injectable } from '@nestjs/common';
 import { Calendar, CALENDAR_TOPIC } from '../calendar/calendar';
 import { audienceOf } from '../market/fund-visibility';
@@ -45,7 +44,7 @@ export class Catalogue {
   }
 
   /** It has the fund's own type, so whoever sees the one may see the other. */
-  async otherClassCode(fund: Fund): Promise<string | null> {
+  async otherClassCode(fund: Listing): Promise<string | null> {
     return (await this.snapshot()).otherClassOf(fund)?.code ?? null;
   }
 

@@ -19,6 +19,7 @@ export class CharacterIndex {
   /** The positions that have every character of a text that is not empty, in rising order. */
   withAll(text: string): number[] {
     const sets = [...text].map((character) => this.sets.get(character) ?? this.none);
+    if (sets.includes(this.none)) return [];
     const positions: number[] = [];
     for (let word = 0; word < this.none.length; word++) {
       let bits = ~0;

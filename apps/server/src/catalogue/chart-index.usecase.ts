@@ -1,11 +1,11 @@
 import type { IndexChart } from '@hecang/domain/fund/fund-history.schema';
 import { periodStart, type ChartPeriod } from '@hecang/domain/fund/period.rules';
+import { toFraction } from '@hecang/domain/fund/total-return.rules';
 import { Injectable } from '@nestjs/common';
 import { Calendar } from '../calendar/calendar';
 import { Database } from '../platform/database/database';
 import { orNotFound } from '../platform/http/refusal';
 import { listIndexCloses, listIndices } from './index.queries';
-import { indexReturnsSince } from './index.rules';
 
 @Injectable()
 export class ChartIndexUseCase {
@@ -21,7 +21,12 @@ export class ChartIndexUseCase {
     if (end === null) return { points: [] };
 
     const closes = await listIndexCloses(this.db, code, periodStart(period, end), end);
-    const returnOn = indexReturnsSince(closes, closes[0]?.date ?? end);
-    return { points: closes.map((close) => ({ totalReturn: returnOn(close.date), ...close })) };
+    const base = Number(closes[0]?.close);
+    const points = closes.map(({ date, close }) => ({
+      date,
+      close,
+      totalReturn: toFraction(Number(close) / base - 1),
+    }));
+    return { points };
   }
 }

@@ -23,9 +23,11 @@ import { fundDetailSchema, fundPageSchema, type FundDetail } from '@hecang/domai
 import { estimateSchema, type Estimate } from '@hecang/domain/fund/quote.schema';
 import { Controller, Get, Header, Query } from '@nestjs/common';
 import { GuestOrSignedIn, UserId } from '../auth/session.decorators';
+import { wholePage } from '../platform/database/page';
 import { FundCode, Replies } from '../platform/http/route.decorators';
 import { ChartFundUseCase } from './chart-fund.usecase';
 import { CompareFundsUseCase } from './compare-funds.usecase';
+import { ListEstimatesUseCase } from './list-estimates.usecase';
 import { ListFundDaysUseCase } from './list-fund-days.usecase';
 import { ListFundsUseCase } from './list-funds.usecase';
 import { ReadFundUseCase } from './read-fund.usecase';
@@ -36,6 +38,7 @@ import { writeFundPage } from './write-fund-page';
 export class FundController {
   constructor(
     private readonly list: ListFundsUseCase,
+    private readonly estimates: ListEstimatesUseCase,
     private readonly read: ReadFundUseCase,
     private readonly listDays: ListFundDaysUseCase,
     private readonly chart: ChartFundUseCase,
@@ -55,11 +58,11 @@ export class FundController {
   /** Outside `/funds`, so that an estimate's live event makes no list load again. */
   @Get('estimates')
   @Replies(pageSchema(estimateSchema))
-  listEstimates(
-    @Query({ schema: estimateQuerySchema }) query: EstimateQuery,
+  async listEstimates(
+    @Query({ schema: estimateQuerySchema }) { codes }: EstimateQuery,
     @UserId() userId?: string,
   ): Promise<Page<Estimate>> {
-    return this.list.execute(userId, query);
+    return wholePage(await this.estimates.execute(userId, codes));
   }
 
   @Get('funds/comparison')

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { addDays } from '@hecang/domain/calendar/business-date';
+import { fundSchema } from '@hecang/domain/fund/fund.schema';
 import { indexCodeSchema } from '@hecang/domain/fund/quote.schema';
 import { describe, expect, it } from 'vitest';
 import { testMarket } from '../../../../test/harness/test-market';
@@ -114,6 +115,27 @@ describe('estimates', () => {
       await save(estimateOf(paying, '2', '10:00'), estimateOf('999999', '1', '10:00')),
     ).toEqual([]);
     expect((await estimatesAt('2026-03-06 15:00'))[0].estimateChange).toBe('-0.02');
+  });
+
+  it("take a fund's late estimate although a later one of another fund came first", async () => {
+    await save(estimateOf(lagging, '1.3', '09:45'));
+    await save(estimateOf(paying, '1.45', '10:03'));
+    const shown = await estimatesAt('2026-03-06 10:04');
+    expect(shown.map(({ estimate }) => estimate)).toEqual(['1.4500', '1.3000', null]);
+  });
+
+  it('are read again after a read has failed', async () => {
+    await save(estimateOf(lagging, '1.4', '10:05'));
+    await db.run('ALTER TABLE estimates RENAME TO unreadable');
+    await expect(estimatesAt('2026-03-06 10:06')).rejects.toThrow();
+    await db.run('ALTER TABLE unreadable RENAME TO estimates');
+    expect((await estimatesAt('2026-03-06 10:06'))[1].estimate).toBe('1.4000');
+  });
+
+  it("are the same in a list as on the fund's own page", async () => {
+    const { items } = await guest.get(`/funds?codes=${paying},${lagging}`);
+    expect(items.map(({ estimate }) => estimate)).toEqual(['1.4500', '1.4000']);
+    expect(items[0]).toEqual(fundSchema.parse(await guest.get(`/funds/${paying}`)));
   });
 
   it.each(['2026-03-06 15:00:01', '2026-03-07 10:00', '2026-03-09 10:00'])(

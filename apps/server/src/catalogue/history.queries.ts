@@ -20,23 +20,35 @@ interface Bounds {
   count?: number;
 }
 
-/** Oldest first. */
+const INCOMES = `SELECT date, income_per_10k AS value, NULL AS accumulated_nav,
+  seven_day_yield AS stated_yield FROM money_yields WHERE fund_code = $1`;
+const NAVS = `SELECT date, nav AS value, accumulated_nav, NULL AS stated_yield
+  FROM navs WHERE fund_code = $1 AND NOT flagged`;
+
+/** Oldest first. They travel as one text, which costs a fraction of one row for each day. */
 export async function listPublishedDays(
   sql: Sql,
   fund: Pick<FundTerms, 'code' | 'type'>,
   { upTo, since = BEFORE_ANY_FUND, count }: Bounds,
 ): Promise<PublishedDay[]> {
-  const days = await sql.rows<PublishedDay>(
-    fund.type === 'money'
-      ? `SELECT date, income_per_10k AS value, NULL AS accumulated_nav,
-           seven_day_yield AS stated_yield
-         FROM money_yields WHERE fund_code = $1 AND date BETWEEN $4 AND $2
-         ORDER BY date DESC LIMIT $3`
-      : `SELECT date, nav AS value, accumulated_nav, NULL AS stated_yield FROM navs
-         WHERE fund_code = $1 AND date BETWEEN $4 AND $2 AND NOT flagged ORDER BY date DESC LIMIT $3`,
+  const { text } = await sql.one<{ text: string | null }>(
+    `SELECT string_agg(
+       concat(date, ',', value, ',', accumulated_nav, ',', stated_yield), ',' ORDER BY date) AS text
+     FROM (
+       ${fund.type === 'money' ? INCOMES : NAVS} AND date BETWEEN $4 AND $2
+       ORDER BY date DESC LIMIT $3
+     ) AS published`,
     [fund.code, upTo, count, since],
   );
-  return days.reverse();
+  const cells = text?.split(',') ?? [];
+  let read = 0;
+  const next = (): string => cells[read++] as string;
+  return Array.from({ length: cells.length / 4 }, () => ({
+    date: next(),
+    value: next(),
+    accumulatedNav: next() || null,
+    statedYield: next() || null,
+  }));
 }
 
 export function listDistributions(

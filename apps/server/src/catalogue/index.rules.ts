@@ -1,10 +1,8 @@
 import { addDays, dateOf, timeOf, type BusinessDate } from '@hecang/domain/calendar/business-date';
-import type { IndexClose } from '@hecang/domain/fund/fund-history.schema';
 import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
 import { toFraction } from '@hecang/domain/fund/total-return.rules';
 import { toMoney, type Decimal } from '@hecang/domain/number/decimal';
 import Big from 'big.js';
-import { returnsSince } from './history.rules';
 import type { IndexRow } from './index.queries';
 
 /** In Shanghai. New York has closed by then, in winter too, and Sydney has not opened. */
@@ -28,12 +26,4 @@ export function latestQuote({ quote, quoteAt, closeDate, closes, ...index }: Ind
   return quoteAt && sessionDateOf(quoteAt) > (closeDate ?? '')
     ? { ...index, ...movement(quote, close), date: sessionDateOf(quoteAt), quoteAt }
     : { ...index, ...movement(close, previousClose), date: closeDate, quoteAt: null };
-}
-
-export function indexReturnsSince(
-  closes: readonly IndexClose[],
-  start: BusinessDate,
-): (date: BusinessDate) => Decimal | null {
-  const series = closes.map(({ date, close }) => ({ date, value: Number(close) }));
-  return returnsSince(series, start);
 }

@@ -7,7 +7,7 @@ import { Calendar } from '../calendar/calendar';
 import { Database } from '../platform/database/database';
 import { PAGE_LIMIT, pageOf } from '../platform/database/page';
 import { Catalogue } from './catalogue';
-import { listDistributions, listPublishedDays } from './history.queries';
+import { listPublishedDays } from './history.queries';
 import { describeDays } from './history.rules';
 
 @Injectable()
@@ -28,7 +28,7 @@ export class ListFundDaysUseCase {
     const today = this.calendar.today();
     const upTo = cursor && cursor < today ? cursor : today;
     const days = await listPublishedDays(this.db, fund, { upTo, count: PAGE_LIMIT + YIELD_DAYS });
-    const described = describeDays(fund.type, days, await listDistributions(this.db, [code]));
+    const described = describeDays(fund.type, days, fund.distributions);
     return pageOf(described.reverse(), (last) => addDays(last.date, -1));
   }
 }

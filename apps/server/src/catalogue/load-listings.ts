@@ -1,5 +1,6 @@
 import type { BusinessDate } from '@hecang/domain/calendar/business-date';
 import type { TradingCalendar } from '@hecang/domain/calendar/trading-calendar';
+import type { Distribution } from '@hecang/domain/fund/fund-history.schema';
 import {
   DEFAULT_LADDERS,
   oldestFreshNavDate,
@@ -12,8 +13,8 @@ import type { Decimal } from '@hecang/domain/number/decimal';
 import type { Sql } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { mapInTurns } from '../platform/in-turns';
-import { listDistributions } from './history.queries';
-import { describeDays, type DescribedDay } from './history.rules';
+import { listDistributions, type PublishedDay } from './history.queries';
+import { describeDays } from './history.rules';
 import {
   listLatestDays,
   listListings,
@@ -22,9 +23,21 @@ import {
   type TypeStanding,
 } from './listing.queries';
 
-/** A fund as the catalogue keeps it. `EstimateBoard` fills in its estimate for each reply. */
-export interface Listing extends Fund, Pick<FundDetail, 'ranks' | 'rankedCounts' | 'typeAverages'> {
+/** What each reply works out for itself, since it depends on the moment or the period asked for. */
+export const QUOTE_FIELDS = {
+  estimate: true,
+  estimateAt: true,
+  estimateChange: true,
+  rank: true,
+  rankedCount: true,
+} as const;
+export type Quote = Pick<Fund, keyof typeof QUOTE_FIELDS>;
+
+/** A fund as the catalogue keeps it. */
+export interface Listing
+  extends Omit<Fund, keyof Quote>, Pick<FundDetail, 'ranks' | 'rankedCounts' | 'typeAverages'> {
   trackedIndexCode: string | null;
+  distributions: Distribution[];
   /** What today's estimate is measured against. */
   previousTradingDayNav: Decimal | null;
 }
@@ -70,14 +83,19 @@ export async function loadListings(
     peers: new Map(standings.map((standing) => [standing.type, peersOf(standing)])),
   };
   return mapInTurns(rows, (row) =>
-    listingOf(row, describeDays(row.type, daysOf(row.code), distributionsOf(row.code)), context),
+    listingOf(row, daysOf(row.code), distributionsOf(row.code), context),
   );
 }
 
-function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Listing {
+function listingOf(
+  row: ListingRow,
+  published: PublishedDay[],
+  distributions: Distribution[],
+  context: Context,
+): Listing {
+  const days = describeDays(row.type, published, distributions);
   const latest = days.at(-1);
   const peers = context.peers.get(row.type) ?? peersOf();
-  const ranks = periodsOf(row.ranks);
   // With the spread first, V8 gives every listing a shape of its own, and reading them is slow.
   const listing: Listing = {
     nav: latest?.nav ?? null,
@@ -87,18 +105,14 @@ function listingOf(row: ListingRow, days: DescribedDay[], context: Context): Lis
     sevenDayYield: latest?.sevenDayYield ?? null,
     previousTradingDayNav:
       days.find(({ date }) => date === context.previousTradingDay)?.nav ?? null,
-    rank: ranks.year,
-    rankedCount: peers.rankedCounts.year,
     rankedCounts: peers.rankedCounts,
     typeAverages: peers.typeAverages,
-    estimate: null,
-    estimateAt: null,
-    estimateChange: null,
+    distributions,
     reasonNotBuyable: null,
     ...row,
     redemptionLadder: row.redemptionLadder ?? DEFAULT_LADDERS[row.type],
     returns: periodsOf(row.returns),
-    ranks,
+    ranks: periodsOf(row.ranks),
   };
   listing.reasonNotBuyable = reasonNotBuyable(listing, context.freshSince);
   return listing;

@@ -1,27 +1,26 @@
 import type { FundDetail } from '@hecang/domain/fund/fund.schema';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../platform/database/database';
-import { orNotFound } from '../platform/http/refusal';
 import { Catalogue } from './catalogue';
-import { EstimateBoard } from './estimate-board';
-import { listTopHoldings, readProfile } from './profile.queries';
+import { readProfile } from './profile.queries';
+import { QuoteBoard } from './quote-board';
 
 @Injectable()
 export class ReadFundUseCase {
   constructor(
     private readonly db: Database,
     private readonly catalogue: Catalogue,
-    private readonly estimates: EstimateBoard,
+    private readonly quotes: QuoteBoard,
   ) {}
 
   async execute(userId: string | undefined, code: string): Promise<FundDetail> {
-    const [quoted] = await this.estimates.quote(await this.catalogue.find(userId, [code]));
-    const fund = orNotFound(quoted, '基金');
+    const fund = await this.catalogue.require(userId, code);
+    const quoteOf = await this.quotes.read();
     return {
-      ...fund,
-      ...(await readProfile(this.db, code)),
       otherClassCode: await this.catalogue.otherClassCode(fund),
-      topHoldings: await listTopHoldings(this.db, code),
+      ...fund,
+      ...quoteOf(fund),
+      ...(await readProfile(this.db, code)),
     };
   }
 }

@@ -1,7 +1,7 @@
 import { boardIdOf } from '@hecang/domain/community/board.rules';
 import type { BoardDetail } from '@hecang/domain/community/board.schema';
 import { Injectable } from '@nestjs/common';
-import { listTopHoldings } from '../catalogue/profile.queries';
+import { readProfile } from '../catalogue/profile.queries';
 import { Database } from '../platform/database/database';
 import { orNotFound } from '../platform/http/refusal';
 import { findBoard, findBoards } from './board.queries';
@@ -14,7 +14,7 @@ export class ReadBoardUseCase {
   async execute(userId: string | undefined, id: string): Promise<BoardDetail> {
     const reader = await readerOf(this.db, userId);
     const board = orNotFound(await findBoard(this.db, reader, id), '讨论区');
-    const held = board.kind === 'fund' ? await listTopHoldings(this.db, board.code) : [];
+    const held = board.kind === 'fund' ? (await readProfile(this.db, board.code)).topHoldings : [];
     const ids = held.map(({ securityCode }) => boardIdOf('company', securityCode));
     return { ...board, heldCompanies: await findBoards(this.db, reader, ids) };
   }

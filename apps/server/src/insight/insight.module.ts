@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
+import { CatalogueModule } from '../catalogue/catalogue.module';
 import { AssetsController } from './assets.controller';
 import { ChartAssetsUseCase } from './chart-assets.usecase';
 import { FeeController } from './fee.controller';
@@ -12,7 +13,7 @@ import { ReadRealReturnUseCase } from './read-real-return.usecase';
 import { SpanReader } from './span-reader';
 
 @Module({
-  imports: [CalendarModule],
+  imports: [CalendarModule, CatalogueModule],
   controllers: [AssetsController, ProfitController, FeeController],
   providers: [
     NavCache,

@@ -4,9 +4,8 @@ import { growthSeries, type Point } from '@hecang/domain/fund/total-return.rules
 import type { RealReturn } from '@hecang/domain/insight/real-return.schema';
 import { spansOver, type Span } from '@hecang/domain/insight/span.rules';
 import { Injectable } from '@nestjs/common';
-import { CSI_300 } from '../catalogue/benchmarks';
+import { Benchmarks, CSI_300 } from '../catalogue/benchmarks';
 import { listDistributions, listPublishedDays } from '../catalogue/history.queries';
-import { listIndexCloses } from '../catalogue/index.queries';
 import type { Sql } from '../platform/database/sql';
 import { groupBy } from '../platform/group-by';
 import { findDailyFees } from './fee.queries';
@@ -64,18 +63,19 @@ export class ReadRealReturnUseCase {
   constructor(
     private readonly reader: SpanReader,
     private readonly navs: NavCache,
+    private readonly benchmarks: Benchmarks,
   ) {}
 
-  execute(userId: string, period: ChartPeriod): Promise<RealReturn> {
+  async execute(userId: string, period: ChartPeriod): Promise<RealReturn> {
+    const index = await this.benchmarks.find(CSI_300);
     return this.reader.overLast(userId, period, async (tx, span) => {
       const standings = await loadStandings(tx, { userId, navs: this.navs }, span);
       const { opening } = standings;
       const held = opening.holdings.map(({ history }) => history);
-      const closes = await listIndexCloses(tx, CSI_300, opening.date, span.to);
       const comparison = compareReturns({
         growths: await loadGrowths(tx, held, span),
         fees: await findDailyFees(tx, userId, span),
-        index: closes.map(({ date, close }) => ({ date, value: Number(close) })),
+        index: index?.closes ?? [],
         days: everyDay(standings, span),
       });
       return { comparison };

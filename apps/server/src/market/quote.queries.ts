@@ -16,10 +16,10 @@ export function upsertEstimates(sql: Sql, estimates: readonly NewEstimate[]): Pr
   );
 }
 
-export function listEstimates(sql: Sql, codes: readonly string[]): Promise<NewEstimate[]> {
+export function listEstimatesSince(sql: Sql, since: Date): Promise<NewEstimate[]> {
   return sql.rows(
-    'SELECT fund_code, estimate, estimate_at FROM estimates WHERE fund_code = ANY($1)',
-    [codes],
+    'SELECT fund_code, estimate, estimate_at FROM estimates WHERE estimate_at >= $1',
+    [since],
   );
 }
 

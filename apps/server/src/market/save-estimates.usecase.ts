@@ -19,7 +19,9 @@ export class SaveEstimatesUseCase {
     return this.db.transaction(async (tx) => {
       const saved = await upsertEstimates(tx, estimates);
       if (saved > 0) {
-        await this.broadcast.send(tx, ESTIMATES_TOPIC);
+        const times = estimates.map(({ estimateAt }) => Date.parse(estimateAt));
+        const oldest = times.reduce((a, b) => Math.min(a, b));
+        await this.broadcast.send(tx, ESTIMATES_TOPIC, String(oldest));
         await this.live.toEveryone(tx, '/estimates');
       }
       return saved;

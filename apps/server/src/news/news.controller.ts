@@ -52,7 +52,7 @@ export class NewsController {
   @Replies(articleSchema)
   async getArticle(@UserId() userId: string | undefined, @IdParam() id: string): Promise<Article> {
     const item = orNotFound(await findNews(this.db, await readerOf(this.db, userId), id), '资讯');
-    const funds = await this.listFunds.execute(userId, { codes: item.fundCodes });
-    return { ...item, funds: funds.items };
+    const { items, quoteOf } = await this.listFunds.execute(userId, { codes: item.fundCodes });
+    return { ...item, funds: items.map((fund) => ({ ...fund, ...quoteOf(fund) })) };
   }
 }

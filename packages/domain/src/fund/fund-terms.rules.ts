@@ -49,5 +49,5 @@ export function reasonNotBuyable(fund: FundTerms, freshSince: BusinessDate): str
 }
 
 /** Private funds are subscribed to by request, never by an ordinary buy. */
-export const isBuyable = (fund: Fund): boolean =>
+export const isBuyable = (fund: Pick<Fund, 'reasonNotBuyable' | 'type'>): boolean =>
   fund.reasonNotBuyable === null && fund.type !== 'private';
