@@ -39,11 +39,11 @@ export class LiveEvents implements BeforeApplicationShutdown {
   }
 
   toEveryone(sql: Sql, path: string): Promise<void> {
-    return this.send(sql, { audience: 'everyone', path });
+    return this.send(sql, [{ audience: 'everyone', path }]);
   }
 
   toStaff(sql: Sql, path: string): Promise<void> {
-    return this.send(sql, { audience: 'staff', path });
+    return this.send(sql, [{ audience: 'staff', path }]);
   }
 
   listen(handle: (event: LiveEvent) => void): void {
@@ -72,10 +72,11 @@ export class LiveEvents implements BeforeApplicationShutdown {
       while (userIds.length > 0) events.push({ audience: userIds.splice(-IDS_PER_MESSAGE), path });
     }
     this.gathered.clear();
-    await Promise.all(events.map((event) => this.send(this.db, event)));
+    if (events.length > 0) await this.send(this.db, events);
   }
 
-  private send(sql: Sql, event: LiveEvent): Promise<void> {
-    return this.broadcast.send(sql, 'live', JSON.stringify(event));
+  private send(sql: Sql, events: readonly LiveEvent[]): Promise<void> {
+    const payloads = events.map((event) => JSON.stringify(event));
+    return this.broadcast.sendAll(sql, 'live', payloads);
   }
 }

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 
 const MOST_AT_ONCE = 100;
 /** A run can be stuck behind a lock, so the next waits for it no longer than this. */
-const LONGEST_WAIT_MS = 5;
+const LONGEST_WAIT_MS = 30;
 
 /**
  * Calls that coincide share a run of `work`, which answers each in order, with an error for one that

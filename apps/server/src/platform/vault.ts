@@ -7,8 +7,8 @@ import { Turns } from './turns';
 
 const IV_BYTES = 12;
 const HEADER_BYTES = IV_BYTES + 16;
-/** Hashing on every core would leave none for the requests that need no password. */
-const HASHING_LANES = Math.max(availableParallelism() - 1, 2);
+/** Any more would only queue in libuv's pool, ahead of files and name lookups. */
+const HASHING_LANES = availableParallelism();
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 

@@ -38,8 +38,14 @@ export class Broadcast implements OnModuleInit, BeforeApplicationShutdown {
   ) {}
 
   /** Inside a transaction the message leaves on commit. A payload holds under 8,000 bytes. */
-  async send(sql: Sql, topic: string, payload = ''): Promise<void> {
-    await sql.run(`SELECT pg_notify('broadcast', $1)`, [`${topic} ${payload}`]);
+  send(sql: Sql, topic: string, payload = ''): Promise<void> {
+    return this.sendAll(sql, topic, [payload]);
+  }
+
+  async sendAll(sql: Sql, topic: string, payloads: readonly string[]): Promise<void> {
+    await sql.run(`SELECT pg_notify('broadcast', json_array_elements_text($1))`, [
+      JSON.stringify(payloads.map((payload) => `${topic} ${payload}`)),
+    ]);
   }
 
   /** A handler gets one message at a time, in order. */
