@@ -16,6 +16,9 @@ const mutation = {
   onError: toastFailure,
 };
 
+/** Only the front of a long queue hears of each move. */
+const PLACE_CHECK_MS = 15_000;
+
 const LOOKS = {
   waiting: { tone: 'gold', icon: Hourglass, words: 'waiting', leave: 'leaveQueue' },
   active: { tone: 'primary', icon: Headset, words: 'served', leave: 'end' },
@@ -37,7 +40,11 @@ export function RequestAgentButton(): ReactNode {
 
 export function AgentStatus(): ReactNode {
   const { t } = useTranslation('help', { keyPrefix: 'chat' });
-  const state = useGetChatState().data;
+  const state = useGetChatState({
+    query: {
+      refetchInterval: ({ state: { data } }) => data?.status === 'waiting' && PLACE_CHECK_MS,
+    },
+  }).data;
   const leaving = useLeaveAgent({ mutation });
   if (state?.status !== 'waiting' && state?.status !== 'active') return null;
   const { tone, icon, words, leave } = LOOKS[state.status];

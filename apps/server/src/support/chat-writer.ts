@@ -4,8 +4,11 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock.port';
 import type { Transaction } from '../platform/database/sql';
 import { LiveEvents } from '../platform/live-events';
-import { listWaitingUserIds, updateChat, type Chat } from './chat.queries';
+import { listFirstInQueue, updateChat, type Chat } from './chat.queries';
 import { insertMessage, type NewMessage } from './message.queries';
+
+/** Further back in a queue the app asks for its place, or each move would set everybody reading. */
+const TOLD_AT_ONCE = 50;
 
 /** Changes a locked chat, and tells the screens on both sides of it. */
 @Injectable()
@@ -27,7 +30,7 @@ export class ChatWriter {
     const { userId } = chat;
     await updateChat(tx, { ...chat, ...change }, this.clock.now());
     await this.say(tx, { userId, sender: 'system', text });
-    const movedUp = chat.status === 'waiting' ? await listWaitingUserIds(tx) : [];
+    const movedUp = chat.status === 'waiting' ? await listFirstInQueue(tx, TOLD_AT_ONCE) : [];
     await this.live.toInvestors(tx, [userId, ...movedUp], '/support/chat');
     await this.live.toStaff(tx, '/staff/queues');
   }

@@ -53,8 +53,11 @@ export async function readChatState(sql: Sql, userId: string): Promise<ChatState
   return state ?? { status: 'auto', position: null, agentName: null };
 }
 
-export async function listWaitingUserIds(sql: Sql): Promise<string[]> {
-  const rows = await sql.rows<Chat>("SELECT user_id FROM support_chats WHERE status = 'waiting'");
+export async function listFirstInQueue(sql: Sql, count: number): Promise<string[]> {
+  const rows = await sql.rows<Chat>(
+    "SELECT user_id FROM support_chats WHERE status = 'waiting' ORDER BY ticket LIMIT $1",
+    [count],
+  );
   return rows.map((row) => row.userId);
 }
 
