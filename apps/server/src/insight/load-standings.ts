@@ -70,5 +70,7 @@ export async function loadStandings(tx: Transaction, scope: Scope, span: Span): 
 export async function loadEnds(tx: Transaction, userId: string, span: Span): Promise<Ends> {
   const standingOn = async (date: BusinessDate): Promise<Standing> =>
     replay(await loadHistory(tx, { userId }, { from: date, to: date }))(date);
-  return { opening: await standingOn(addDays(span.from, -1)), closing: await standingOn(span.to) };
+  const eve = addDays(span.from, -1);
+  const [opening, closing] = await Promise.all([standingOn(eve), standingOn(span.to)]);
+  return { opening, closing };
 }
