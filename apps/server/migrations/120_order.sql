@@ -49,7 +49,7 @@ CREATE INDEX orders_user_fund ON orders (user_id, fund_code, id);
 CREATE INDEX orders_open ON orders (user_id) WHERE status = 'submitted';
 CREATE INDEX orders_waiting ON orders (fund_code, trade_date)
   WHERE status = 'submitted' AND reason IS NOT NULL;
-CREATE INDEX orders_payable ON orders (settle_date)
+CREATE INDEX orders_payable ON orders (user_id)
   WHERE status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL;
 CREATE INDEX orders_parent ON orders (parent_id, kind, id) WHERE parent_id IS NOT NULL;
 CREATE UNIQUE INDEX orders_funded_by ON orders (funded_by) WHERE funded_by IS NOT NULL;

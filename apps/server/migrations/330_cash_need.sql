@@ -8,4 +8,3 @@ CREATE TABLE cash_needs (
   after_order_id bigint NOT NULL,
   reminded_through date NOT NULL
 );
-CREATE INDEX cash_needs_date ON cash_needs (date);

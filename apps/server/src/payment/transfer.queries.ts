@@ -98,7 +98,10 @@ export async function listPendingTransferIds(
   return rows.map((row) => row.id);
 }
 
-/** Answers only with the transfers that were still pending, so each is resolved once. */
+/**
+ * Answers only with the transfers that were still pending, so each is resolved once. Without the
+ * `ANY`, a plan made while few were pending would read them all for each batch.
+ */
 export function resolveTransfers(
   tx: Transaction,
   resolvedAt: Date,
@@ -108,7 +111,7 @@ export function resolveTransfers(
     `UPDATE transfers SET status = answer.status, reason = answer.reason, resolved_at = $5
      FROM unnest($1::bigint[], $2::text[], $3::text[], $4::boolean[])
        AS answer (id, status, reason, insufficient_funds)
-     WHERE transfers.id = answer.id AND transfers.status = 'pending'
+     WHERE transfers.id = answer.id AND transfers.id = ANY($1) AND transfers.status = 'pending'
      RETURNING answer.*, user_id, card_id, purpose, subject_id, amount, direction`,
     [...columnsOf(resolutions, ['id', 'status', 'reason', 'insufficientFunds']), resolvedAt],
   );

@@ -20,6 +20,7 @@ const DUE_FOLLOWS = `portfolios portfolio
     SELECT FROM portfolio_trades tried
     WHERE tried.user_id = follow.user_id AND tried.portfolio_id = portfolio.id
       AND tried.kind = 'rebalance' AND tried.version = portfolio.version
+    OFFSET 0 -- As a join, a plan made before the first chunk would read every trade for each.
   )`;
 
 export async function listDueFollowerIds(sql: Sql, day: BusinessDate): Promise<string[]> {
