@@ -1,5 +1,6 @@
 import type { FundQuery } from '@hecang/domain/fund/fund-query.schema';
 import { isBuyable } from '@hecang/domain/fund/fund-terms.rules';
+import type { FundType } from '@hecang/domain/fund/fund-terms.schema';
 import type { ReturnPeriod } from '@hecang/domain/fund/period.rules';
 import { shareClassOf } from '@hecang/domain/fund/share-class.rules';
 import { isDiscounted } from '@hecang/domain/fund/subscription-fee.rules';
@@ -14,6 +15,7 @@ const MAX_REMEMBERED_ROWS = 2_000_000;
 const MAX_REMEMBERED_LISTS = 2_000;
 
 type Criteria = Omit<FundQuery, 'cursor'>;
+type ByType = Map<FundType | 'all', Listing[]>;
 
 function meets(fund: Listing, criteria: Criteria): boolean {
   const { type, risk, discounted, buyable, codes, manager, companyId, trackedIndex } = criteria;
@@ -42,10 +44,13 @@ function byReturn(funds: readonly Listing[], period: ReturnPeriod): Listing[] {
     .map(({ fund }) => fund);
 }
 
+const byType = (funds: Listing[]): ByType =>
+  new Map([['all', funds], ...groupBy(funds, ({ type }) => type)]);
+
 /** Every fund at one moment. It never changes, so its orders, index and answers can be kept. */
 export class CatalogueSnapshot {
   private readonly byCode: Map<string, Listing>;
-  private readonly orders: Partial<Record<ReturnPeriod, Listing[]>> = {};
+  private readonly orders: Partial<Record<ReturnPeriod, ByType>> = {};
   private byFamily?: Map<string | undefined, Listing[]>;
   private readonly searchIndices: Partial<Record<Audience, Promise<SearchIndex<Listing>>>> = {};
   private readonly answers = new LRUCache<string, Listing[]>({
@@ -90,7 +95,7 @@ export class CatalogueSnapshot {
     const { codes } = filters;
     const chosen = words ? await this.search(audience, words) : codes && this.find(audience, codes);
     const passes = (fund: Listing): boolean => isVisibleTo(audience, fund) && meets(fund, filters);
-    if (!chosen) return this.orderedBy(period ?? 'year').filter(passes);
+    if (!chosen) return this.orderedBy(period ?? 'year', filters.type).filter(passes);
     // A search can find thousands, and a page shows twenty.
     const funds = Object.keys(filters).length > 0 ? chosen.filter(passes) : chosen;
     return period ? byReturn(funds, period) : funds;
@@ -103,7 +108,7 @@ export class CatalogueSnapshot {
     return (await index).find(words);
   }
 
-  private orderedBy(period: ReturnPeriod): Listing[] {
-    return (this.orders[period] ??= byReturn(this.listings, period));
+  private orderedBy(period: ReturnPeriod, type: FundType | 'all' = 'all'): Listing[] {
+    return (this.orders[period] ??= byType(byReturn(this.listings, period))).get(type) ?? [];
   }
 }

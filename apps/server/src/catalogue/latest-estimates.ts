@@ -6,14 +6,14 @@ import { listEstimatesSince } from '../market/quote.queries';
 import { Broadcast } from '../platform/database/broadcast';
 import { Database } from '../platform/database/database';
 
-type Estimates = Map<string, NewEstimate & { date: BusinessDate }>;
+export type Estimates = ReadonlyMap<string, NewEstimate & { date: BusinessDate }>;
 
 const [ALL_UNREAD, NONE_UNREAD] = [0, Infinity];
 
 /** Every fund's latest estimate, in memory. What the feed has sent since is read when next needed. */
 @Injectable()
 export class LatestEstimates {
-  private readonly byCode: Estimates = new Map();
+  private byCode: Estimates = new Map();
   private reading = Promise.resolve(this.byCode);
   /** The time of the oldest estimate that is still to be read. */
   private unreadSince = ALL_UNREAD;
@@ -25,6 +25,7 @@ export class LatestEstimates {
     broadcast.listen(ESTIMATES_TOPIC, (oldest) => this.markUnread(Number(oldest ?? ALL_UNREAD)));
   }
 
+  /** The same map, until the feed sends any. */
   read(): Promise<Estimates> {
     const since = this.unreadSince;
     if (since === NONE_UNREAD) return this.reading;
@@ -35,10 +36,11 @@ export class LatestEstimates {
 
   private async readSince(since: number): Promise<Estimates> {
     try {
+      const byCode = new Map(this.byCode);
       for (const estimate of await listEstimatesSince(this.db, new Date(since))) {
-        this.byCode.set(estimate.fundCode, { date: dateOf(estimate.estimateAt), ...estimate });
+        byCode.set(estimate.fundCode, { date: dateOf(estimate.estimateAt), ...estimate });
       }
-      return this.byCode;
+      return (this.byCode = byCode);
     } catch (error) {
       this.markUnread(since);
       throw error;

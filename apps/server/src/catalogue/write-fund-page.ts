@@ -1,34 +1,46 @@
 import type { Page } from '@hecang/domain/api/page.schema';
 import { fundSchema } from '@hecang/domain/fund/fund.schema';
 import { z } from 'zod';
-import { QUOTE_FIELDS, type Listing, type Quote } from './load-listings';
+import { QUOTE_FIELDS, type Listing } from './load-listings';
+import type { Quoter } from './quote-board';
 
 export interface ListingPage extends Page<Listing> {
   total: number;
-  quoteOf: (fund: Listing) => Quote;
+  quoteOf: Quoter;
 }
 
 const lastingSchema = z.compile(fundSchema.omit(QUOTE_FIELDS));
-const endings = new WeakMap<Listing, Buffer>();
+const COMMA = Buffer.from(',');
+const END = Buffer.from(']}');
 
-/** Checking and encoding its funds is most of a page's cost, so each listing goes through it once. */
-function endingOf(fund: Listing): Buffer {
-  let ending = endings.get(fund);
-  if (!ending) {
-    ending = Buffer.from(`,${JSON.stringify(lastingSchema.parse(fund)).slice(1)}`);
-    endings.set(fund, ending);
-  }
-  return ending;
+function oncePer<Key extends object, Made>(make: (key: Key) => Made): (key: Key) => Made {
+  const kept = new WeakMap<Key, Made>();
+  return (key) => {
+    let made = kept.get(key);
+    if (!made) kept.set(key, (made = make(key)));
+    return made;
+  };
 }
 
-/** Each fund's JSON opens with its quote, and ends with its lasting fields. */
+const openingsOf = oncePer((quoteOf: Quoter) =>
+  oncePer((fund: Listing) => Buffer.from(`${JSON.stringify(quoteOf(fund)).slice(0, -1)},`)),
+);
+const endingOf = oncePer((fund: Listing) =>
+  Buffer.from(JSON.stringify(lastingSchema.parse(fund)).slice(1)),
+);
+
+/**
+ * Checking and encoding its funds is most of a page's cost. So a fund's JSON is kept in two parts:
+ * it opens with its quote, and ends with the fields that outlast an estimate.
+ */
 export function writeFundPage({ items, quoteOf, nextCursor, total }: ListingPage): Buffer {
+  const openingOf = openingsOf(quoteOf);
   const parts: Buffer[] = [
     Buffer.from(`{"total":${total},"nextCursor":${JSON.stringify(nextCursor)},"items":[`),
   ];
   for (const fund of items) {
-    const opening = JSON.stringify(quoteOf(fund)).slice(0, -1);
-    parts.push(Buffer.from(parts.length > 1 ? `,${opening}` : opening), endingOf(fund));
+    if (parts.length > 1) parts.push(COMMA);
+    parts.push(openingOf(fund), endingOf(fund));
   }
-  return Buffer.concat([...parts, Buffer.from(']}')]);
+  return Buffer.concat([...parts, END]);
 }
