@@ -14,16 +14,24 @@ async function expectListToStart(device, funds) {
 }
 
 async function drag(phone, fund, onto) {
+  const { mouse } = phone.page;
   const handleOf = ({ name }) => phone.role('img', `拖动 ${name}`);
+  async function pullUntilRowGivesWay(target) {
+    await mouse.move(target.x + 20, target.y + 40, { steps: 10 });
+    await mouse.move(target.x + 20, target.y + 25, { steps: 10 });
+    expect((await handleOf(onto).boundingBox()).y).toBeGreaterThan(target.y + 40);
+  }
+
   await handleOf(fund).hover();
   const target = await handleOf(onto).boundingBox();
-  await phone.page.mouse.down();
+  // The list can miss a press that comes while it is still measuring its rows.
   await expect(async () => {
-    await phone.page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
-    await phone.page.mouse.move(target.x + 20, target.y + 25, { steps: 10 });
-    expect((await handleOf(onto).boundingBox()).y).toBeGreaterThan(target.y + 40);
-  }).toPass({ timeout: 15_000 });
-  await phone.page.mouse.up();
+    await handleOf(fund).hover();
+    await mouse.down();
+    await expect(() => pullUntilRowGivesWay(target))
+      .toPass({ timeout: 5_000 })
+      .finally(() => mouse.up());
+  }).toPass({ timeout: 25_000 });
 }
 
 const storedOn = ({ page }) => page.evaluate(() => JSON.stringify(localStorage));
