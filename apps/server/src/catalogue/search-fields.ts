@@ -9,7 +9,7 @@ export interface Searchable {
 
 /** From the closest kind of match to the loosest. */
 export const MATCHES = ['whole', 'start', 'manager', 'within', 'loose', 'looseInitials'] as const;
-export type Match = (typeof MATCHES)[number];
+type Match = (typeof MATCHES)[number];
 
 export interface SearchField {
   textOf: (fund: Searchable) => string;
