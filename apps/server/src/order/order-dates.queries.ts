@@ -7,11 +7,26 @@ export type DatedOrder = Pick<FundOrder, 'id' | 'userId' | 'status' | 'name'> &
   OrderDates &
   OrderRoute;
 
-/** Orders whose remaining dates span one of these days. A conversion's sale stands for both legs. */
+/** Orders whose remaining dates span one of the days in $1. A conversion's sale stands for both legs. */
+const SPANNING = `(orders.status = 'submitted'
+    OR orders.status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL)
+  AND funded_by IS NULL AND daterange(trade_date, settle_date, '[]') @> ANY($1::date[])`;
+
+export async function listOwnersOfOrdersSpanning(
+  sql: Sql,
+  days: readonly BusinessDate[],
+): Promise<string[]> {
+  const rows = await sql.rows<{ userId: string }>(
+    `SELECT DISTINCT user_id FROM orders WHERE ${SPANNING} ORDER BY user_id`,
+    [days],
+  );
+  return rows.map((row) => row.userId);
+}
+
 export function listOrdersSpanning(
   sql: Sql,
   days: readonly BusinessDate[],
-  userIds?: readonly string[],
+  userIds: readonly string[],
 ): Promise<DatedOrder[]> {
   return sql.rows(
     `SELECT id, user_id, orders.status, name, trade_date, confirm_date, settle_date,
@@ -20,10 +35,7 @@ export function listOrdersSpanning(
         WHERE code = coalesce(target_fund_code, fund_code)) AS target,
        destination IS NOT DISTINCT FROM 'bank' AS to_bank
      FROM orders JOIN funds ON code = fund_code
-     WHERE (orders.status = 'submitted'
-         OR orders.status = 'confirmed' AND destination = 'bank' AND bank_status IS NULL)
-       AND funded_by IS NULL AND daterange(trade_date, settle_date, '[]') @> ANY($1::date[])
-       AND ${userIds ? 'user_id = ANY($2)' : '$2::bigint[] IS NULL'}
+     WHERE ${SPANNING} AND user_id = ANY($2)
      ORDER BY id`,
     [days, userIds],
   );

@@ -8,8 +8,13 @@ import { prolongEarning } from '../cash/prolong-earning';
 import { listScheduledWithdrawals, saveArrivalDates } from '../cash/scheduled-withdrawal.queries';
 import { lockInvestors } from '../ledger/ledger.queries';
 import { NotifyUseCase } from '../notification/notify.usecase';
-import { listOrdersSpanning, saveOrderDates } from '../order/order-dates.queries';
+import {
+  listOrdersSpanning,
+  listOwnersOfOrdersSpanning,
+  saveOrderDates,
+} from '../order/order-dates.queries';
 import { TradingScreens } from '../order/trading-screens';
+import { chunksOf } from '../platform/chunks-of';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { InvestorBatches } from '../platform/investor-batches';
@@ -20,6 +25,8 @@ import {
   postponeOrder,
   postponeWithdrawal,
 } from './postponement.rules';
+
+const OWNERS_PER_READ = 1_000;
 
 interface CalendarChange {
   calendar: TradingCalendar;
@@ -52,13 +59,21 @@ export class PostponeTradesUseCase {
 
   /** A date that moves past the calendar's end counts too, which sets its investor aside. */
   private async listAffected({ calendar, newClosures }: CalendarChange): Promise<string[]> {
-    const orders = (await listOrdersSpanning(this.db, newClosures)).filter(
-      (order) => unlessUnpublished(() => postponeOrder(calendar, order)) !== null,
-    );
-    const withdrawals = (await listScheduledWithdrawals(this.db)).filter(
-      (withdrawal) => unlessUnpublished(() => postponeWithdrawal(calendar, withdrawal)) !== null,
-    );
-    return [...new Set([...orders, ...withdrawals].map(({ userId }) => userId))];
+    const affected = new Set<string>();
+    const owners = await listOwnersOfOrdersSpanning(this.db, newClosures);
+    for (const userIds of chunksOf(owners, OWNERS_PER_READ)) {
+      for (const order of await listOrdersSpanning(this.db, newClosures, userIds)) {
+        if (unlessUnpublished(() => postponeOrder(calendar, order)) !== null) {
+          affected.add(order.userId);
+        }
+      }
+    }
+    for (const withdrawal of await listScheduledWithdrawals(this.db)) {
+      if (unlessUnpublished(() => postponeWithdrawal(calendar, withdrawal)) !== null) {
+        affected.add(withdrawal.userId);
+      }
+    }
+    return [...affected];
   }
 
   private async postpone(
