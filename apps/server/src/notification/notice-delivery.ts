@@ -1,6 +1,7 @@
 import type { NoticeChannel } from '@hecang/domain/notification/notice-settings.schema';
 import { Injectable } from '@nestjs/common';
 import { SmsGateway } from '../auth/sms-gateway.port';
+import { chunksOf } from '../platform/chunks-of';
 import { Database } from '../platform/database/database';
 import type { Transaction } from '../platform/database/sql';
 import { withDeadline } from '../platform/deadline';
@@ -47,8 +48,8 @@ export class NoticeDelivery {
   }
 
   async deliver(tx: Transaction, keys: readonly NoticeKey[]): Promise<void> {
-    for (let start = 0; start < keys.length; start += NOTICES_PER_JOB) {
-      await this.enqueueBatches(tx, [{ keys: keys.slice(start, start + NOTICES_PER_JOB) }]);
+    for (const chunk of chunksOf(keys, NOTICES_PER_JOB)) {
+      await this.enqueueBatches(tx, [{ keys: chunk }]);
     }
   }
 

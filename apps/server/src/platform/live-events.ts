@@ -1,4 +1,5 @@
 import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { chunksOf } from './chunks-of';
 import { Broadcast } from './database/broadcast';
 import { Database } from './database/database';
 import type { Sql } from './database/sql';
@@ -67,9 +68,10 @@ export class LiveEvents implements BeforeApplicationShutdown {
 
   private async sendGathered(): Promise<void> {
     const events: LiveEvent[] = [];
-    for (const [path, audience] of this.gathered) {
-      const userIds = [...audience];
-      while (userIds.length > 0) events.push({ audience: userIds.splice(-IDS_PER_MESSAGE), path });
+    for (const [path, userIds] of this.gathered) {
+      for (const audience of chunksOf([...userIds], IDS_PER_MESSAGE)) {
+        events.push({ audience, path });
+      }
     }
     this.gathered.clear();
     if (events.length > 0) await this.send(this.db, events);

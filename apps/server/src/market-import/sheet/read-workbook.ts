@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import Big from 'big.js';
 import type { CellValue, Workbook, Worksheet } from 'exceljs';
 import JSZip from 'jszip';
+import { chunksOf } from '../../platform/chunks-of';
 import { FileFault } from './file-fault';
 import type { Line, Lines } from './lines';
 
@@ -69,9 +70,8 @@ function linesOf(worksheet: Worksheet): Line[] {
 export async function* readWorkbook(blocks: AsyncIterable<Buffer>): AsyncGenerator<Lines> {
   const { worksheets } = await load(await buffer(blocks));
   for (const worksheet of worksheets.filter(({ state }) => !/hidden/i.test(state))) {
-    const lines = linesOf(worksheet);
-    for (let start = 0; start < lines.length; start += LINES_PER_BATCH) {
-      yield { sheet: worksheet.name, lines: lines.slice(start, start + LINES_PER_BATCH) };
+    for (const lines of chunksOf(linesOf(worksheet), LINES_PER_BATCH)) {
+      yield { sheet: worksheet.name, lines };
     }
   }
 }
