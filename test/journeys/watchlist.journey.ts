@@ -13,6 +13,19 @@ async function expectListToStart(device, funds) {
   }
 }
 
+async function estimateNinePercentUp({ page }, server, { code }) {
+  const { nav } = await server.call(`/funds/${code}`);
+  const estimate = (nav * 1.09).toFixed(4);
+  await server.travelTo('2026-03-02 10:01');
+  await page.request.post(`${server.url}/feed`, {
+    headers: { authorization: `Bearer ${SANDBOX_ENV.FEED_TOKEN}` },
+    data: {
+      estimates: [{ fundCode: code, estimate, estimateAt: '2026-03-02T10:01:01+08:00' }],
+    },
+    failOnStatusCode: true,
+  });
+}
+
 async function drag(phone, fund, onto) {
   const { mouse } = phone.page;
   const handleOf = ({ name }) => phone.role('img', `拖动 ${name}`);
@@ -86,21 +99,34 @@ test('a reorder in airplane mode survives a restart, and then matches on the com
   }
 
   await computer.tap(/按估算排序/);
-  const { nav } = await server.call(`/funds/${bond.code}`);
-  const estimate = (nav * 1.09).toFixed(4);
-  await server.travelTo('2026-03-02 10:01');
-  await computer.page.request.post(`${server.url}/feed`, {
-    headers: { authorization: `Bearer ${SANDBOX_ENV.FEED_TOKEN}` },
-    data: {
-      estimates: [{ fundCode: bond.code, estimate, estimateAt: '2026-03-02T10:01:01+08:00' }],
-    },
-    failOnStatusCode: true,
-  });
+  await estimateNinePercentUp(computer, server, bond);
   await expectListToStart(computer, [bond]);
   await computer.role('radio', '货币').click();
   await expect(rowsOf(computer)).toHaveCount(1);
   await expect(computer.text('未含 1 只无估算基金')).toBeVisible();
 });
+
+for (const [cover, leave, comeBack] of [
+  ['another tab', (phone) => phone.tab('我的'), (phone) => phone.tab('自选')],
+  ['a fund', (phone) => phone.tap(new RegExp(hybrid.code)), (phone) => phone.tap('返回')],
+]) {
+  test(`a list under ${cover} is out of reach, and then catches up on estimates`, async ({
+    phone,
+    server,
+  }) => {
+    const bondRow = phone.page.locator('[role=button]', { hasText: bond.code });
+    await phone.openAs('seasoned', '/watchlist');
+    await expect(bondRow).toBeVisible();
+    await leave(phone);
+    await expect(bondRow).toBeHidden();
+
+    await estimateNinePercentUp(phone, server, bond);
+    // Long enough for the live event to arrive while the list is covered.
+    await phone.page.waitForTimeout(1_500);
+    await comeBack(phone);
+    await expect(bondRow).toContainText('+9.00%');
+  });
+}
 
 test("a guest's list merges in at sign-in, and the next person finds nothing of it", async ({
   phone,

@@ -56,7 +56,7 @@ export function CatalogueScreen(params: CatalogueParams): ReactNode {
         scroll={false}
       >
         {text === '' && <RecentSearches onPick={setText} />}
-        <FilterBar filters={filters} onChange={setParams} />
+        <FilterBar {...filters} onChange={setParams} />
         <FundList
           key={JSON.stringify(query)}
           pages={pages}

@@ -1,7 +1,7 @@
 import { RISK_LEVELS } from '@hecang/domain/account/risk.rules';
 import { RETURN_PERIODS } from '@hecang/domain/fund/period.rules';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../ui/Chip';
@@ -10,14 +10,14 @@ import { MenuFilter } from '../ui/MenuFilter';
 import type { FundFilters } from './fund-filters';
 import { TypeChips } from './type-chips';
 
-interface FilterBarProps {
-  filters: FundFilters;
+interface FilterBarProps extends FundFilters {
   onChange: (changes: FundFilters) => void;
 }
 
-export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+/** Memoised, since the screen renders twice for each page of its list. */
+export const FilterBar = memo(function FilterBar(props: FilterBarProps): ReactNode {
   const { t } = useTranslation(['catalogue', 'core', 'fund']);
-  const { type, risk, discounted, period = 'year' } = filters;
+  const { type, risk, discounted, period = 'year', onChange } = props;
   const risks = RISK_LEVELS.map((value) => ({ value, label: t(`core:productRisk.${value}`) }));
   return (
     <View className="-mt-1.5">
@@ -47,4 +47,4 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
       </View>
     </View>
   );
-}
+});

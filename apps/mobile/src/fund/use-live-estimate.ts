@@ -3,11 +3,12 @@ import { MAX_CODES } from '@hecang/domain/api/limits';
 import { dateOf } from '@hecang/domain/calendar/business-date';
 import { cutOffOf } from '@hecang/domain/calendar/trading-calendar';
 import type { Estimate, EstimateFields } from '@hecang/domain/fund/quote.schema';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
+import { useWhileShown } from '../core/api/use-while-shown';
 import { useNow } from '../core/time/business-time';
 
+const ESTIMATES = getListEstimatesQueryKey();
 const NO_ESTIMATE = { estimate: null, estimateAt: null, estimateChange: null };
 
 const onScreen = new Set<string[]>();
@@ -37,15 +38,15 @@ export function useLiveEstimates<Fund extends Estimate>(funds: readonly Fund[]):
     onScreen.add(entry);
     return () => void onScreen.delete(entry);
   }, [codes]);
+  // A fund arrives with its estimate, so only a live event calls for a read.
+  const { enabled, staleTime } = useWhileShown(ESTIMATES, Infinity);
   const { data } = useQuery({
-    queryKey: getListEstimatesQueryKey(),
+    queryKey: ESTIMATES,
     queryFn: ({ signal }) => readThoseOnScreen(signal),
     select: (estimates) => funds.map((fund) => laterOf(fund, estimates[fund.code])),
-    // A screen that is covered by another asks for nothing until it shows again.
-    enabled: useIsFocused() && funds.length > 0,
-    // A fund arrives with its estimate, so only a live event calls for a read.
+    enabled: funds.length > 0 && enabled,
     initialData: {},
-    staleTime: Infinity,
+    staleTime,
   });
 
   return funds.map((fund, index) => {

@@ -16,9 +16,12 @@ import { Skeleton } from '../ui/Skeleton';
 import { HomeShortcuts } from './home-shortcuts';
 import { WelcomeCard } from './welcome-card';
 
+function CashOrWelcome(): ReactNode {
+  return hasAccount(useUser()) ? <HomeCashCard /> : <WelcomeCard />;
+}
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const user = useUser();
   const wide = useWide();
   return (
     <Screen
@@ -34,7 +37,7 @@ export function HomeScreen(): ReactNode {
     >
       <Columns>
         <>
-          {hasAccount(user) ? <HomeCashCard /> : <WelcomeCard />}
+          <CashOrWelcome />
           <HomeShortcuts />
           <IndexStrip />
         </>

@@ -1,5 +1,5 @@
 import type { IndexQuote } from '@hecang/domain/fund/quote.schema';
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { formatAmount } from '../format/figures';
@@ -38,9 +38,21 @@ function StripSkeleton(): ReactNode {
   );
 }
 
+const IndexCell = memo(function IndexCell({ index }: { index: IndexQuote }): ReactNode {
+  const narrow = useNarrow();
+  return (
+    <IndexLink index={index} className={narrow ? 'min-w-[92px] py-3 pl-3' : 'min-w-[102px] p-3'}>
+      <Text size="caption" tone="secondary">
+        {index.name}
+      </Text>
+      <Text strong>{formatAmount(index.level)}</Text>
+      <Return value={index.change} size="caption" strong />
+    </IndexLink>
+  );
+});
+
 export function IndexStrip(): ReactNode {
   const { data, dataUpdatedAt, isLoading } = useIndexQuotes();
-  const narrow = useNarrow();
   const count = useDeferredValue(Infinity, IN_VIEW);
   useShownAsOf(dataUpdatedAt);
   if (isLoading) return <StripSkeleton />;
@@ -54,17 +66,7 @@ export function IndexStrip(): ReactNode {
       contentContainerClassName="px-1"
     >
       {indices.map((index) => (
-        <IndexLink
-          key={index.code}
-          index={index}
-          className={narrow ? 'min-w-[92px] py-3 pl-3' : 'min-w-[102px] p-3'}
-        >
-          <Text size="caption" tone="secondary">
-            {index.name}
-          </Text>
-          <Text strong>{formatAmount(index.level)}</Text>
-          <Return value={index.change} size="caption" strong />
-        </IndexLink>
+        <IndexCell key={index.code} index={index} />
       ))}
     </ScrollView>
   );

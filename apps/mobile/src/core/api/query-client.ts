@@ -1,12 +1,13 @@
 import { invalidateUnder } from '@hecang/api-client/live';
 import { QueryClient } from '@tanstack/react-query';
 
+export const FRESH_MS = 15_000;
 export const CACHE_LIFE_MS = 14 * 86_400_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // A failure shows its reason and a retry at once.
-    queries: { staleTime: 15_000, gcTime: CACHE_LIFE_MS, retry: false },
+    queries: { staleTime: FRESH_MS, gcTime: CACHE_LIFE_MS, retry: false },
     // Offline, a change fails. It never waits to be sent later.
     mutations: { networkMode: 'always', gcTime: 0 },
   },

@@ -2,7 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { t } from 'i18next';
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { useColors } from '../../theme/use-colors';
 import { useWide } from '../../theme/use-wide';
@@ -43,9 +49,14 @@ function RouteScreen({ route }: { route: { name: string; params?: object } }): R
   );
 }
 
+/** A browser would go on painting a covered screen, and the keyboard would reach its controls. */
 function HiddenWhenCovered({ children }: PropsWithChildren): ReactNode {
   return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
 }
+
+const screenLayout = ({ children }: PropsWithChildren): ReactElement => (
+  <HiddenWhenCovered>{children}</HiddenWhenCovered>
+);
 
 function Tabs(): ReactNode {
   const wide = useWide();
@@ -53,6 +64,7 @@ function Tabs(): ReactNode {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
       tabBar={({ state }) => !wide && <BottomBar current={state.routeNames[state.index]} />}
     >
       {TAB_NAMES.map((name) => (
@@ -63,21 +75,13 @@ function Tabs(): ReactNode {
 }
 
 const screens = (
-  <Stack.Navigator
-    screenOptions={STACK_OPTIONS}
-    screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
-  >
+  <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
     <Stack.Screen name="Tabs" component={Tabs} />
     {Object.keys(stackRoutes).map((name) => (
       <Stack.Screen key={name} name={name} component={RouteScreen} />
     ))}
   </Stack.Navigator>
 );
-
-function currentTab(): string {
-  const tabs = navigationRef.getRootState()?.routes[0]?.state;
-  return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
-}
 
 /** It draws nothing until it knows whether a link opened the app, and then calls `onReady`. */
 export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
@@ -87,8 +91,6 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
-  const [tab, setTab] = useState('Home');
-  const followTab = (): void => setTab(currentTab());
   const [ready, setReady] = useState(false);
   useLinkRequests(ready);
   return (
@@ -98,14 +100,12 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
       theme={theme}
       documentTitle={documentTitle}
       onReady={() => {
-        followTab();
         setReady(true);
         onReady();
       }}
-      onStateChange={followTab}
     >
       <View className="flex-1 flex-row bg-page">
-        {wide && <SideRail current={tab} />}
+        {wide && <SideRail />}
         <View className="flex-1">{screens}</View>
       </View>
     </NavigationContainer>

@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { tabRoutes, type TabName } from './routes';
 import { openTab } from './use-app-navigation';
+import { useCurrentTab } from './use-current-tab';
 
 const ICONS = { Home: House, Funds: ChartLine, Watchlist: Star, Discover: Compass, Me: UserRound };
 
@@ -55,7 +56,8 @@ export function BottomBar({ current }: { current?: string }): ReactNode {
   );
 }
 
-export function SideRail({ current }: { current: string }): ReactNode {
+export function SideRail(): ReactNode {
+  const current = useCurrentTab();
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View className="w-[200px] border-r border-rule bg-card px-3" style={{ paddingTop }}>
