@@ -32,7 +32,7 @@ function rowReader(fields: FieldDef[]): (cells: unknown[]) => unknown {
  * to escape and nothing nested, JSON spells the elements as PostgreSQL does.
  */
 function parameterOf(value: unknown): unknown {
-  if (!Array.isArray(value)) return value;
+  if (!Array.isArray(value) || Buffer.isBuffer(value[0])) return value;
   const elements = JSON.stringify(value).slice(1, -1);
   return /[\\[{]/.test(elements) ? value : `{${elements}}`;
 }
