@@ -23,6 +23,16 @@ const DECLINES = {
   credit: { card: FAILING_CARDS.returnsPayouts, reason: '收款银行卡状态异常' },
 };
 
+interface Recorded {
+  direction: Direction;
+  reason: string | null;
+}
+
+const outcomeOf = ({ direction, reason }: Recorded): BankOutcome =>
+  reason
+    ? { status: 'declined', reason, insufficientFunds: direction === 'debit' }
+    : { status: 'succeeded' };
+
 /** A bank with a record of its own, which outlives restarts and shares no transaction with ours. */
 export class StandInBank implements BankGateway {
   /** Under `timeout` a transfer goes through and its reply is lost. */
@@ -63,13 +73,11 @@ export class StandInBank implements BankGateway {
   }
 
   async lookUp(reference: string): Promise<BankOutcome | null> {
-    const row = await this.db.first<{ reason: string | null; direction: string }>(
+    const row = await this.db.first<Recorded>(
       'SELECT decline_reason AS reason, direction FROM dev.bank_transfers WHERE reference = $1',
       [reference],
     );
-    if (!row) return null;
-    if (!row.reason) return { status: 'succeeded' };
-    return { status: 'declined', reason: row.reason, insufficientFunds: row.direction === 'debit' };
+    return row ? outcomeOf(row) : null;
   }
 
   /** The references on which this record and the server's resolved transfers differ. */
@@ -87,11 +95,14 @@ export class StandInBank implements BankGateway {
     const { mode } = this;
     const { card, reason } = DECLINES[direction];
     const declined = mode === 'decline' || instruction.cardNumber === card;
-    await this.db.run(
-      'INSERT INTO dev.bank_transfers VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING',
+    // The update changes nothing, and answers a repeat with what was recorded first.
+    const recorded = await this.db.one<Recorded>(
+      `INSERT INTO dev.bank_transfers VALUES ($1, $2, $3, $4)
+       ON CONFLICT (reference) DO UPDATE SET reference = excluded.reference
+       RETURNING decline_reason AS reason, direction`,
       [instruction.reference, direction, instruction.amount, declined ? reason : null],
     );
     if (mode === 'timeout') throw new Error('The reply was lost');
-    return (await this.lookUp(instruction.reference)) ?? { status: 'pending' };
+    return outcomeOf(recorded);
   }
 }
