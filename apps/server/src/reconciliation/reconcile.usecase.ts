@@ -5,7 +5,7 @@ import { findQuotaDifferences } from '../deposit/fixed-income.queries';
 import { findHoldingDifferences } from '../holding/holding.queries';
 import { findBalanceDifferences } from '../ledger/ledger.queries';
 import type { Difference } from '../ledger/ledger.rules';
-import { findOrderDifferences } from '../order/order-difference.queries';
+import { findFrozenUnitDifferences, findOrderDifferences } from '../order/order-difference.queries';
 import { findTransferDifferences } from '../payment/transfer.queries';
 import { Database } from '../platform/database/database';
 import { findHeldMoneyDifferences } from './held-money.queries';
@@ -16,6 +16,7 @@ const CHECKS = [
   findCashMoveDifferences,
   findAccrualDifferences,
   findHoldingDifferences,
+  findFrozenUnitDifferences,
   findOrderDifferences,
   findHeldMoneyDifferences,
   findDepositDifferences,

@@ -17,6 +17,7 @@ it.each([
   [`${fund} frozen units`, 'holdings', 'frozen_units', 'true'],
   [`${fund} cost in lots`, 'lots', 'cost', 'true'],
   [`${fund} units of order ${settled.id}`, 'orders', 'units', `id = ${settled.id}`],
+  [`${fund} amount of order ${settled.id}`, 'orders', 'amount', `id = ${settled.id}`],
   ['frozen money under way', 'orders', 'amount', `id = ${fromCash.id}`],
   ['transit money under way', 'orders', 'amount', `id = ${fromCard.id}`],
 ])('finds a stray 0.01 in %s', async (subject, table, column, row) => {
